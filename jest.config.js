@@ -1,0 +1,45 @@
+const expoPreset = require("jest-expo/jest-preset")
+
+const ALIASES = {
+  "^@/(.*)$": "<rootDir>/src/$1",
+  "^@dev/(.*)$": "<rootDir>/dev/$1",
+  "^@protocol/(.*)$": "<rootDir>/protocol/$1",
+}
+
+/** Name prefixes of the packages that publish only ES modules, Flow or JSX. */
+const TRANSFORMED_PACKAGES = [
+  "@exodus/bytes",
+  "@expo",
+  "@hugeicons/react-native",
+  "@lodev09",
+  "@react-native",
+  "encoding-sniffer",
+  "expo",
+  "heroui-native",
+  "react-native",
+  "standard-navigation",
+  "uniwind",
+]
+
+const sharedOptions = {
+  roots: ["<rootDir>"],
+  modulePathIgnorePatterns: ["<rootDir>/build"],
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${TRANSFORMED_PACKAGES.join("|")}))`,
+    ...expoPreset.transformIgnorePatterns.slice(1),
+  ],
+}
+
+module.exports = {
+  // The first screen test in a worker compiles every route.
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: "rules",
+      testMatch: ["**/__tests__/**/*.test.ts"],
+      testEnvironment: "node",
+      moduleNameMapper: ALIASES,
+    },
+  ],
+}
