@@ -1,0 +1,18 @@
+import type { Day } from "date-fns"
+
+import type { Unsubscribe } from "@/lib/emitter"
+
+export type HapticType = "tap" | "step" | "success"
+
+export interface Device {
+  appVersion: string
+  /** The user's preferred BCP 47 tags, most preferred first. */
+  getLanguageTags: () => string[]
+  /** The region's first day of the week, with Sunday as 0. */
+  getFirstWeekday: () => Day
+  /** Opens this app's page in the system settings. */
+  openAppSettings: () => Promise<void>
+  triggerHaptic: (type: HapticType) => void
+  /** Keeps the screen on until the returned function is called. Calls can overlap. */
+  keepScreenAwake: () => Unsubscribe
+}
