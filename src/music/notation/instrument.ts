@@ -1,0 +1,78 @@
+/** The instruments that a part can have, in the order of the instrument picker. */
+export const INSTRUMENTS = [
+  "violin",
+  "viola",
+  "cello",
+  "double-bass",
+  "erhu",
+  "guitar",
+  "electric-guitar",
+  "bass-guitar",
+  "ukulele",
+  "harp",
+  "piano",
+  "harpsichord",
+  "organ",
+  "accordion",
+  "flute",
+  "recorder",
+  "dizi",
+  "oboe",
+  "clarinet",
+  "bassoon",
+  "alto-saxophone",
+  "tenor-saxophone",
+  "trumpet",
+  "horn",
+  "trombone",
+  "tuba",
+  "voice",
+  "marimba",
+  "vibraphone",
+  "glockenspiel",
+  "timpani",
+  "drums",
+] as const
+
+export type Instrument = (typeof INSTRUMENTS)[number]
+
+/** Zero-based General MIDI programs. Piano takes those not listed: pianos and synthesised effects. */
+const MIDI_PROGRAMS: Record<Instrument, readonly number[]> = {
+  violin: [40, 44, 48, 49, 50, 51, 92, 110],
+  viola: [41],
+  cello: [42],
+  "double-bass": [43],
+  erhu: [],
+  guitar: [24, 25, 104, 105, 106, 120],
+  "electric-guitar": [26, 27, 28, 29, 30, 31, 84],
+  "bass-guitar": [32, 33, 34, 35, 36, 37, 38, 39],
+  ukulele: [],
+  harp: [15, 45, 46, 107],
+  piano: [],
+  harpsichord: [6, 7],
+  organ: [16, 17, 18, 19, 20, 86, 87, 88, 89, 90, 93, 95],
+  accordion: [21, 22, 23],
+  flute: [72, 73, 75, 76, 82, 83, 121],
+  recorder: [74, 78, 79],
+  dizi: [77],
+  oboe: [68, 69, 81, 109, 111],
+  clarinet: [71, 80],
+  bassoon: [70],
+  "alto-saxophone": [64, 65],
+  "tenor-saxophone": [66, 67],
+  trumpet: [55, 56, 59, 61, 62, 63],
+  horn: [60],
+  trombone: [57],
+  tuba: [58],
+  voice: [52, 53, 54, 85, 91, 94],
+  marimba: [12, 13, 108, 114],
+  vibraphone: [11, 14],
+  glockenspiel: [8, 9, 10, 112],
+  timpani: [47],
+  drums: [113, 115, 116, 117, 118, 119],
+}
+
+/** Returns the instrument nearest to the zero-based General MIDI `program`. */
+export function getInstrumentForMidiProgram(program: number): Instrument {
+  return INSTRUMENTS.find((instrument) => MIDI_PROGRAMS[instrument].includes(program)) ?? "piano"
+}
