@@ -2,6 +2,8 @@ import type { Day } from "date-fns"
 
 import type { Unsubscribe } from "@/lib/emitter"
 
+export const WEEKDAYS: readonly Day[] = [0, 1, 2, 3, 4, 5, 6]
+
 export type HapticType = "tap" | "step" | "success"
 
 export interface Device {

@@ -1,0 +1,4 @@
+import type { SimulatedInput } from "./services/synthetic-capture"
+
+/** The signals that are mixed into the microphone while `input` is "simulated" or "accurate". */
+export const SIMULATED_INPUTS: SimulatedInput[] = []
