@@ -1,7 +1,7 @@
 import type { Unsubscribe } from "@/lib/emitter"
 
-import type { AssetModule } from "./asset-module"
 import type { AudioGraphContext, PcmBuffer } from "./audio-graph"
+import type { Sample, SampleManifests } from "./sample-manifest"
 
 export interface BackgroundPlaybackOptions {
   /** Title of the system notification that Android requires for background audio. */
@@ -10,13 +10,16 @@ export interface BackgroundPlaybackOptions {
   onStopRequest: () => void
 }
 
+/** Features obtain the context from the audio arbiter, which alone resumes and suspends it. */
 export interface AudioOutput {
   /** Resolves with the app's one audio context once it is rendering. */
   resumeContext: () => Promise<AudioGraphContext>
   /** Stops rendering and releases the audio session. `currentTime` stalls until the next resume. */
   suspendContext: () => Promise<void>
-  /** Decodes a bundled audio file at the context's sample rate. */
-  decodeAsset: (asset: AssetModule) => Promise<PcmBuffer>
+  /** Lists the instrument samples in this build. */
+  getSampleManifests: () => SampleManifests
+  /** Decodes `sample` at the context's sample rate. */
+  decodeSample: (sample: Sample) => Promise<PcmBuffer>
   /** Keeps the context rendering on a locked phone until the returned function is called. */
   enableBackgroundPlayback: (options: BackgroundPlaybackOptions) => Promise<Unsubscribe>
   /** Reports that a call or another app has taken the audio session. */

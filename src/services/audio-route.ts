@@ -7,5 +7,6 @@ export type OutputType = (typeof OUTPUT_TYPES)[number]
 
 export interface AudioRoute {
   getOutputType: () => Promise<OutputType>
+  /** Reports each change of the output type. */
   subscribe: (listener: (outputType: OutputType) => void) => Unsubscribe
 }

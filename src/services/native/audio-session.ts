@@ -1,0 +1,72 @@
+import { Mutex } from "es-toolkit/promise"
+import { AudioManager, type SessionOptions } from "react-native-audio-api"
+
+type SessionUsage = "playback" | "capture"
+
+/** The iOS audio session, which output and microphone share. Android ignores its options. */
+export interface AudioSession {
+  /** Configures the session for `usage`, then calls `startDriver`, which activates it. */
+  open: (usage: SessionUsage, startDriver: () => Promise<void>) => Promise<void>
+  /** Calls `stopDriver`, then deactivates the session unless the other usage is open. */
+  close: (usage: SessionUsage, stopDriver: () => Promise<void>) => Promise<void>
+}
+
+/** The playback category ignores the silent switch and needs no microphone permission. */
+const PLAYBACK_OPTIONS: SessionOptions = { iosCategory: "playback", iosMode: "default" }
+
+/**
+ * The measurement mode turns off automatic gain and the input's high-pass filter.
+ * `allowBluetoothHFP` is omitted because it switches headphones to call quality.
+ */
+const CAPTURE_OPTIONS: SessionOptions = {
+  iosCategory: "playAndRecord",
+  iosMode: "measurement",
+  iosOptions: ["defaultToSpeaker", "allowBluetoothA2DP"],
+  iosAllowHaptics: true,
+}
+
+export function createAudioSession(): AudioSession {
+  const openUsages = new Set<SessionUsage>()
+  const mutex = new Mutex()
+
+  // The library starts and stops its drivers on a thread pool, in no guaranteed order.
+  async function runExclusively(task: () => Promise<void>): Promise<void> {
+    await mutex.acquire()
+    try {
+      await task()
+    } finally {
+      mutex.release()
+    }
+  }
+
+  function applyOptions(): void {
+    AudioManager.setAudioSessionOptions(
+      openUsages.has("capture") ? CAPTURE_OPTIONS : PLAYBACK_OPTIONS
+    )
+  }
+
+  async function removeUsage(usage: SessionUsage): Promise<void> {
+    openUsages.delete(usage)
+    if (openUsages.size > 0) applyOptions()
+    else await AudioManager.setAudioSessionActivity(false)
+  }
+
+  return {
+    open: (usage, startDriver) =>
+      runExclusively(async () => {
+        openUsages.add(usage)
+        applyOptions()
+        try {
+          await startDriver()
+        } catch (error) {
+          await removeUsage(usage)
+          throw error
+        }
+      }),
+    close: (usage, stopDriver) =>
+      runExclusively(async () => {
+        await stopDriver()
+        await removeUsage(usage)
+      }),
+  }
+}
