@@ -1,0 +1,44 @@
+import { z } from "zod"
+
+import type { Services } from "@/services/services"
+
+import type { StoredFormat } from "./stored-format"
+import { createTable } from "./table"
+
+/** Records partitioned by calendar month, so that a write costs the same at any history length. */
+export interface MonthlyCollection<Item> {
+  /** `month` has the form "2027-01". */
+  readMonth: (month: string) => Promise<Item[]>
+  readAllItems: () => Promise<Item[]>
+  /** Adds `item`, or replaces the one with its id. */
+  saveItem: (item: Item) => Promise<void>
+  deleteItem: (item: Item) => Promise<void>
+}
+
+interface DatedItem {
+  id: string
+  /** The calendar date where the user was, in the form "2027-01-08". */
+  localDate: string
+}
+
+export function createMonthlyCollection<Item extends DatedItem>(
+  services: Services,
+  itemFormat: StoredFormat<Item>
+): MonthlyCollection<Item> {
+  const table = createTable(services, { ...itemFormat, schema: z.array(itemFormat.schema) })
+
+  function replaceItem({ id, localDate }: Item, replacements: Item[]): Promise<void> {
+    const month = localDate.slice(0, "yyyy-MM".length)
+    return table.updateValue(month, (items = []) => [
+      ...items.filter((item) => item.id !== id),
+      ...replacements,
+    ])
+  }
+
+  return {
+    readMonth: async (month) => (await table.readValue(month)) ?? [],
+    readAllItems: async () => (await table.readAllValues()).flat(),
+    saveItem: (item) => replaceItem(item, [item]),
+    deleteItem: (item) => replaceItem(item, []),
+  }
+}
