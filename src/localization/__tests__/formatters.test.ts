@@ -1,0 +1,25 @@
+import { getFormatters } from "../formatters"
+
+it.each([
+  [0, "00:00"],
+  [1448.9, "24:08"],
+  [14_400, "240:00"],
+])("formats %d s as the timer reading %s", (durationSec, expected) => {
+  expect(getFormatters("en").formatTimer(durationSec)).toBe(expected)
+})
+
+it.each([
+  [59, "0 min"],
+  [3599, "59 min"],
+  [11_100, "3 h 05"],
+])("formats %d s as the duration %s", (durationSec, expected) => {
+  expect(getFormatters("en").formatDuration(durationSec)).toBe(expected)
+})
+
+it("uses the locale's decimal separator", () => {
+  expect(getFormatters("de").formatNumber(442.5, 1)).toBe("442,5")
+})
+
+it("names Gregorian months in a locale with another calendar", () => {
+  expect(getFormatters("fa").formatDate(new Date(2027, 0, 8), "dayAndMonth")).toBe("۸ ژانویه")
+})

@@ -1,0 +1,16 @@
+/** Code points of the digit zero in Arabic-Indic, Persian, Devanagari, Bengali, Thai and full width. */
+const ZERO_CODE_POINTS = [0x0660, 0x06f0, 0x0966, 0x09e6, 0x0e50, 0xff10]
+
+function convertDigit(character: string): string {
+  const codePoint = character.charCodeAt(0)
+  const zeroCodePoint = ZERO_CODE_POINTS.find((zero) => codePoint >= zero && codePoint <= zero + 9)
+  return zeroCodePoint === undefined ? character : String(codePoint - zeroCodePoint)
+}
+
+/** Converts the digits of a number field to ASCII, and removes spaces and direction marks. */
+export function normalizeDigits(text: string): string {
+  return Array.from(
+    text.replace(/[\s\u200e\u200f\u202a-\u202e\u2066-\u2069]/g, ""),
+    convertDigit
+  ).join("")
+}

@@ -1,0 +1,76 @@
+import { memoize } from "es-toolkit/function"
+import { useTranslation } from "react-i18next"
+
+import { i18n } from "./i18n"
+
+const DATE_STYLES = {
+  time: { hour: "numeric", minute: "2-digit" },
+  weekdayInitial: { weekday: "narrow" },
+  dayAndMonth: { day: "numeric", month: "short" },
+  date: { day: "numeric", month: "short", year: "numeric" },
+  dateAndTime: {
+    day: "numeric",
+    month: "short",
+    year: "numeric",
+    hour: "numeric",
+    minute: "2-digit",
+  },
+  weekdayAndDate: { weekday: "long", day: "numeric", month: "long" },
+  monthAndYear: { month: "long", year: "numeric" },
+} satisfies Record<string, Intl.DateTimeFormatOptions>
+
+type DateStyle = keyof typeof DATE_STYLES
+
+export interface Formatters {
+  formatNumber: (value: number, fractionDigitCount?: number) => string
+  /** 91.4 gives "91%". */
+  formatPercent: (percentage: number) => string
+  formatDate: (date: Date | number, style: DateStyle) => string
+  /** A timer reading in minutes and seconds: 3,600 s gives "60:00". */
+  formatTimer: (durationSec: number) => string
+  /** A duration in whole minutes: "40 min", or "3 h 05" from an hour on. */
+  formatDuration: (durationSec: number) => string
+}
+
+function createFormatters(locale: string): Formatters {
+  const t = i18n.getFixedT(locale)
+  const percentFormat = new Intl.NumberFormat(locale, { style: "percent" })
+  const twoDigitFormat = new Intl.NumberFormat(locale, { minimumIntegerDigits: 2 })
+  const getNumberFormat = memoize(
+    (digitCount: number) =>
+      new Intl.NumberFormat(locale, {
+        minimumFractionDigits: digitCount,
+        maximumFractionDigits: digitCount,
+      })
+  )
+  // The log's months are Gregorian, so their names must be too, also in Persian and Thai.
+  const getDateFormat = memoize(
+    (style: DateStyle) => new Intl.DateTimeFormat(`${locale}-u-ca-gregory`, DATE_STYLES[style])
+  )
+
+  return {
+    formatNumber: (value, fractionDigitCount = 0) =>
+      getNumberFormat(fractionDigitCount).format(value),
+    formatPercent: (percentage) => percentFormat.format(percentage / 100),
+    formatDate: (date, style) => getDateFormat(style).format(date),
+    formatTimer: (durationSec) => {
+      const minutes = twoDigitFormat.format(Math.floor(durationSec / 60))
+      const seconds = twoDigitFormat.format(Math.floor(durationSec % 60))
+      return `${minutes}:${seconds}`
+    },
+    // Intl's unit style is not used: Hermes on iOS converts minutes and hours to seconds.
+    formatDuration: (durationSec) => {
+      const hours = Math.floor(durationSec / 3600)
+      const minutes = Math.floor(durationSec / 60) % 60
+      if (hours === 0) return t("units.minutes", { minutes })
+      return t("units.hoursAndMinutes", { hours, minutes: twoDigitFormat.format(minutes) })
+    },
+  }
+}
+
+/** Memoised, because constructing an Intl formatter is slow on Hermes. */
+export const getFormatters = memoize(createFormatters)
+
+export function useFormatters(): Formatters {
+  return getFormatters(useTranslation().i18n.language)
+}
