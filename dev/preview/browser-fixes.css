@@ -1,0 +1,39 @@
+/* Corrections for components that are laid out correctly on a phone but not in a browser. */
+
+/* A phone falls back to its system font for scripts that Inter lacks; a browser picks a serif. */
+:root {
+  --font-normal: "Inter_400Regular", system-ui, sans-serif;
+  --font-medium: "Inter_500Medium", system-ui, sans-serif;
+  --font-semibold: "Inter_600SemiBold", system-ui, sans-serif;
+  --font-bold: "Inter_700Bold", system-ui, sans-serif;
+}
+
+/* React Native mirrors left and right alignment in a right-to-left layout. */
+:dir(rtl) > .text-left {
+  text-align: right;
+}
+
+:dir(rtl) > .text-right {
+  text-align: left;
+}
+
+/* Reanimated leaves the dialog's entering wrapper absolutely positioned, outside the viewport. */
+div:has(> div > .dialog__content) {
+  position: relative !important;
+  inset: auto !important;
+}
+
+/* The thumb is animated through `start`, which is not a CSS property. */
+.switch__thumb {
+  inset-inline: 2px auto !important;
+  transition: inset-inline-start 150ms;
+}
+
+[aria-checked="true"] .switch__thumb {
+  inset-inline-start: 22px !important;
+}
+
+/* InputOTP hides its real input with properties that a browser ignores. */
+input[autocomplete="one-time-code"] {
+  opacity: 0 !important;
+}

@@ -1,0 +1,62 @@
+import Cancel01Icon from "@hugeicons/core-free-icons/Cancel01Icon"
+import { BottomSheet, type BottomSheetRef } from "heroui-native/bottom-sheet"
+import { type ReactNode, useEffect, useRef } from "react"
+import { useTranslation } from "react-i18next"
+import { ScrollView, useWindowDimensions } from "react-native"
+
+import { IconButton } from "./icon-button"
+
+const MAX_BODY_HEIGHT_RATIO = 0.65
+
+export interface SheetControlProps {
+  title: string
+  isOpen: boolean
+  onClose: () => void
+}
+
+interface SheetProps extends SheetControlProps {
+  /** Called once the sheet has left the screen. */
+  onDismissed?: () => void
+  children: ReactNode
+}
+
+/** A native bottom sheet as high as its content, which scrolls when it is long. */
+export function Sheet({ title, isOpen, onClose, onDismissed, children }: SheetProps): ReactNode {
+  const { t } = useTranslation()
+  const { height: windowHeight } = useWindowDimensions()
+  const sheetRef = useRef<BottomSheetRef>(null)
+  const scrollRef = useRef<ScrollView>(null)
+  const isPresentedRef = useRef(false)
+
+  useEffect(() => {
+    if (isOpen === isPresentedRef.current) return
+    isPresentedRef.current = isOpen
+    void (isOpen ? sheetRef.current?.present() : sheetRef.current?.dismiss())
+  }, [isOpen])
+
+  function handleDismiss(): void {
+    const isDismissedByGesture = isPresentedRef.current
+    isPresentedRef.current = false
+    if (isDismissedByGesture) onClose()
+    onDismissed?.()
+  }
+
+  return (
+    <BottomSheet ref={sheetRef} scrollableRef={scrollRef} onDidDismiss={handleDismiss}>
+      <BottomSheet.Content className="px-0 pb-4">
+        <BottomSheet.Header className="flex-row items-center ps-5 pe-2">
+          <BottomSheet.Title className="flex-1 font-semibold">{title}</BottomSheet.Title>
+          <IconButton icon={Cancel01Icon} label={t("common.close")} onPress={onClose} />
+        </BottomSheet.Header>
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          style={{ maxHeight: windowHeight * MAX_BODY_HEIGHT_RATIO }}
+          contentContainerClassName="px-1"
+        >
+          {children}
+        </ScrollView>
+      </BottomSheet.Content>
+    </BottomSheet>
+  )
+}

@@ -1,0 +1,24 @@
+import { useCSSVariable } from "uniwind"
+
+/** The colour tokens of global.css. */
+export type ColorToken =
+  | "accent"
+  | "accent-foreground"
+  | "background"
+  | "border"
+  | "danger"
+  | "danger-foreground"
+  | "default"
+  | "foreground"
+  | "link"
+  | "muted"
+  | "star"
+  | "success"
+  | "surface"
+  | "track"
+  | "warning"
+
+/** Resolves `token` in the current theme, for props that take no class name. */
+export function useColor(token: ColorToken): string {
+  return String(useCSSVariable(`--color-${token}`))
+}
