@@ -1,0 +1,22 @@
+import { Uniwind } from "uniwind"
+
+import { getSettingsStore } from "@/modules/settings/store"
+import { getTunerSettingsStore } from "@/modules/settings/tuner-settings"
+import type { Services } from "@/services/services"
+
+function followAppearanceSetting(services: Services): void {
+  const settingsStore = getSettingsStore(services)
+  Uniwind.setTheme(settingsStore.getState().appearance)
+  settingsStore.subscribe(({ appearance }, previous) => {
+    if (appearance !== previous.appearance) Uniwind.setTheme(appearance)
+  })
+}
+
+/** Loads and applies what the first screen depends on. The splash screen shows meanwhile. */
+export async function startApp(services: Services): Promise<void> {
+  await Promise.all([
+    getSettingsStore(services).loadValues(),
+    getTunerSettingsStore(services).loadValues(),
+  ])
+  followAppearanceSetting(services)
+}

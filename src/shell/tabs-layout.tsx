@@ -1,0 +1,18 @@
+import { type BottomTabBarProps, Tabs } from "expo-router/js-tabs"
+import type { ReactNode } from "react"
+
+import { TabBar } from "./tab-bar"
+
+function renderBottomBars({ state, navigation }: BottomTabBarProps): ReactNode {
+  const activeRouteName = state.routes[state.index].name
+  return (
+    <TabBar
+      activeRouteName={activeRouteName}
+      onSelect={(routeName) => navigation.navigate(routeName)}
+    />
+  )
+}
+
+export function TabsLayout(): ReactNode {
+  return <Tabs tabBar={renderBottomBars} screenOptions={{ headerShown: false }} />
+}

@@ -1,0 +1,35 @@
+import { DarkTheme, DefaultTheme, LocaleProvider, ThemeProvider } from "expo-router"
+import { hide as hideSplashScreen } from "expo-splash-screen"
+import { StatusBar } from "expo-status-bar"
+import { HeroUINativeProvider } from "heroui-native/provider"
+import { type PropsWithChildren, type ReactNode, useEffect } from "react"
+import { GestureHandlerRootView } from "react-native-gesture-handler"
+import { LayoutDirection, useUniwind } from "uniwind"
+
+import { useColor } from "@/components/ui/use-color"
+import { useServices } from "@/services/context"
+
+/** Theme, layout direction, gestures and overlays. Mounting it ends the splash screen. */
+export function UiProviders({ children }: PropsWithChildren): ReactNode {
+  const isRtl = useServices().layoutDirection.isRtl()
+  const isDark = useUniwind().theme === "dark"
+  const background = useColor("background")
+  const baseTheme = isDark ? DarkTheme : DefaultTheme
+
+  useEffect(() => hideSplashScreen(), [])
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: background }}>
+      <StatusBar style={isDark ? "light" : "dark"} />
+      <LayoutDirection rtl={isRtl}>
+        <LocaleProvider direction={isRtl ? "rtl" : "ltr"}>
+          <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}>
+            <HeroUINativeProvider config={{ isRTL: isRtl, devInfo: { stylingPrinciples: false } }}>
+              {children}
+            </HeroUINativeProvider>
+          </ThemeProvider>
+        </LocaleProvider>
+      </LayoutDirection>
+    </GestureHandlerRootView>
+  )
+}
