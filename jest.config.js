@@ -6,6 +6,10 @@ const ALIASES = {
   "^@protocol/(.*)$": "<rootDir>/protocol/$1",
 }
 
+const ASSET_TRANSFORM = { "\\.(musicxml|ogg)$": "<rootDir>/dev/testing/asset-path-transformer.js" }
+
+const GESTURE_HANDLER_SOURCE = "<rootDir>/node_modules/react-native-gesture-handler/src"
+
 /** Name prefixes of the packages that publish only ES modules, Flow or JSX. */
 const TRANSFORMED_PACKAGES = [
   "@exodus/bytes",
@@ -40,6 +44,21 @@ module.exports = {
       testMatch: ["**/__tests__/**/*.test.ts"],
       testEnvironment: "node",
       moduleNameMapper: ALIASES,
+      transform: { ...ASSET_TRANSFORM, "\\.[jt]sx?$": "babel-jest" },
+    },
+    {
+      ...sharedOptions,
+      displayName: "screens",
+      testMatch: ["**/__tests__/**/*.test.tsx"],
+      preset: "jest-expo",
+      resolver: "react-native-worklets/jest/resolver",
+      setupFilesAfterEnv: ["<rootDir>/dev/testing/setup-screens.ts"],
+      transform: ASSET_TRANSFORM,
+      moduleNameMapper: {
+        ...ALIASES,
+        "^react-native-gesture-handler$": `${GESTURE_HANDLER_SOURCE}/index.ts`,
+        "^react-native-gesture-handler/ReanimatedSwipeable$": `${GESTURE_HANDLER_SOURCE}/components/ReanimatedSwipeable/index.ts`,
+      },
     },
   ],
 }

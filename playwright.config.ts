@@ -1,0 +1,37 @@
+import { defineConfig } from "@playwright/test"
+
+import { getChromiumLaunchOptions } from "./e2e/support/chromium"
+
+const EXPORT_PORT = 8091
+
+// PREVIEW_URL points the tests at a running `npm run dev` instead of the exported preview.
+const previewUrl = process.env.PREVIEW_URL
+
+const exportServer = {
+  command: `sirv build/preview --single --quiet --host 127.0.0.1 --port ${EXPORT_PORT}`,
+  port: EXPORT_PORT,
+}
+
+export default defineConfig({
+  testDir: "e2e",
+  outputDir: "build/test-results",
+  reporter: "list",
+  // The game and the metronome run in real time, so tests do not compete for the processor.
+  workers: 1,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  forbidOnly: true,
+  webServer: previewUrl === undefined ? [exportServer] : [],
+  use: {
+    baseURL: previewUrl ?? `http://127.0.0.1:${EXPORT_PORT}`,
+    viewport: { width: 390, height: 844 },
+    locale: "en-GB",
+    actionTimeout: 30_000,
+    screenshot: "only-on-failure",
+    launchOptions: getChromiumLaunchOptions(),
+  },
+  projects: [
+    { name: "tests", testMatch: "*.spec.ts" },
+    { name: "screenshots", testMatch: "screenshots/*.capture.ts" },
+  ],
+})
