@@ -4,13 +4,14 @@ import { createFakeServices } from "@dev/fakes/services"
 import { createCaptureStore } from "../capture-store"
 
 function createHarness() {
-  const services = createFakeServices({ clock: createFakeClock() })
+  const clock = createFakeClock()
+  const services = createFakeServices({ clock })
   const store = createCaptureStore(services)
   async function readStatus() {
-    await services.clock.advanceTime(0)
+    await clock.advanceTime(0)
     return store.getState().status
   }
-  return { ...services, capture: store.getState(), readStatus }
+  return { ...services, clock, capture: store.getState(), readStatus }
 }
 
 it.each([
@@ -70,14 +71,16 @@ it("releases the microphone in the background", async () => {
 
 it("releases a microphone that finishes opening after the capture was closed", async () => {
   const { microphone, capture, readStatus } = createHarness()
+  const stopCapture = jest.fn()
   const closeCapture = capture.open()
-  await Promise.resolve()
-  expect(microphone.isCapturing()).toBe(true)
+  microphone.startCapture = async () => {
+    closeCapture()
+    return stopCapture
+  }
 
-  closeCapture()
   await readStatus()
 
-  expect(microphone.isCapturing()).toBe(false)
+  expect(stopCapture).toHaveBeenCalledTimes(1)
 })
 
 it("reopens an input that has delivered nothing for 3 s", async () => {
