@@ -1,0 +1,76 @@
+import type { LegendListRef } from "@legendapp/list/react-native"
+import { meanBy } from "es-toolkit/math"
+import { type ReactNode, type RefObject, useEffect } from "react"
+import { useReducedMotion } from "react-native-reanimated"
+
+import { containsMeasure } from "@/music/engraving/positions"
+import type { WrappedLayout } from "@/music/engraving/types"
+import type { PlayedMeasure } from "@/music/timeline/types"
+
+import { type Extent, getFollowOffset } from "./follow-scroll"
+import type { StaffCursor } from "./system-cursor"
+import { usePlayedMeasureIndex } from "./use-interval-index"
+
+interface CursorFollowerProps extends StaffCursor {
+  listRef: RefObject<LegendListRef | null>
+  layout: WrappedLayout
+  /** The list's current data. */
+  rows: ReturnType<WrappedLayout["getRows"]>
+  focusPartId: string | undefined
+}
+
+/** Returns the rows of the first of `upcomingMeasures` and of the system that is played next. */
+function findFollowedRows(
+  layout: WrappedLayout,
+  upcomingMeasures: readonly PlayedMeasure[]
+): { rowIndex: number; nextRowIndex: number } {
+  const [played] = upcomingMeasures
+  const initialRowIndex = layout.findRowIndex(played.measureIndex)
+  const row = layout.getRows()[initialRowIndex]
+  const next = upcomingMeasures.find(({ measureIndex }) => !containsMeasure(row, measureIndex))
+  // Finding the next row can resolve a section above the current one, which shifts its index.
+  const nextRowIndex = layout.findRowIndex((next ?? played).measureIndex)
+  return { rowIndex: layout.findRowIndex(played.measureIndex), nextRowIndex }
+}
+
+/** Scrolls the list at each barline, if the cursor's system or the next one is out of view. */
+export function CursorFollower({
+  listRef,
+  layout,
+  rows,
+  focusPartId,
+  timeline,
+  position,
+}: CursorFollowerProps): ReactNode {
+  const playedIndex = usePlayedMeasureIndex(position, timeline)
+  const isMotionReduced = useReducedMotion()
+
+  useEffect(() => {
+    const list = listRef.current
+    if (list === null || playedIndex === undefined) return
+    const { rowIndex, nextRowIndex } = findFollowedRows(
+      layout,
+      timeline.measures.slice(playedIndex)
+    )
+    // The effect runs again once the list has the rows that were just resolved.
+    if (layout.getRows() !== rows) return
+
+    const { scroll, scrollLength, positionAtIndex } = list.getState()
+    const getExtent = (index: number): Extent => ({
+      top: positionAtIndex(index),
+      height: layout.getSystem(rows[index]).height,
+    })
+    const { staves } = layout.getSystem(rows[rowIndex])
+    const ownStaves = staves.filter((staff) => staff.partId === focusPartId)
+    const viewOffset = getFollowOffset({
+      viewport: { top: scroll, height: scrollLength },
+      current: getExtent(rowIndex),
+      next: getExtent(nextRowIndex),
+      focusY: ownStaves.length > 0 ? meanBy(ownStaves, ({ y, height }) => y + height / 2) : 0,
+    })
+    if (viewOffset === undefined) return
+    void list.scrollToIndex({ index: rowIndex, viewOffset, animated: !isMotionReduced })
+  }, [listRef, layout, rows, focusPartId, timeline, playedIndex, isMotionReduced])
+
+  return null
+}

@@ -1,0 +1,40 @@
+import { useMemo, useState } from "react"
+import { type SharedValue, useAnimatedReaction } from "react-native-reanimated"
+import { scheduleOnRN } from "react-native-worklets"
+
+import { toNumber } from "@/music/notation/fraction"
+import { findIntervalIndex } from "@/music/timeline/interval-search"
+import type { Timeline } from "@/music/timeline/types"
+
+function findStartIndex(starts: readonly number[], value: number): number {
+  "worklet"
+  return findIntervalIndex(starts, (start) => start, value)
+}
+
+/**
+ * Returns the index of the last of the ascending `starts` that `value` has reached, or 0. The
+ * caller renders when that index changes, not on every frame. It is undefined on the first render.
+ */
+export function useIntervalIndex(
+  value: SharedValue<number>,
+  starts: readonly number[]
+): number | undefined {
+  const [intervalIndex, setIntervalIndex] = useState<number>()
+  useAnimatedReaction(
+    () => findStartIndex(starts, value.get()),
+    (index, previousIndex) => {
+      if (index !== previousIndex) scheduleOnRN(setIntervalIndex, index)
+    }
+  )
+  // The state lags one frame behind a change of `starts`.
+  return intervalIndex === undefined ? undefined : Math.min(intervalIndex, starts.length - 1)
+}
+
+/** Returns the index in `timeline.measures` of the measure at `position`. */
+export function usePlayedMeasureIndex(
+  position: SharedValue<number>,
+  { measures }: Timeline
+): number | undefined {
+  const starts = useMemo(() => measures.map((measure) => toNumber(measure.startBeats)), [measures])
+  return useIntervalIndex(position, starts)
+}

@@ -1,0 +1,31 @@
+import { useEffect, useState } from "react"
+import { useStore } from "zustand"
+
+import type { OutputType } from "@/services/audio-route"
+import { useServices } from "@/services/context"
+
+import { getSettingsStore, type Settings } from "./store"
+
+/**
+ * Returns how far drawing must lag the audio clock for a note to be seen when it is heard. Sound
+ * arrives `audioLatencyMs` after it is rendered, and a frame `visualLatencyMs` after it is drawn.
+ */
+export function getCursorDelayMs(
+  settings: Pick<Settings, "audioLatencyMs" | "visualLatencyMs">,
+  outputType: OutputType
+): number {
+  return (settings.audioLatencyMs[outputType] ?? 0) - settings.visualLatencyMs
+}
+
+/** `getCursorDelayMs` for the current audio output. */
+export function useCursorDelayMs(): number {
+  const services = useServices()
+  const [outputType, setOutputType] = useState<OutputType>("speaker")
+
+  useEffect(() => {
+    void services.audioRoute.getOutputType().then(setOutputType)
+    return services.audioRoute.subscribe(setOutputType)
+  }, [services])
+
+  return useStore(getSettingsStore(services), (settings) => getCursorDelayMs(settings, outputType))
+}
