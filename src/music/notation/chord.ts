@@ -70,6 +70,8 @@ export interface Note extends FingeringMarks {
   percussionKey?: number
   /** Present when the note is on another staff than its chord. */
   staffIndex?: number
+  /** Present when the transposition has changed since the start of the measure. */
+  transposeSemitones?: number
   /** As printed in the file. Some exporters print none, and leave it to `pitch` and the key. */
   accidental?: (typeof ACCIDENTALS)[number]
   hasAccidentalParentheses?: boolean

@@ -6,6 +6,9 @@ export interface Fraction {
 
 export const ZERO: Fraction = { num: 0, den: 1 }
 
+/** Far above any real rhythm. Rounding to it keeps sums of malformed durations finite. */
+const MAX_DENOMINATOR = 2 ** 26
+
 /** Reduces `num / den`. Both must be integers, and `den` must be positive. */
 export function createFraction(num: number, den = 1): Fraction {
   if (num === 0) return ZERO
@@ -15,6 +18,9 @@ export function createFraction(num: number, den = 1): Fraction {
     const nextRemainder = divisor % remainder
     divisor = remainder
     remainder = nextRemainder
+  }
+  if (den / divisor > MAX_DENOMINATOR) {
+    return createFraction(Math.round((num / den) * MAX_DENOMINATOR), MAX_DENOMINATOR)
   }
   return { num: num / divisor, den: den / divisor }
 }
@@ -38,6 +44,10 @@ export function compareFractions(left: Fraction, right: Fraction): number {
 
 export function getMaxFraction(left: Fraction, right: Fraction): Fraction {
   return compareFractions(left, right) >= 0 ? left : right
+}
+
+export function getMinFraction(left: Fraction, right: Fraction): Fraction {
+  return compareFractions(left, right) <= 0 ? left : right
 }
 
 export function toNumber(fraction: Fraction): number {

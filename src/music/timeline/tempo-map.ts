@@ -1,7 +1,5 @@
 import { findIntervalIndex } from "./interval-search"
 
-export const DEFAULT_TEMPO_BPM = 120
-
 const MS_PER_MINUTE = 60_000
 
 export interface TempoChange {

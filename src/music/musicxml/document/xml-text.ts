@@ -1,0 +1,65 @@
+import { TextDecoder } from "@exodus/bytes/encoding.js"
+import { getEncoding } from "encoding-sniffer/sniffer"
+
+import type { Checkpoint } from "../checkpoint"
+import { callWithErrorCode, ImportError } from "../import-error"
+
+const DECODE_STEP_BYTE_COUNT = 64 * 1024
+const SIGNATURE_BYTE_COUNT = 256
+
+/** Whether `bytes` start with a tag, in any encoding. */
+export function isXml(bytes: Uint8Array): boolean {
+  return createDecoder(bytes)
+    .decode(bytes.subarray(0, SIGNATURE_BYTE_COUNT))
+    .trimStart()
+    .startsWith("<")
+}
+
+/** Returns the text without its comments, so that a search for a tag finds only real ones. */
+export async function decodeXml(bytes: Uint8Array, checkpoint: Checkpoint): Promise<string> {
+  const decoder = createDecoder(bytes)
+  const pieces: string[] = []
+  for (let offset = 0; offset < bytes.length; offset += DECODE_STEP_BYTE_COUNT) {
+    pieces.push(
+      decoder.decode(bytes.subarray(offset, offset + DECODE_STEP_BYTE_COUNT), { stream: true })
+    )
+    await checkpoint()
+  }
+  return removeComments(pieces.join(""), checkpoint)
+}
+
+/** Returns the markup inside the first element called `name`, or "" when there is none. */
+export function findElementContent(xml: string, name: string): string {
+  const startIndex = xml.indexOf(`<${name}`)
+  const endIndex = xml.indexOf(`</${name}`)
+  return startIndex === -1 || endIndex === -1
+    ? ""
+    : xml.slice(xml.indexOf(">", startIndex) + 1, endIndex)
+}
+
+function createDecoder(bytes: Uint8Array): InstanceType<typeof TextDecoder> {
+  return callWithErrorCode(
+    "invalid_musicxml",
+    () => new TextDecoder(getEncoding(bytes, { defaultEncoding: "utf-8" }))
+  )
+}
+
+async function removeComments(xml: string, checkpoint: Checkpoint): Promise<string> {
+  const sectionPattern = /<!(--|\[CDATA\[)/g
+  const pieces: string[] = []
+  let pieceStartIndex = 0
+  await checkpoint()
+  for (let match = sectionPattern.exec(xml); match; match = sectionPattern.exec(xml)) {
+    const isComment = match[1] === "--"
+    const terminator = isComment ? "-->" : "]]>"
+    const endIndex = xml.indexOf(terminator, sectionPattern.lastIndex)
+    if (endIndex === -1) throw new ImportError("invalid_musicxml", `${match[0]} is not closed`)
+    sectionPattern.lastIndex = endIndex + terminator.length
+    if (isComment) {
+      pieces.push(xml.slice(pieceStartIndex, match.index))
+      pieceStartIndex = sectionPattern.lastIndex
+    }
+    await checkpoint()
+  }
+  return [...pieces, xml.slice(pieceStartIndex)].join("")
+}
