@@ -12,12 +12,14 @@ export interface Sample {
   /** Deviation of the audio from `key` at A4 = 440 Hz, which playback cancels. */
   tuningCents: number
   durationSec: number
+  /** The largest absolute amplitude, in (0, 1). */
+  peak: number
   /** Absent when the sound decays to silence within the file. */
   loop?: SampleLoop
 }
 
 export interface SampleSet {
-  /** Duration of the fade after a note's end. Absent when every note plays its whole file. */
+  /** Duration of the fade after a note's end. Absent for unpitched sets, which play whole files. */
   releaseSec?: number
   /** In ascending order of `key`. */
   samples: Sample[]

@@ -1,0 +1,41 @@
+import { getMaxFraction, toNumber, ZERO } from "@/music/notation/fraction"
+import { listCountInPulses, listPulses } from "@/music/timeline/pulses"
+import { findPlayedMeasure } from "@/music/timeline/timeline"
+import type { PlayedSpan, Pulse } from "@/music/timeline/types"
+import type { SampleManifests } from "@/services/sample-manifest"
+
+import type { Arrangement } from "./note-window"
+import { createPartTracks, createWoodblockTrack, type Track } from "./tracks"
+import type { PlaybackRequest, PlayOptions, TransportOptions } from "./transport-types"
+
+export function getSpan({ span, timeline }: PlaybackRequest): PlayedSpan {
+  return span ?? { startBeats: ZERO, endBeats: timeline.durationBeats }
+}
+
+export function createTracks(manifests: SampleManifests, options: TransportOptions): Track[] {
+  const partTracks = createPartTracks(
+    manifests,
+    options.parts,
+    toNumber(options.timeline.durationBeats)
+  )
+  if (options.hasBeatClicks !== true) return partTracks
+  return [createWoodblockTrack(manifests, listPulses(options.timeline)), ...partTracks]
+}
+
+export function resolveStart(
+  request: PlaybackRequest,
+  { startBeats, hasCountIn = false }: PlayOptions,
+  pausedBeats: number
+): Pick<Arrangement, "startBeats"> & { countInPulses: Pulse[] } {
+  const span = getSpan(request)
+  const beats = startBeats === undefined ? pausedBeats : toNumber(startBeats)
+  const isInSpan = beats >= toNumber(span.startBeats) && beats < toNumber(span.endBeats)
+  if (!hasCountIn) {
+    return { startBeats: isInSpan ? beats : toNumber(span.startBeats), countInPulses: [] }
+  }
+  const measureStart = findPlayedMeasure(request.timeline, beats).startBeats
+  const start = isInSpan
+    ? (startBeats ?? getMaxFraction(measureStart, span.startBeats))
+    : span.startBeats
+  return { startBeats: toNumber(start), countInPulses: listCountInPulses(request.timeline, start) }
+}
