@@ -4,6 +4,7 @@ export function findIntervalIndex<Interval>(
   getStart: (interval: Interval) => number,
   value: number
 ): number {
+  "worklet" // The staff cursor also calls this on the UI thread.
   let lowIndex = 0
   let highIndex = intervals.length - 1
   while (lowIndex < highIndex) {

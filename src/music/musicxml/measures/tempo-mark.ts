@@ -1,3 +1,5 @@
+import { round } from "es-toolkit/math"
+
 import { toNumber } from "../../notation/fraction"
 import type { TempoMark } from "../../notation/notation"
 import { getNoteValueBeats, NOTE_VALUES } from "../../notation/note-value"
@@ -27,8 +29,8 @@ export function readTempoMark(
 ): Omit<PartTempoMark, "offsetBeats"> | undefined {
   const metronomeElement = elements.find(({ name }) => name === "metronome")
   const metronome = metronomeElement && readMetronome(metronomeElement)
-  const soundBpm = validateBpm(parseDecimal(sound?.attributes.tempo))
-  const bpm = soundBpm ?? validateBpm(metronome && getMetronomeBpm(metronome))
+  const soundBpm = normalizeBpm(parseDecimal(sound?.attributes.tempo))
+  const bpm = soundBpm ?? normalizeBpm(metronome && getMetronomeBpm(metronome))
   if (bpm === undefined && metronome === undefined && !TEMPO_WORDS_PATTERN.test(text))
     return undefined
   return {
@@ -65,6 +67,7 @@ function parseDecimal(text: string | undefined): number | undefined {
   return parseNumber(text?.replace(",", "."))
 }
 
-function validateBpm(bpm: number | undefined): number | undefined {
-  return bpm !== undefined && bpm >= MIN_BPM && bpm <= MAX_BPM ? bpm : undefined
+/** Keeps two decimals: some exporters store tempo per second, and write 92 as 91.9998. */
+function normalizeBpm(bpm: number | undefined): number | undefined {
+  return bpm !== undefined && bpm >= MIN_BPM && bpm <= MAX_BPM ? round(bpm, 2) : undefined
 }
