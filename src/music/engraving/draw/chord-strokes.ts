@@ -1,0 +1,70 @@
+import { clamp } from "es-toolkit/math"
+
+import { createPolygon, type Point } from "../canvas/outline"
+import type { StaffCanvas } from "../canvas/staff-canvas"
+import { getGlyph } from "../fonts/glyphs"
+import { getFlagCount, getOuterHeadY } from "../plan/chords"
+import { ABOVE, BELOW } from "../units"
+import type { DrawnChord } from "./types"
+
+const STROKE_THICKNESS = 3.6
+const STROKE_SPACING = 6
+const BEAM_SPACING = 7.5
+const MAX_STROKE_COUNT = 5
+
+/** Draws parallel strokes, centred on the line from `start` to `end`. */
+function drawStrokes(canvas: StaffCanvas, start: Point, end: Point, strokeCount: number): void {
+  for (let index = 0; index < strokeCount; index++) {
+    const top = (index - (strokeCount - 1) / 2) * STROKE_SPACING - STROKE_THICKNESS / 2
+    const bottom = top + STROKE_THICKNESS
+    canvas.drawShape(
+      createPolygon([
+        { x: start.x, y: start.y + top },
+        { x: start.x, y: start.y + bottom },
+        { x: end.x, y: end.y + bottom },
+        { x: end.x, y: end.y + top },
+      ])
+    )
+  }
+}
+
+/** Returns the middle of the stem's free length, or of where a stem would be. */
+function getStrokeCentreY({ plan, stemTipY }: DrawnChord): number {
+  const { stemSide, hasStem, chord } = plan
+  const headEdgeY = getOuterHeadY(plan, stemSide) + stemSide * 5
+  if (!hasStem) return headEdgeY + stemSide * 15
+  return (headEdgeY + stemTipY - stemSide * getFlagCount(chord) * BEAM_SPACING) / 2
+}
+
+/** `staffChords` holds the second chord of a two-note tremolo. */
+export function drawTremolo(chord: DrawnChord, staffChords: readonly DrawnChord[]): void {
+  const { plan, canvas, stemX } = chord
+  const { tremolo } = plan.chord
+  if (tremolo === undefined || tremolo.type === "stop" || !plan.staff.hasRhythm) return
+  const strokeCount = clamp(tremolo.strokeCount, 1, MAX_STROKE_COUNT)
+  const y = plan.staff.isTab ? chord.stemTipY - plan.stemSide * 15 : getStrokeCentreY(chord)
+  const next =
+    tremolo.type === "start" &&
+    staffChords.find(
+      (other) =>
+        other.measure === chord.measure &&
+        other.plan.voiceId === plan.voiceId &&
+        other.plan.offsetBeats === plan.endBeats
+    )
+  if (!next) {
+    drawStrokes(canvas, { x: stemX - 6, y: y + 2 }, { x: stemX + 6, y: y - 2 }, strokeCount)
+    return
+  }
+  const inset = plan.hasStem ? 4 : 8
+  const end = { x: next.stemX - inset, y: getStrokeCentreY(next) }
+  drawStrokes(canvas, { x: stemX + inset, y }, end, strokeCount)
+}
+
+export function drawArpeggio({ plan, canvas, left }: DrawnChord): void {
+  if (!plan.chord.marks?.some((mark) => mark.kind === "arpeggiate")) return
+  const glyph = getGlyph("wiggleArpeggiatoUp")
+  const topY = getOuterHeadY(plan, ABOVE) - 3
+  for (let y = getOuterHeadY(plan, BELOW) + 7; y > topY; y -= glyph.advance) {
+    canvas.drawOutline(glyph, left - plan.shiftX - 3, y)
+  }
+}

@@ -1,0 +1,97 @@
+import { groupBy } from "es-toolkit/array"
+import { meanBy, sumBy } from "es-toolkit/math"
+
+import { ABOVE, BELOW, getOppositeSide, MIDDLE_LINE_Y, type Side } from "../units"
+import { isCrossStaff } from "./beams"
+import { getOuterHeadY, isRest } from "./chords"
+import type { ChordPlan, StaffPlan } from "./types"
+
+function getWrittenStemSide({ chord, hasStem }: ChordPlan): Side | undefined {
+  if (!hasStem || chord.stem === undefined) return undefined
+  return chord.stem === "up" ? ABOVE : BELOW
+}
+
+/** Returns the side that most written stems of `voice` point to. */
+function findPrevailingSide(voice: readonly ChordPlan[]): Side | undefined {
+  const balance = sumBy(voice, (plan) => getWrittenStemSide(plan) ?? 0)
+  if (balance === 0) return undefined
+  return balance < 0 ? ABOVE : BELOW
+}
+
+/** Decides by the voice's stems, then by those of `other`, then by pitch, then by file order. */
+function chooseVoiceSide(voice: ChordPlan[], other: ChordPlan[], isFirst: boolean): Side {
+  const ownSide = findPrevailingSide(voice)
+  if (ownSide !== undefined) return ownSide
+  const otherSide = findPrevailingSide(other)
+  if (otherSide !== undefined) return getOppositeSide(otherSide)
+  const [ownY, otherY] = [voice, other].map((chords) =>
+    meanBy(
+      chords.flatMap((plan) => plan.heads),
+      (head) => head.y
+    )
+  )
+  // A voice of rests has a NaN mean, which fails both comparisons.
+  if (ownY < otherY) return ABOVE
+  if (ownY > otherY) return BELOW
+  return isFirst ? ABOVE : BELOW
+}
+
+/** Sets `voiceSide` on the chords during which another voice is present on the staff. */
+export function assignVoiceSides({ chords }: StaffPlan): void {
+  if (chords.every((plan) => plan.voiceId === chords[0].voiceId)) return
+  const voices = Object.values(groupBy(chords, (plan) => `voice ${plan.voiceId}`))
+  voices.forEach((voice, voiceIndex) => {
+    voices.forEach((other, otherIndex) => {
+      if (other === voice) return
+      const side = chooseVoiceSide(voice, other, voiceIndex < otherIndex)
+      const startBeats = other[0].offsetBeats
+      const { endBeats } = other[other.length - 1]
+      for (const plan of voice) {
+        if (plan.offsetBeats < endBeats && plan.endBeats > startBeats) {
+          plan.voiceSide ??= getWrittenStemSide(plan) ?? side
+        }
+      }
+    })
+  })
+}
+
+/** The head furthest from the middle line decides, and the stem points towards that line. */
+function chooseStemSide(group: readonly ChordPlan[]): Side {
+  if (group[0].staff.isTab) return group.find((plan) => plan.voiceSide)?.voiceSide ?? BELOW
+  let voiceSide: Side | undefined
+  let topY = Infinity
+  let bottomY = -Infinity
+  for (const plan of group) {
+    if (isRest(plan)) continue
+    const writtenSide = getWrittenStemSide(plan)
+    if (writtenSide !== undefined) return writtenSide
+    voiceSide ??= plan.voiceSide
+    topY = Math.min(topY, getOuterHeadY(plan, ABOVE))
+    bottomY = Math.max(bottomY, getOuterHeadY(plan, BELOW))
+  }
+  if (voiceSide !== undefined) return voiceSide
+  if (group[0].chord.grace || group[0].staff.staff.lineCount === 1) return ABOVE
+  return (topY + bottomY) / 2 > MIDDLE_LINE_Y ? ABOVE : BELOW
+}
+
+function assignBeamStemSides(beam: readonly ChordPlan[]): void {
+  if (!isCrossStaff(beam)) {
+    const side = chooseStemSide(beam)
+    for (const plan of beam) plan.stemSide = side
+    return
+  }
+  const topStaffIndex = Math.min(...beam.map((plan) => plan.staff.indexInPart))
+  const firstSide = getWrittenStemSide(beam[0])
+  const isUniform = beam.every((plan) => isRest(plan) || getWrittenStemSide(plan) === firstSide)
+  for (const plan of beam) {
+    const inwardSide = plan.staff.indexInPart === topStaffIndex ? BELOW : ABOVE
+    plan.stemSide = isUniform && firstSide !== undefined ? firstSide : inwardSide
+  }
+}
+
+export function assignStemSides(voice: readonly ChordPlan[]): void {
+  for (const plan of voice) {
+    if (plan.beam?.[0] === plan) assignBeamStemSides(plan.beam)
+    else if (plan.beam === undefined && !isRest(plan)) plan.stemSide = chooseStemSide([plan])
+  }
+}

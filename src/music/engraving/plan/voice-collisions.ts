@@ -1,0 +1,112 @@
+import { ABOVE, BELOW, getOuterY, MIDDLE_LINE_Y, STAFF_SPACE, type Side } from "../units"
+import { getFlagCount, getHeadWidth, getOuterHeadY, isRest } from "./chords"
+import { getDisplayedPitchY } from "./heads"
+import { getStaffHeight } from "./staff-geometry"
+import type { ChordPlan, StaffPlan } from "./types"
+
+const REST_CLEARANCE = 3
+const HALF_HEAD_HEIGHT = STAFF_SPACE / 2
+
+function isWholeRest(plan: ChordPlan): boolean {
+  return plan.isCentred || plan.chord.value === "whole"
+}
+
+/** Returns how far the rest's glyph extends from `restY` towards `side`. */
+function getRestReach(rest: ChordPlan, side: Side): number {
+  if (isWholeRest(rest)) return side === ABOVE ? 0 : 6
+  if (rest.chord.value === "half") return side === ABOVE ? 6 : 0
+  const flagCount = getFlagCount(rest.chord)
+  if (flagCount === 0) return 15
+  return side === ABOVE
+    ? 7 + Math.floor((flagCount - 1) / 2) * STAFF_SPACE
+    : (1 + Math.floor(flagCount / 2)) * STAFF_SPACE
+}
+
+function getRestY(rest: ChordPlan, staff: StaffPlan): number {
+  const { voiceSide, chord, offsetBeats, endBeats } = rest
+  const centreY = staff.isTab ? getStaffHeight(staff.staff) / 2 : MIDDLE_LINE_Y
+  const defaultY = isWholeRest(rest) && staff.staff.lineCount > 1 ? centreY - STAFF_SPACE : centreY
+  if (voiceSide === undefined) {
+    const hasPosition = chord.restPosition !== undefined && !staff.isTab && !rest.isCentred
+    return hasPosition && chord.restPosition
+      ? getDisplayedPitchY(chord.restPosition, staff, offsetBeats)
+      : defaultY
+  }
+  const others = staff.chords.filter(
+    (other) => other !== rest && other.offsetBeats < endBeats && other.endBeats > offsetBeats
+  )
+  // Equal rests of all voices coincide, and so read as one.
+  const isShared = others.every(
+    (other) =>
+      isRest(other) &&
+      other.offsetBeats === offsetBeats &&
+      other.endBeats === endBeats &&
+      other.isCentred === rest.isCentred
+  )
+  if (isShared) return defaultY
+  const reach = getRestReach(rest, voiceSide === ABOVE ? BELOW : ABOVE) + REST_CLEARANCE
+  let y = defaultY + voiceSide * STAFF_SPACE
+  for (const other of others) {
+    if (other.offsetBeats > offsetBeats && !rest.isCentred) continue
+    const edgeY = isRest(other)
+      ? centreY
+      : getOuterHeadY(other, voiceSide) + voiceSide * HALF_HEAD_HEIGHT
+    y = getOuterY(voiceSide, y, edgeY + voiceSide * reach)
+  }
+  return voiceSide * Math.ceil((voiceSide * y) / STAFF_SPACE) * STAFF_SPACE
+}
+
+export function positionRests(staff: StaffPlan): void {
+  for (const plan of staff.chords) if (isRest(plan)) plan.restY = getRestY(plan, staff)
+}
+
+function getHeadStyle({ chord, scale }: ChordPlan): string {
+  const isFilled = chord.value === "quarter" || getFlagCount(chord) > 0
+  return [isFilled ? "filled" : chord.value, chord.dotCount, scale].join()
+}
+
+/** Returns how far right of `placed` the simultaneous chord `plan` has to be. */
+function getRequiredShift(placed: ChordPlan, plan: ChordPlan): number {
+  const headWidth = getHeadWidth(placed)
+  const gap = getOuterHeadY(plan, ABOVE) - getOuterHeadY(placed, BELOW)
+  if (gap >= STAFF_SPACE) return 0
+  const canShareHead =
+    (placed.hasStem || plan.hasStem) && getHeadStyle(placed) === getHeadStyle(plan)
+  if (gap === 0 && canShareHead) return 0
+  const isSecond = gap > 0 && placed.stemSide !== plan.stemSide && placed.hasStem && plan.hasStem
+  return isSecond ? headWidth - 1.3 : headWidth + 2
+}
+
+function separateChords(chords: ChordPlan[]): void {
+  chords.sort(
+    (first, second) => first.stemSide - second.stemSide || first.heads[0].y - second.heads[0].y
+  )
+  chords.forEach((plan, index) => {
+    for (const placed of chords.slice(0, index)) {
+      const shift = getRequiredShift(placed, plan)
+      if (shift > 0 && plan.shiftX + getHeadWidth(plan) - 2 > placed.shiftX) {
+        plan.shiftX = Math.max(plan.shiftX, placed.shiftX + shift)
+      }
+    }
+  })
+}
+
+/** Splits `chords`, which are in time order, into those that share a column. */
+export function groupSimultaneousChords(chords: readonly ChordPlan[]): ChordPlan[][] {
+  const groups: ChordPlan[][] = []
+  let previous: ChordPlan | undefined
+  for (const plan of chords) {
+    if (previous?.offsetBeats === plan.offsetBeats && previous.graceOrder === plan.graceOrder) {
+      groups[groups.length - 1].push(plan)
+    } else groups.push([plan])
+    previous = plan
+  }
+  return groups
+}
+
+/** Sets `shiftX` where the heads of two voices would collide or cross. */
+export function separateVoices(staff: StaffPlan): void {
+  if (staff.isTab) return
+  const chords = staff.chords.filter((plan) => plan.voiceSide !== undefined && !isRest(plan))
+  for (const group of groupSimultaneousChords(chords)) if (group.length > 1) separateChords(group)
+}
