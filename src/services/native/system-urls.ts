@@ -1,4 +1,13 @@
-/** Returns the path of the Import screen for the files behind `url`. */
+// The URLs that the system opens the app with. The scheme is declared in app.config.ts.
+
+/** expo-sharing reports every Android share as this URL and holds the files itself. */
+export const SHARE_URL = "sordino://expo-sharing"
+
+/** The prefix of the URLs with which iOS Shortcuts returns to the app. */
+export const SHORTCUT_CALLBACK_URL = "sordino://shortcut-callback"
+
+/** Returns the path of the Import screen, whose `url` parameter then equals `url`. */
 export function getImportPath(url: string): string {
-  return `/import?url=${encodeURIComponent(url)}`
+  // expo-router decodes a parameter twice: when it parses the path and in useLocalSearchParams.
+  return `/import?url=${encodeURIComponent(encodeURIComponent(url))}`
 }

@@ -1,0 +1,1 @@
+export { redirectSystemPath } from "@/services/native/redirect-system-path"
