@@ -1,7 +1,9 @@
 import "@expo/metro-runtime"
+import { isPanelWindow, startPanel } from "./panel/start-panel"
 import { startApp } from "./start-app"
 
 import "./browser-fixes.css"
 import "./safe-area.css"
 
-void startApp()
+if (isPanelWindow()) startPanel()
+else void startApp()

@@ -3,12 +3,13 @@ import { View } from "react-native"
 
 import { AppRoot } from "@/app-root"
 
-import { createPreviewController, runLaunchActions } from "./controller"
+import { completeReinstall, createPreviewController, runLaunchActions } from "./controller"
 import { createPreviewServices } from "./services/services"
 import { createPreviewStore } from "./store"
 
 /** Starts the app in this window, with browser stand-ins as its services. */
 export async function startApp(): Promise<void> {
+  completeReinstall()
   const store = createPreviewStore()
   const services = createPreviewServices(store)
   window.preview = createPreviewController(store, services)

@@ -5,15 +5,6 @@ import type { PreviewStore } from "../store"
 
 /** Uses the phone's WebSocket client. An empty `ensembleUrl` simulates a build with no server. */
 export function createPreviewEnsembleSocket(store: PreviewStore): EnsembleSocket {
-  function createCurrentSocket(): EnsembleSocket {
-    const { ensembleUrl = getDevelopmentServerUrl(location.hostname) } = store.getState().switches
-    return createEnsembleSocket(ensembleUrl === "" ? undefined : ensembleUrl)
-  }
-
-  return {
-    get isConfigured() {
-      return createCurrentSocket().isConfigured
-    },
-    openConnection: (handlers) => createCurrentSocket().openConnection(handlers),
-  }
+  const { ensembleUrl = getDevelopmentServerUrl(location.hostname) } = store.getState().switches
+  return createEnsembleSocket(ensembleUrl === "" ? undefined : ensembleUrl)
 }

@@ -1,10 +1,14 @@
-import { createStore, delMany, get, keys, set } from "idb-keyval"
+import { clear, createStore, delMany, get, keys, set } from "idb-keyval"
 
 import type { FileStorage } from "@/services/file-storage"
 import { filterDescendantPaths, listChildNames } from "@dev/fakes/file-paths"
 
+export interface PreviewFileStorage extends FileStorage {
+  deleteAllFiles: () => Promise<void>
+}
+
 /** Stores each file's bytes in IndexedDB under its path. */
-export function createPreviewFileStorage(): FileStorage {
+export function createPreviewFileStorage(): PreviewFileStorage {
   const database = createStore("sordino-preview", "files")
 
   return {
@@ -20,5 +24,6 @@ export function createPreviewFileStorage(): FileStorage {
     listDirectory: async (path) => listChildNames(await keys<string>(database), path),
     deleteDirectory: async (path) =>
       delMany(filterDescendantPaths(await keys<string>(database), path), database),
+    deleteAllFiles: () => clear(database),
   }
 }

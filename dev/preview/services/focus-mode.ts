@@ -32,9 +32,7 @@ export function createPreviewFocusMode(store: PreviewStore): FocusMode {
   setEndTime(Number(sessionStorage.getItem(END_TIME_KEY)))
 
   return {
-    get platform() {
-      return store.getState().switches.platform
-    },
+    platform: store.getState().switches.platform,
     fireStartTrigger: (durationMin) => fireTrigger(Date.now() + durationMin * MS_PER_MINUTE),
     fireStopTrigger: () => fireTrigger(0),
     openSystemScreen: async (screen) => store.setState({ lastSystemScreen: screen }),

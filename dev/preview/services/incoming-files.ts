@@ -3,6 +3,8 @@ import { nanoid } from "nanoid/non-secure"
 
 import type { IncomingFile, IncomingFiles } from "@/services/incoming-files"
 
+import { openFileDialog } from "../file-dialog"
+
 export interface PreviewIncomingFiles extends IncomingFiles {
   /** Holds `files` as a pending share and returns the URL that `receiveFiles` resolves once. */
   stageShare: (files: File[]) => string
@@ -12,26 +14,10 @@ function wrapFile(file: File): IncomingFile {
   return {
     name: file.name,
     sizeBytes: file.size,
+    // A file from the panel belongs to another window, whose buffers fail `instanceof` checks here.
     readBytes: async (maxByteCount) =>
-      new Uint8Array(await file.slice(0, maxByteCount).arrayBuffer()),
+      new Uint8Array(await new Blob([file.slice(0, maxByteCount)]).arrayBuffer()),
   }
-}
-
-function openFileDialog(): Promise<File[]> {
-  return new Promise((resolve) => {
-    const input = document.createElement("input")
-    const handleClose = (): void => {
-      resolve([...(input.files ?? [])])
-      input.remove()
-    }
-    input.type = "file"
-    input.multiple = true
-    input.hidden = true
-    input.addEventListener("change", handleClose)
-    input.addEventListener("cancel", handleClose)
-    document.body.append(input)
-    input.click()
-  })
 }
 
 export function createPreviewIncomingFiles(): PreviewIncomingFiles {

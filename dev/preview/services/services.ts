@@ -2,13 +2,13 @@ import { createSystemClock } from "@/services/clock"
 import type { Services } from "@/services/services"
 
 import type { PreviewStore } from "../store"
-import { createPreviewAppLifecycle } from "./app-lifecycle"
+import { createPreviewAppLifecycle, type PreviewAppLifecycle } from "./app-lifecycle"
 import { type BrowserAudioOutput, createBrowserAudioOutput } from "./audio-output"
 import { createPreviewAudioRoute } from "./audio-route"
 import { createPreviewCardSharing } from "./card-sharing"
 import { createPreviewDevice } from "./device"
 import { createPreviewEnsembleSocket } from "./ensemble-socket"
-import { createPreviewFileStorage } from "./file-storage"
+import { createPreviewFileStorage, type PreviewFileStorage } from "./file-storage"
 import { createPreviewFocusMode } from "./focus-mode"
 import { createPreviewIncomingFiles, type PreviewIncomingFiles } from "./incoming-files"
 import { createPreviewKeyValueStorage } from "./key-value-storage"
@@ -17,7 +17,9 @@ import { createPreviewMicrophone } from "./microphone"
 import { createPreviewQrScanner } from "./qr-scanner"
 
 export interface PreviewServices extends Services {
+  appLifecycle: PreviewAppLifecycle
   audioOutput: BrowserAudioOutput
+  fileStorage: PreviewFileStorage
   incomingFiles: PreviewIncomingFiles
 }
 

@@ -1,0 +1,30 @@
+import { concurrently } from "concurrently"
+import { retry } from "es-toolkit/function"
+
+const PREVIEW_PORT = process.env.PREVIEW_PORT ?? "8090"
+const METRO_PORT = process.env.RCT_METRO_PORT ?? "8081"
+const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`
+const POLL_INTERVAL_MS = 500
+
+/** Expo then needs no network or account, and starts neither Bonjour nor standalone DevTools. */
+const EXPO_ENVIRONMENT = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_HEADLESS: "1" }
+
+const PROCESSES = [
+  {
+    name: "preview",
+    command: `expo start --port ${PREVIEW_PORT} dev/preview`,
+    env: EXPO_ENVIRONMENT,
+  },
+  { name: "phone", command: `expo start --dev-client --port ${METRO_PORT}`, env: EXPO_ENVIRONMENT },
+]
+
+async function printAddressWhenReady(): Promise<void> {
+  await retry(() => fetch(PREVIEW_URL), { delay: POLL_INTERVAL_MS })
+  console.log(`\nSordino is running. Open ${PREVIEW_URL} (the first load compiles the app).\n`)
+}
+
+concurrently(PROCESSES, { prefixColors: "auto", killOthersOn: ["failure", "success"] }).result.then(
+  () => process.exit(0),
+  () => process.exit(1)
+)
+void printAddressWhenReady()
