@@ -1,5 +1,6 @@
 import { Uniwind } from "uniwind"
 
+import { deleteOrphanFiles } from "@/modules/scores/repository"
 import { getSettingsStore } from "@/modules/settings/store"
 import { getTunerSettingsStore } from "@/modules/settings/tuner-settings"
 import type { Services } from "@/services/services"
@@ -19,4 +20,5 @@ export async function startApp(services: Services): Promise<void> {
     getTunerSettingsStore(services).loadValues(),
   ])
   followAppearanceSetting(services)
+  void deleteOrphanFiles(services)
 }

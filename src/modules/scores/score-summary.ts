@@ -1,0 +1,42 @@
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays"
+import { isSameYear } from "date-fns/isSameYear"
+import type { TFunction } from "i18next"
+
+import type { Formatters } from "@/localization/formatters"
+
+import { getPartName } from "./part-name"
+import type { PartChoice } from "./score"
+
+const MAX_LISTED_PART_COUNT = 2
+
+export const DETAIL_SEPARATOR = " · "
+
+/** Names the first kept parts and counts the others: "Violin 1, Violin 2 +2". */
+export function formatKeptParts(parts: readonly PartChoice[], t: TFunction): string {
+  const keptParts = parts.filter((part) => part.selected)
+  const names = keptParts
+    .slice(0, MAX_LISTED_PART_COUNT)
+    .map((part) => getPartName(part, t))
+    .join(t("scores.listSeparator"))
+  const otherCount = keptParts.length - MAX_LISTED_PART_COUNT
+  return otherCount > 0 ? t("scores.moreParts", { names, otherCount }) : names
+}
+
+export function formatTempo(bpm: number, t: TFunction): string {
+  return t("units.bpm", { bpm: Math.round(bpm) })
+}
+
+export function formatLastPlayed(
+  lastPlayedAt: string | undefined,
+  nowEpochMs: number,
+  t: TFunction,
+  { formatDate }: Formatters
+): string {
+  if (lastPlayedAt === undefined) return t("scores.played.never")
+  const date = new Date(lastPlayedAt)
+  const elapsedDayCount = differenceInCalendarDays(nowEpochMs, date)
+  if (elapsedDayCount === 0) return t("scores.played.today")
+  if (elapsedDayCount === 1) return t("scores.played.yesterday")
+  const style = isSameYear(nowEpochMs, date) ? "dayAndMonth" : "date"
+  return t("scores.played.onDate", { date: formatDate(date, style) })
+}

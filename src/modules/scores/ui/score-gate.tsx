@@ -1,0 +1,66 @@
+import FileCorruptIcon from "@hugeicons/core-free-icons/FileCorruptIcon"
+import { router } from "expo-router"
+import { Fragment, type ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+
+import { Button } from "@/components/ui/button"
+import { EmptyState } from "@/components/ui/empty-state"
+import { StackHeader } from "@/components/ui/header"
+import { LoadingState } from "@/components/ui/loading-state"
+import { Screen } from "@/components/ui/screen"
+
+import { getActivePart, getKeptParts, type Score, type ScorePart } from "../score"
+import type { ScoreMusic } from "../score-music"
+import { useScoreMusic } from "../use-score-music"
+import { ScoreRecordGate } from "./score-record-gate"
+
+export interface OpenedScore {
+  score: Score
+  /** The kept part that the user plays. */
+  activePart: ScorePart
+  /** Keeps its identity when the tempo, the title, the active part or the like changes. */
+  music: ScoreMusic
+}
+
+interface ScoreGateProps {
+  children: (openedScore: OpenedScore) => ReactNode
+}
+
+function MusicGate({ score, children }: ScoreGateProps & { score: Score }): ReactNode {
+  const { t } = useTranslation()
+  const { data: music, isError } = useScoreMusic(score)
+
+  if (music !== undefined) {
+    // The key discards screen state that refers to another score, or to a part that is not kept.
+    const key = [score.id, ...getKeptParts(score).map((part) => part.id)].join()
+    const activePart = getActivePart(score)
+    return <Fragment key={key}>{children({ score, activePart, music })}</Fragment>
+  }
+
+  return (
+    <Screen>
+      <StackHeader title={score.title} />
+      {isError ? (
+        <EmptyState
+          icon={FileCorruptIcon}
+          title={t("scores.damaged.title")}
+          message={t("scores.damaged.message")}
+        >
+          <Button label={t("scores.goToScores")} onPress={() => router.dismissTo("/scores")} />
+        </EmptyState>
+      ) : (
+        <LoadingState />
+      )}
+    </Screen>
+  )
+}
+
+/**
+ * Opens the score that the `scoreId` route parameter names. Until it can render `children`, it
+ * fills the screen with the loading, deleted or damaged state.
+ */
+export function ScoreGate({ children }: ScoreGateProps): ReactNode {
+  return (
+    <ScoreRecordGate>{(score) => <MusicGate score={score}>{children}</MusicGate>}</ScoreRecordGate>
+  )
+}
