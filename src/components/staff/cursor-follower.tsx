@@ -1,6 +1,5 @@
-import type { LegendListRef } from "@legendapp/list/react-native"
 import { meanBy } from "es-toolkit/math"
-import { type ReactNode, type RefObject, useEffect } from "react"
+import { type ReactNode, useEffect } from "react"
 import { useReducedMotion } from "react-native-reanimated"
 
 import { containsMeasure } from "@/music/engraving/positions"
@@ -10,12 +9,9 @@ import type { PlayedMeasure } from "@/music/timeline/types"
 import { type Extent, getFollowOffset } from "./follow-scroll"
 import type { StaffCursor } from "./system-cursor"
 import { usePlayedMeasureIndex } from "./use-interval-index"
+import type { SystemListState } from "./use-reveal-measure"
 
-interface CursorFollowerProps extends StaffCursor {
-  listRef: RefObject<LegendListRef | null>
-  layout: WrappedLayout
-  /** The list's current data. */
-  rows: ReturnType<WrappedLayout["getRows"]>
+interface CursorFollowerProps extends StaffCursor, SystemListState {
   focusPartId: string | undefined
 }
 

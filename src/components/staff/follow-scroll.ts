@@ -16,9 +16,18 @@ interface FollowGeometry {
   focusY: number
 }
 
+/** Scroll offsets are rounded to pixels. */
+const TOLERANCE = 1
+
+function isInView({ top, height }: Extent, viewport: Extent): boolean {
+  return (
+    top >= viewport.top - TOLERANCE && top + height <= viewport.top + viewport.height + TOLERANCE
+  )
+}
+
 /**
  * Returns where the top of the current system belongs, from the top of the viewport, or undefined
- * when it and the next system are both in view. The page therefore moves as rarely as possible.
+ * when scrolling would show no more of it and the next system, so the page moves rarely.
  */
 export function getFollowOffset({
   viewport,
@@ -30,7 +39,8 @@ export function getFollowOffset({
     return clamp(viewport.height / 2 - focusY, viewport.height - current.height, 0)
   }
   const top = Math.min(current.top, next.top)
-  const bottom = Math.max(current.top + current.height, next.top + next.height)
-  if (top >= viewport.top && bottom <= viewport.top + viewport.height) return undefined
-  return bottom - top <= viewport.height ? current.top - top : 0
+  const height = Math.max(current.top + current.height, next.top + next.height) - top
+  if (isInView({ top, height }, viewport)) return undefined
+  if (height <= viewport.height) return current.top - top
+  return next.top < current.top && isInView(current, viewport) ? undefined : 0
 }

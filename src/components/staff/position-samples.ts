@@ -35,12 +35,14 @@ export function samplePositions(
   timeMs: number,
   previous?: PositionSamples
 ): PositionSamples {
-  const errorBeats = previous ? interpolatePosition(previous, timeMs) - getBeats(0) : 0
+  const aheadTimesMs = range(0, LOOKAHEAD_MS + 1, SAMPLE_INTERVAL_MS)
+  const clockBeats = aheadTimesMs.map((aheadMs) => getBeats(-aheadMs))
+  const errorBeats = previous ? interpolatePosition(previous, timeMs) - clockBeats[0] : 0
   const jitterBeats = Math.abs(errorBeats) <= MAX_JITTER_BEATS ? errorBeats : 0
-  return {
-    startTimeMs: timeMs,
-    beats: range(0, LOOKAHEAD_MS + 1, SAMPLE_INTERVAL_MS).map(
-      (aheadMs) => getBeats(-aheadMs) + jitterBeats * Math.max(0, 1 - aheadMs / JITTER_DECAY_MS)
-    ),
-  }
+  const beats = clockBeats.map((sample, index) => {
+    const hasLoopWrapped = sample < clockBeats[0]
+    const jitterRatio = hasLoopWrapped ? 0 : Math.max(0, 1 - aheadTimesMs[index] / JITTER_DECAY_MS)
+    return sample + jitterBeats * jitterRatio
+  })
+  return { startTimeMs: timeMs, beats }
 }

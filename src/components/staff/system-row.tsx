@@ -11,7 +11,7 @@ export interface RowOptions {
   score: ScoreSource
   /** Shows a cursor and scrolls with it. */
   cursor?: StaffCursor
-  /** The measures to tint. It requires `onMeasurePress`. */
+  /** The measures to tint, which requires `onMeasurePress`. A new start is scrolled into view. */
   selection?: MeasureRange
   /** Receives one measure, or all the measures of a multi-measure rest. */
   onMeasurePress?: (measures: MeasureRange) => void
@@ -38,7 +38,7 @@ export function EngravedRow({
 }: RowProps & RowOptions): ReactNode {
   const system = layout.getSystem(row)
   return (
-    <View className="self-center">
+    <View className="mx-auto" style={{ width: system.width }}>
       {onMeasurePress &&
         system.measures.map((measure) => {
           const { firstMeasureIndex, lastMeasureIndex } = measure

@@ -1,5 +1,5 @@
 import { LegendList, type LegendListRef } from "@legendapp/list/react-native"
-import { type ReactNode, useRef, useState, useSyncExternalStore } from "react"
+import { type ReactNode, useEffect, useRef, useState, useSyncExternalStore } from "react"
 
 import { containsMeasure } from "@/music/engraving/positions"
 import type { SystemRow } from "@/music/engraving/types"
@@ -8,6 +8,7 @@ import { createWrappedLayout } from "@/music/engraving/wrapped-layout"
 import { CursorFollower } from "./cursor-follower"
 import { StaffViewport } from "./staff-viewport"
 import { EngravedRow, PendingRow, type RowOptions } from "./system-row"
+import { useRevealMeasure } from "./use-reveal-measure"
 
 const SIDE_MARGIN = 12
 const BOTTOM_MARGIN = 24
@@ -19,12 +20,12 @@ interface WrappedStaffProps extends RowOptions {
   focusPartId?: string
   /** A factor on the default staff size. */
   scale: number
-  /** The measure whose system is at the top at first. */
-  initialMeasureIndex?: number
 }
 
 interface SystemListProps extends WrappedStaffProps {
   width: number
+  /** The measure whose system is at the top at first. */
+  initialMeasureIndex: number
   onTopRowChange: (row: SystemRow) => void
 }
 
@@ -34,16 +35,17 @@ function SystemList({
   focusPartId,
   width,
   scale,
-  initialMeasureIndex = 0,
+  initialMeasureIndex,
   onTopRowChange,
   ...rowOptions
 }: SystemListProps): ReactNode {
-  const { score, cursor } = rowOptions
+  const { score, cursor, selection } = rowOptions
   const listRef = useRef<LegendListRef>(null)
   const [layout] = useState(() => createWrappedLayout(score, { partIds, width, scale }))
   const [initialRowIndex] = useState(() => layout.findRowIndex(initialMeasureIndex))
   const [isReady, setIsReady] = useState(false)
   const rows = useSyncExternalStore(layout.subscribe, layout.getRows)
+  useRevealMeasure({ listRef, layout, rows }, selection?.firstMeasureIndex)
 
   return (
     <>
@@ -89,8 +91,8 @@ function SystemList({
  * A score in systems that wrap to the width and are engraved as they come into view. It fills its
  * parent, and a reflow keeps the top measure in place. Give it a new `key` for another score.
  */
-export function WrappedStaff({ initialMeasureIndex = 0, ...props }: WrappedStaffProps): ReactNode {
-  const [topMeasureIndex, setTopMeasureIndex] = useState(initialMeasureIndex)
+export function WrappedStaff(props: WrappedStaffProps): ReactNode {
+  const [topMeasureIndex, setTopMeasureIndex] = useState(props.selection?.firstMeasureIndex ?? 0)
 
   // Keeping a measure that is still in the top row stops repeated reflows from drifting backwards.
   function updateTopMeasure(row: SystemRow): void {

@@ -1,0 +1,1 @@
+export { ScoreDetailScreen as default } from "@/modules/score-detail/ui/score-detail-screen"

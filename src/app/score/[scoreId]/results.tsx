@@ -1,0 +1,1 @@
+export { PastResultsScreen as default } from "@/modules/score-detail/ui/past-results-screen"

@@ -1,0 +1,30 @@
+import type { PropsWithChildren, ReactNode } from "react"
+import { ScrollView, View } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+
+const MIN_BOTTOM_PADDING = 8
+
+interface ControlPanelProps extends PropsWithChildren {
+  /** Stays in view when large text makes the rest scroll. */
+  footer: ReactNode
+}
+
+/** The controls below the staff. They take space from the music rather than cover it. */
+export function ControlPanel({ footer, children }: ControlPanelProps): ReactNode {
+  const insets = useSafeAreaInsets()
+  return (
+    <View
+      className="-mx-px max-h-[60%] rounded-t-3xl border border-b-0 border-border bg-surface"
+      style={{ paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_PADDING) }}
+    >
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="w-full max-w-[760px] self-center px-4 pt-1.5"
+      >
+        {children}
+      </ScrollView>
+      <View className="w-full max-w-[760px] self-center px-4 pt-1">{footer}</View>
+    </View>
+  )
+}

@@ -1,0 +1,101 @@
+import GuitarIcon from "@hugeicons/core-free-icons/GuitarIcon"
+import PlayIcon from "@hugeicons/core-free-icons/PlayIcon"
+import UserGroupIcon from "@hugeicons/core-free-icons/UserGroupIcon"
+import VolumeHighIcon from "@hugeicons/core-free-icons/VolumeHighIcon"
+import { router } from "expo-router"
+import type { TFunction } from "i18next"
+import type { ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import { Button } from "@/components/ui/button"
+import { Icon, type IconData } from "@/components/ui/icon"
+import { IconButton } from "@/components/ui/icon-button"
+import { Text } from "@/components/ui/text"
+import { Touchable } from "@/components/ui/touchable"
+import type { ScoreMeasure } from "@/music/notation/notation"
+
+import { getPlayedMeasureNumbers, type MeasureSelection } from "../selection"
+
+interface Action {
+  icon: IconData
+  label: string
+  onPress: () => void
+}
+
+interface ScoreActionsProps {
+  scoreId: string
+  measures: readonly ScoreMeasure[]
+  selection: MeasureSelection
+  /** Omits the captions, for the header in landscape. */
+  isCompact: boolean
+  onListen: () => void
+}
+
+function getPlayLabel(t: TFunction, { selection, measures }: ScoreActionsProps): string {
+  const numbers = getPlayedMeasureNumbers(selection, measures)
+  const isWholeRun = selection.startMeasureIndex === 0 && selection.endMeasureIndex === undefined
+  if (numbers === undefined || isWholeRun) return t("scoreDetail.play")
+  const isSingleMeasure = numbers.first === numbers.last
+  return t(isSingleMeasure ? "scoreDetail.practiseBar" : "scoreDetail.practiseBars", numbers)
+}
+
+function CaptionedAction({ icon, label, onPress }: Action): ReactNode {
+  return (
+    <Touchable
+      onPress={onPress}
+      className="min-h-[54px] min-w-11 shrink grow items-center gap-1 pt-1.5"
+    >
+      <Icon icon={icon} size={24} />
+      <Text
+        variant="label"
+        maxFontSizeMultiplier={1.3}
+        className="text-center text-[12px] leading-[16px]"
+      >
+        {label}
+      </Text>
+    </Touchable>
+  )
+}
+
+export function ScoreActions(props: ScoreActionsProps): ReactNode {
+  const { t } = useTranslation()
+  const { scoreId, isCompact, onListen } = props
+  const { startMeasureIndex, endMeasureIndex } = props.selection
+  const actions: Action[] = [
+    { icon: VolumeHighIcon, label: t("scoreDetail.listenOnce"), onPress: onListen },
+    {
+      icon: GuitarIcon,
+      label: t("scoreDetail.fingering"),
+      onPress: () => router.navigate(`/score/${scoreId}/fingering`),
+    },
+    {
+      icon: UserGroupIcon,
+      label: t("scoreDetail.ensemble"),
+      onPress: () => router.navigate(`/score/${scoreId}/ensemble`),
+    },
+  ]
+  const ActionButton = isCompact ? IconButton : CaptionedAction
+
+  function openGame(): void {
+    const params = { scoreId, startMeasureIndex, endMeasureIndex }
+    router.navigate({ pathname: "/score/[scoreId]/game", params })
+  }
+
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+      <View className="max-w-full grow flex-row gap-2">
+        {actions.map((action) => (
+          <ActionButton key={action.label} {...action} />
+        ))}
+      </View>
+      <Button
+        label={getPlayLabel(t, props)}
+        icon={PlayIcon}
+        isIconFilled
+        onPress={openGame}
+        className={isCompact ? "min-h-11 max-w-[220px]" : "max-w-full min-w-[104px] grow"}
+      />
+    </View>
+  )
+}

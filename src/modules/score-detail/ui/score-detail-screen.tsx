@@ -1,0 +1,120 @@
+import ArrowDown01Icon from "@hugeicons/core-free-icons/ArrowDown01Icon"
+import FilterHorizontalIcon from "@hugeicons/core-free-icons/FilterHorizontalIcon"
+import { useFocusEffect } from "expo-router"
+import type { ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+import { KeyboardAvoidingView, View } from "react-native"
+
+import { WrappedStaff } from "@/components/staff/wrapped-staff"
+import { StackHeader } from "@/components/ui/header"
+import { IconButton } from "@/components/ui/icon-button"
+import { Screen } from "@/components/ui/screen"
+import { updateScore } from "@/modules/scores/repository"
+import { type OpenedScore, ScoreGate } from "@/modules/scores/ui/score-gate"
+import { useSetting } from "@/modules/settings/store"
+import { useServices } from "@/services/context"
+
+import {
+  getSelectedRange,
+  isSelectionActive,
+  type MeasureSelection,
+  selectMeasures,
+} from "../selection"
+import { useControlsLayout } from "../use-controls-layout"
+import { useListenOnce } from "../use-listen-once"
+import { useSelection } from "../use-selection"
+import { ControlPanel } from "./control-panel"
+import { PartSelector } from "./part-selector"
+import { PracticeSettings } from "./practice-settings"
+import { ScoreActions } from "./score-actions"
+import { ScoreDetailMenu } from "./score-detail-menu"
+import { SelectionBar } from "./selection-bar"
+import { TransportButtons } from "./transport-buttons"
+
+function ScoreDetail(openedScore: OpenedScore): ReactNode {
+  const { score, activePart, music } = openedScore
+  const { measures, parts } = music.notation
+  const { t } = useTranslation()
+  const services = useServices()
+  const [staffScale] = useSetting("staffScale")
+  const [isFullScoreShown] = useSetting("isFullScoreShown")
+  const [selection, setSelection] = useSelection(measures.length)
+  const { isCompact, isExpanded, toggleExpanded } = useControlsLayout()
+  const listenOnce = useListenOnce(openedScore)
+  const isListening = listenOnce.cursor !== undefined
+
+  // A musician who plays from the page does not touch the screen.
+  useFocusEffect(services.device.keepScreenAwake)
+
+  function changeSelection(nextSelection: MeasureSelection): void {
+    setSelection(nextSelection)
+    listenOnce.applySelection(nextSelection)
+  }
+
+  const actions = isListening ? (
+    <TransportButtons listenOnce={listenOnce} isCompact={isCompact} />
+  ) : (
+    <ScoreActions
+      scoreId={score.id}
+      measures={measures}
+      selection={selection}
+      isCompact={isCompact}
+      onListen={() => listenOnce.play(selection)}
+    />
+  )
+  const controlsToggle = (
+    <IconButton
+      icon={isExpanded ? ArrowDown01Icon : FilterHorizontalIcon}
+      label={t(isExpanded ? "scoreDetail.hideControls" : "scoreDetail.showControls")}
+      onPress={toggleExpanded}
+    />
+  )
+
+  return (
+    <Screen>
+      <StackHeader
+        title={score.title}
+        actions={
+          <>
+            {isCompact && <View className="pe-2">{actions}</View>}
+            {isCompact && controlsToggle}
+            <ScoreDetailMenu score={score} />
+          </>
+        }
+      />
+      <KeyboardAvoidingView behavior="padding" className="flex-1">
+        {isExpanded && parts.length > 1 && (
+          <PartSelector
+            parts={parts}
+            activePartId={activePart.id}
+            onChange={(activePartId) => void updateScore(services, score.id, { activePartId })}
+          />
+        )}
+        <WrappedStaff
+          score={music.notation}
+          partIds={isFullScoreShown ? parts.map((part) => part.id) : [activePart.id]}
+          focusPartId={activePart.id}
+          scale={staffScale}
+          cursor={listenOnce.cursor}
+          selection={getSelectedRange(selection)}
+          onMeasurePress={(range) => changeSelection(selectMeasures(selection, range))}
+        />
+        {(!isCompact || isExpanded || isSelectionActive(selection)) && (
+          <ControlPanel footer={!isCompact && actions}>
+            <View className="flex-row items-center">
+              <SelectionBar selection={selection} measures={measures} onChange={changeSelection} />
+              {!isCompact && <View className="-me-2.5">{controlsToggle}</View>}
+            </View>
+            {isExpanded && (
+              <PracticeSettings score={score} activePart={activePart} isListening={isListening} />
+            )}
+          </ControlPanel>
+        )}
+      </KeyboardAvoidingView>
+    </Screen>
+  )
+}
+
+export function ScoreDetailScreen(): ReactNode {
+  return <ScoreGate>{(openedScore) => <ScoreDetail {...openedScore} />}</ScoreGate>
+}

@@ -1,0 +1,124 @@
+import RefreshIcon from "@hugeicons/core-free-icons/RefreshIcon"
+import { type ReactNode, useState } from "react"
+import { useTranslation } from "react-i18next"
+import { TextInput, useWindowDimensions, View } from "react-native"
+import { cn } from "tailwind-variants"
+import { LayoutDirection } from "uniwind"
+
+import { Icon } from "@/components/ui/icon"
+import { Stepper } from "@/components/ui/stepper"
+import { Text } from "@/components/ui/text"
+import { Touchable } from "@/components/ui/touchable"
+import { useFormatters } from "@/localization/formatters"
+import { MAX_TEMPO_BPM, MIN_TEMPO_BPM } from "@/modules/scores/score"
+
+import { parseTempoInput } from "../tempo-input"
+import { QuarterNote } from "./quarter-note"
+
+const TEMPO_RANGE_BPM = { min: MIN_TEMPO_BPM, max: MAX_TEMPO_BPM }
+const MAX_FONT_SCALE = 1.4
+const MARK_WIDTH = 44
+const DIGITS_WIDTH = 50
+
+interface TempoFieldProps {
+  originalBpm: number
+  overrideBpm: number | undefined
+  /** Receives undefined to restore the original tempo. */
+  onChange: (overrideBpm: number | undefined) => void
+}
+
+interface Draft {
+  text: string
+  hasError: boolean
+  /** The override from before the edit, which applies while `text` is not a valid tempo. */
+  fallbackBpm: number | undefined
+}
+
+/** A valid tempo applies as it is typed, because a tap on Play does not end editing on a phone. */
+export function TempoField({ originalBpm, overrideBpm, onChange }: TempoFieldProps): ReactNode {
+  const { t } = useTranslation()
+  const { formatNumber } = useFormatters()
+  const { fontScale } = useWindowDimensions()
+  const [draft, setDraft] = useState<Draft>()
+  const bpm = Math.round(overrideBpm ?? originalBpm)
+  const hasError = draft?.hasError === true
+
+  function editText(text: string): void {
+    const input = parseTempoInput(text)
+    const fallbackBpm = draft ? draft.fallbackBpm : overrideBpm
+    setDraft({ text, hasError: input.status === "invalid", fallbackBpm })
+    onChange(input.status === "valid" ? input.bpm : fallbackBpm)
+  }
+
+  function endEditing(): void {
+    const isInvalid = draft && parseTempoInput(draft.text).status !== "valid"
+    setDraft(isInvalid ? { ...draft, hasError: true } : undefined)
+  }
+
+  function replaceTempo(nextBpm: number | undefined): void {
+    setDraft(undefined)
+    onChange(nextBpm)
+  }
+
+  return (
+    <View>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <Stepper
+          {...TEMPO_RANGE_BPM}
+          label={t("scoreDetail.tempo")}
+          value={bpm}
+          onChange={replaceTempo}
+          className="gap-2"
+        >
+          <LayoutDirection rtl={false}>
+            <View className="justify-center">
+              <TextInput
+                aria-label={t("scoreDetail.tempo")}
+                value={draft?.text ?? formatNumber(bpm)}
+                onChangeText={editText}
+                onBlur={endEditing}
+                inputMode="numeric"
+                enterKeyHint="done"
+                selectTextOnFocus
+                disableFullscreenUI
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                className={cn(
+                  "min-h-11 rounded-full border bg-default py-0 font-semibold text-[18px] text-foreground tabular-nums",
+                  hasError ? "border-danger" : "border-default focus:border-link"
+                )}
+                style={{
+                  paddingStart: MARK_WIDTH,
+                  width: MARK_WIDTH + DIGITS_WIDTH * Math.min(fontScale, MAX_FONT_SCALE),
+                }}
+              />
+              <View
+                aria-hidden
+                className="pointer-events-none absolute flex-row items-center gap-1 ps-4"
+              >
+                <QuarterNote />
+                <Text maxFontSizeMultiplier={1} className="font-medium text-muted">
+                  =
+                </Text>
+              </View>
+            </View>
+          </LayoutDirection>
+        </Stepper>
+        <Touchable
+          isDisabled={(overrideBpm ?? originalBpm) === originalBpm && !hasError}
+          onPress={() => replaceTempo(undefined)}
+          className="min-h-11 max-w-full flex-row items-center gap-1.5"
+        >
+          <Icon icon={RefreshIcon} size={16} color="link" />
+          <Text variant="label" className="shrink text-[13px] text-link">
+            {t("scoreDetail.restoreOriginal")}
+          </Text>
+        </Touchable>
+      </View>
+      {hasError && (
+        <Text role="alert" variant="detail" className="pt-1 text-danger">
+          {t("scoreDetail.tempoOutOfRange", TEMPO_RANGE_BPM)}
+        </Text>
+      )}
+    </View>
+  )
+}
