@@ -1,27 +1,25 @@
 import { once } from "es-toolkit/function"
 import { Asset } from "expo-asset"
 import { getDocumentAsync } from "expo-document-picker"
-import { File } from "expo-file-system"
+import { File, Paths } from "expo-file-system"
 import { clearInitialURL } from "expo-linking"
 import { clearSharedPayloads, getSharedPayloads } from "expo-sharing"
 
 import { contentMetadataModule } from "../../../modules/content-metadata"
 import type { IncomingFile, IncomingFiles } from "../incoming-files"
-import { SHARE_URL } from "./system-urls"
+import { isFileUrl, SHARE_URL } from "./system-urls"
 
 /** expo-file-system can read a content URI only as a whole, so a larger file is never read. */
 const MAX_READABLE_BYTE_COUNT = 64 * 1024 * 1024
 
 /** iOS copies an opened file into Documents/Inbox and a picked one into tmp/<bundle id>-Inbox. */
-const INBOX_URL_PATTERN = /^file:.*[/-]Inbox\/[^/]+$/
+const INBOX_PATH_PATTERN = /^(Documents\/|tmp\/[^/]+-)Inbox\/[^/]+$/
 
 function isInboxCopy(uri: string): boolean {
-  return uri.startsWith("file:") && INBOX_URL_PATTERN.test(decodeURIComponent(uri))
-}
-
-/** Any app can send a URL, so web addresses and the app's own files are not accepted. */
-function isReceivable(uri: string): boolean {
-  return uri.startsWith("content:") || isInboxCopy(uri)
+  // `uri` can have a "/private" prefix that the container's path lacks.
+  const containerPath = Paths.document.parentDirectory.uri.replace("file://", "")
+  const [, relativePath = ""] = uri.split(containerPath)
+  return INBOX_PATH_PATTERN.test(decodeURIComponent(relativePath))
 }
 
 /** Wraps the file at `uri`, whose content is read at most once. An inbox copy is then deleted. */
@@ -77,7 +75,8 @@ export function createNativeIncomingFiles(): IncomingFiles {
     receiveFiles: async (url) => {
       clearInitialURL()
       const uris = url.startsWith(SHARE_URL) ? consumeSharedUris() : [url]
-      return Promise.all(uris.filter(isReceivable).map(openReceivedFile))
+      // Any app can send a URL, and a web address is never requested.
+      return Promise.all(uris.filter(isFileUrl).map(openReceivedFile))
     },
     openAsset: async (assetModule) => {
       const { localUri, name, type } = await Asset.fromModule(assetModule).downloadAsync()

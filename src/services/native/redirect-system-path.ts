@@ -1,9 +1,7 @@
 import { getLinkingURL } from "expo-linking"
 import { nanoid } from "nanoid/non-secure"
 
-import { getImportPath, SHARE_URL, SHORTCUT_CALLBACK_URL } from "./system-urls"
-
-const FILE_URL_PATTERN = /^(content|file):/
+import { getImportPath, isFileUrl, SHARE_URL, SHORTCUT_CALLBACK_URL } from "./system-urls"
 
 interface SystemPathEvent {
   path: string
@@ -18,7 +16,7 @@ export function redirectSystemPath({ path, initial }: SystemPathEvent): string |
   // The suffix makes a second share differ from the first, so an open Import screen receives it.
   if (path.startsWith(SHARE_URL)) return getImportPath(`${SHARE_URL}/${nanoid()}`)
 
-  if (FILE_URL_PATTERN.test(path)) {
+  if (isFileUrl(path)) {
     // Android repeats the launch URL after a reload. `receiveFiles` clears expo-linking's copy.
     const isAlreadyReceived = initial && getLinkingURL() === null
     return isAlreadyReceived ? "/" : getImportPath(path)

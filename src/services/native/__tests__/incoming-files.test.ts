@@ -3,7 +3,7 @@ import { getDocumentAsync } from "expo-document-picker"
 import { createNativeIncomingFiles } from "../incoming-files"
 
 const CONTENT_URI = "content://com.example.chat/item/8f2c"
-const INBOX_URL = "file:///app/Documents/Inbox/Air%20in%20G.mxl"
+const INBOX_URL = "file:///private/app/Documents/Inbox/Air%20in%20G.mxl"
 const SHARE_URL = "sordino://expo-sharing/abc"
 
 const mockSizesByUri = new Map<string, number>()
@@ -17,6 +17,7 @@ jest.mock("expo-sharing", () => ({
   clearSharedPayloads: () => (mockSharedUris = []),
 }))
 jest.mock("expo-file-system", () => ({
+  Paths: { document: { parentDirectory: { uri: "file:///app/" } } },
   File: jest.fn((uri: string) => ({
     name: decodeURIComponent(uri.split("/").at(-1)!),
     size: mockSizesByUri.get(uri),
@@ -46,12 +47,8 @@ it.each([
   expect(await receiveFiles(url)).toMatchObject([{ name: expectedName, sizeBytes: 3 }])
 })
 
-it.each([
-  "https://example.com/Inbox/score.mxl",
-  "file:///app/Documents/scores/1/original.mxl",
-  "file:///app/Documents/Inbox/..%2Fscores%2F1%2Foriginal.mxl",
-])("resolves %s to no files", async (url) => {
-  expect(await receiveFiles(url)).toEqual([])
+it("resolves a web address to no files", async () => {
+  expect(await receiveFiles("https://example.com/score.mxl")).toEqual([])
 })
 
 it("delivers a share once", async () => {
@@ -80,12 +77,18 @@ it("deletes an inbox copy even if the caller never reads it", async () => {
   expect(mockSizesByUri.has(INBOX_URL)).toBe(false)
 })
 
-it("keeps the sender's file after reading it", async () => {
-  const [file] = await receiveFiles(CONTENT_URI)
+it.each([
+  CONTENT_URI,
+  "file:///app/Documents/scores/1/original.mxl",
+  "file:///app/Documents/Inbox/..%2Fscores%2F1%2Foriginal.mxl",
+  "file:///user/Documents/Inbox/Duet.mxl",
+])("keeps %s, which is not an inbox copy", async (uri) => {
+  mockSizesByUri.set(uri, 3)
+  const [file] = await receiveFiles(uri)
 
   await file.readBytes(3)
 
-  expect(mockSizesByUri.has(CONTENT_URI)).toBe(true)
+  expect(mockSizesByUri.has(uri)).toBe(true)
 })
 
 it("deletes an inbox copy that is too large to read", async () => {
