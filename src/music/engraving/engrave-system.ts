@@ -4,6 +4,7 @@ import { drawMargin } from "./draw/margin"
 import { drawMusic } from "./draw/music"
 import { createEngravedSystem } from "./draw/output"
 import { createStaffFrames, drawSignatures } from "./draw/staves"
+import { drawSystemMarks } from "./draw/system-marks"
 import type { SystemFrame } from "./draw/types"
 import { planMargin } from "./plan/margin"
 import { planMeasure } from "./plan/measure-plan"
@@ -80,6 +81,7 @@ export function engraveSystem(
   drawSignatures(frame, courtesy, frame.right - courtesy.width)
   drawMusic(frame, notes, () => stackStaves(frame.staves))
   drawMargin(frame, margin)
+  drawSystemMarks(frame)
   const height = addVerticalMargins(frame)
   return createEngravedSystem(frame, range, { width, height, pathScale: widthPx / width })
 }

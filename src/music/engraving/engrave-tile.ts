@@ -1,6 +1,7 @@
 import { drawMusic, drawNotes } from "./draw/music"
 import { createEngravedSystem } from "./draw/output"
 import { createStaffFrames, drawSignatures, drawStaffLines } from "./draw/staves"
+import { drawSystemMarks } from "./draw/system-marks"
 import type { SystemFrame } from "./draw/types"
 import { planOpeningSignatures } from "./plan/signatures"
 import type { MeasurePlan } from "./plan/types"
@@ -48,6 +49,7 @@ export function engraveTile(
   drawNotes(frame, placed.slice(ownMeasures.length), notes)
   for (const { canvas } of staves) canvas.discardOutput()
   drawMusic(frame, notes, () => staffTops)
+  drawSystemMarks(frame)
   const range = { ...lastMeasure, firstMeasureIndex: measures[0].firstMeasureIndex }
   return createEngravedSystem(frame, range, { width, height, pathScale })
 }

@@ -15,6 +15,9 @@ import { getRigidWidth } from "./spacing/place-measures"
 import { estimateVerticalLayout } from "./spacing/staff-distances"
 import type { MeasureRange, ScoreSource } from "./types"
 
+/** Leaves some space even in a measure whose notes are all at their minimum distance. */
+const IDEAL_WIDTH_MARGIN = 1.04
+
 /**
  * Divides the score into sections without reading any part. Every section starts a new system, so
  * its line breaks depend on no other measure.
@@ -47,7 +50,7 @@ function listBreakItems(score: ScoreSource, plans: readonly MeasurePlan[]): Brea
     const gaps = computeGaps(plan)
     const openingWidth = getRigidWidth(plan, planOpeningSignatures(parts, firstMeasureIndex))
     return {
-      idealWidth: sumGapWidths(gaps, 1),
+      idealWidth: sumGapWidths(gaps, 1) * IDEAL_WIDTH_MARGIN,
       minWidth: sumGapWidths(gaps, MIN_STRETCH),
       rigidWidth: getRigidWidth(plan, planSignatureChanges(parts, firstMeasureIndex)),
       openingRigidWidth: getMarginWidth(firstMeasureIndex === 0) + openingWidth,

@@ -6,6 +6,7 @@ export const STAFF_SPACE = 10
 export const STAFF_HEIGHT = 4 * STAFF_SPACE
 export const MIDDLE_LINE_Y = 2 * STAFF_SPACE
 export const HEAD_WIDTH = 11.8
+export const STEM_LENGTH = 35
 export const THIN_LINE_WIDTH = 1.3
 
 /** Grace notes, cue notes and clef changes. */

@@ -5,7 +5,7 @@ import type { StaffCanvas } from "../canvas/staff-canvas"
 import { getGlyph } from "../fonts/glyphs"
 import { getFlagCount, getOuterHeadY } from "../plan/chords"
 import { ABOVE, BELOW } from "../units"
-import type { DrawnChord } from "./types"
+import type { DrawnChord, SystemFrame } from "./types"
 
 const STROKE_THICKNESS = 3.6
 const STROKE_SPACING = 6
@@ -58,6 +58,15 @@ export function drawTremolo(chord: DrawnChord, staffChords: readonly DrawnChord[
   const inset = plan.hasStem ? 4 : 8
   const end = { x: next.stemX - inset, y: getStrokeCentreY(next) }
   drawStrokes(canvas, { x: stemX + inset, y }, end, strokeCount)
+}
+
+/** Joins heads on another staff to the stem of their chord. Needs the staves stacked. */
+export function drawStemLink(frame: SystemFrame, { plan, canvas }: DrawnChord): void {
+  const owner = plan.stemOwner && frame.chords.get(plan.stemOwner)
+  if (!owner?.plan.hasStem) return
+  const side = canvas.top < owner.canvas.top ? ABOVE : BELOW
+  const ownerY = getOuterHeadY(owner.plan, side) + owner.canvas.top - canvas.top
+  canvas.drawLine({ x: owner.stemX, y: getOuterHeadY(plan, side) }, { x: owner.stemX, y: ownerY })
 }
 
 export function drawArpeggio({ plan, canvas, left }: DrawnChord): void {

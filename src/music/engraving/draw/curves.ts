@@ -1,6 +1,7 @@
 import { clamp } from "es-toolkit/math"
 
 import { roundCoordinate, type Point } from "../canvas/outline"
+import type { Skyline } from "../canvas/skyline"
 import type { StaffCanvas } from "../canvas/staff-canvas"
 import type { Side } from "../units"
 
@@ -14,7 +15,8 @@ export interface Curve {
 
 const CONTROL_THICKNESS = 2.1
 const END_THICKNESS = 0.6
-const CLEARANCE = 4
+const CLEARANCE = 3
+const MAX_HEIGHT_RATIO = 1.6
 const SAMPLE_SPACING = 4
 /** Ink this close to an end belongs to the chord that the curve is attached to. */
 const END_ZONE_WIDTH = 10
@@ -41,24 +43,19 @@ export function getDefaultCurveHeight(width: number): number {
   return clamp(1.45 * Math.sqrt(Math.max(width, 0)), 4, 22)
 }
 
-/** Returns a curve that clears the ink given by `getEdge`, by a higher arc and then raised ends. */
-export function fitCurve(
-  start: Point,
-  end: Point,
-  side: Side,
-  getEdge: (left: number, right: number) => number
-): Curve {
+/** Returns a curve that clears `skyline`, by a higher arc and then raised ends. */
+export function fitCurve(start: Point, end: Point, side: Side, skyline: Skyline): Curve {
   const width = end.x - start.x
   const obstacles = sampleCurve(width).flatMap(({ progress, bulge }) => {
     if (Math.min(progress, 1 - progress) * width < END_ZONE_WIDTH) return []
     const x = start.x + progress * width
-    const edgeY = getEdge(x - SAMPLE_SPACING / 2, x + SAMPLE_SPACING / 2)
+    const edgeY = skyline.getEdge(side, x - SAMPLE_SPACING / 2, x + SAMPLE_SPACING / 2)
     const distance = (edgeY - start.y - progress * (end.y - start.y)) * side + CLEARANCE
     return distance > 0 ? [{ progress, bulge, distance }] : []
   })
   const defaultHeight = getDefaultCurveHeight(width)
   const requiredHeight = Math.max(...obstacles.map(({ distance, bulge }) => distance / bulge))
-  const height = clamp(requiredHeight, defaultHeight, defaultHeight * 1.8)
+  const height = clamp(requiredHeight, defaultHeight, defaultHeight * MAX_HEIGHT_RATIO)
   let startLift = 0
   let endLift = 0
   for (const { progress, bulge, distance } of obstacles) {

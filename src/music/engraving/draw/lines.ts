@@ -44,14 +44,20 @@ export function getOffsetX(measure: PlacedMeasure, offset: Fraction): number {
 /** Joins the per-measure segments of the lines on one staff. */
 export function listLines(measures: readonly PlacedMeasure[], staffIndex: number): Line[] {
   const lines = new Map<number, Line>()
+  const postponedIds = new Set<number>()
   for (const measure of measures) {
     for (const content of measure.plan.staves[staffIndex].directions) {
       if (!("id" in content)) continue
+      const startsAtBarline = toNumber(content.offsetBeats) >= measure.plan.durationBeats
+      if (startsAtBarline && !content.isLastSegment) {
+        postponedIds.add(content.id)
+        continue
+      }
       const maxLeft = measure.contentRight - MIN_LINE_LENGTH
       const first = lines.get(content.id) ?? {
         content,
         left: Math.min(getOffsetX(measure, content.offsetBeats), maxLeft),
-        hasStart: content.isFirstSegment,
+        hasStart: content.isFirstSegment || postponedIds.has(content.id),
       }
       const endX = getOffsetX(measure, content.endOffsetBeats) - END_GAP
       const right = Math.max(endX, first.left + MIN_LINE_LENGTH)

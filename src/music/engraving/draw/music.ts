@@ -4,12 +4,12 @@ import type { PlacedMeasure } from "../spacing/place-measures"
 import type { FormattedNotes } from "../vexflow/notes"
 import { drawBarlines } from "./barlines"
 import { drawArticulations, drawOuterMarks } from "./chord-marks"
-import { drawArpeggio, drawTremolo } from "./chord-strokes"
+import { drawArpeggio, drawStemLink, drawTremolo } from "./chord-strokes"
 import { drawChords, drawCrossStaffBeam, type BeamedGroup } from "./chords"
 import { drawDirections } from "./directions"
-import { drawSlur, isCrossStaffSlur, listSlurs } from "./slurs"
+import { isCrossStaffSlur, listSlurs } from "./slur-spans"
+import { drawSlur } from "./slurs"
 import { drawMeasureSigns, drawStaffLines } from "./staves"
-import { drawSystemMarks } from "./system-marks"
 import { drawTies } from "./ties"
 import { drawTuplets } from "./tuplets"
 import type { DrawnChord, SystemFrame } from "./types"
@@ -58,7 +58,7 @@ export function drawMusic(
     canvas.top = staffTops[staffIndex]
   })
   for (const beam of crossStaffBeams) drawCrossStaffBeam(frame, beam, notes)
+  for (const chord of chords) drawStemLink(frame, chord)
   for (const slur of crossStaffSlurs) drawSlur(frame, slur)
-  drawSystemMarks(frame)
   drawBarlines(frame)
 }

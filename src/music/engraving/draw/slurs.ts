@@ -1,89 +1,17 @@
-import { minBy } from "es-toolkit/array"
-
-import type { SlurEndpoint } from "@/music/notation/chord"
+import { maxBy } from "es-toolkit/array"
 
 import type { Point } from "../canvas/outline"
-import { isCrossStaff } from "../plan/beams"
-import { getOuterHeadY, isRest } from "../plan/chords"
-import { getPartMeasure } from "../plan/staff-geometry"
-import type { PartSource } from "../types"
+import type { Skyline } from "../canvas/skyline"
+import { StaffCanvas } from "../canvas/staff-canvas"
+import { getOuterHeadY } from "../plan/chords"
 import { ABOVE, BELOW, convertPlacementToSide, getOuterY, type Side } from "../units"
 import { drawCurve, fitCurve } from "./curves"
+import type { Slur } from "./slur-spans"
 import type { DrawnChord, SystemFrame } from "./types"
 
-/** The portion of a slur in one system. An undefined end lies in another system. */
-export interface Slur {
-  start?: DrawnChord
-  end?: DrawnChord
-  /** The notes of its voice that it spans. Never empty. */
-  chords: DrawnChord[]
-  placement: SlurEndpoint["placement"]
-}
-
-interface SlurEnds extends Omit<Slur, "chords"> {
-  voiceId: string
-}
-
-/** How far back a slur is looked for that has neither end in the system. */
-const LOOKBACK_MEASURE_COUNT = 6
-const MAX_SLOPE = 0.55
-
-function findContinuedSlurs(part: PartSource, measureIndex: number): Map<number, SlurEnds> {
-  const slurs = new Map<number, SlurEnds>()
-  for (
-    let index = Math.max(0, measureIndex - LOOKBACK_MEASURE_COUNT);
-    index < measureIndex;
-    index++
-  ) {
-    for (const voice of getPartMeasure(part, index).voices) {
-      for (const chord of voice.chords) {
-        chord.slurs?.forEach(({ id, otherMeasureIndex, placement }) => {
-          if (otherMeasureIndex >= measureIndex) slurs.set(id, { voiceId: voice.id, placement })
-        })
-      }
-    }
-  }
-  return slurs
-}
-
-function listPartSlurs(frame: SystemFrame, part: PartSource): Slur[] {
-  const partChords = frame.staves.flatMap(({ plan, chords }) => (plan.part === part ? chords : []))
-  const slurs = findContinuedSlurs(part, frame.isTile ? 0 : frame.measures[0].firstMeasureIndex)
-  for (const chord of partChords) {
-    chord.plan.chord.slurs?.forEach(({ id, type, placement }) => {
-      const slur = slurs.get(id) ?? { voiceId: chord.plan.voiceId, placement }
-      slur[type === "start" ? "start" : "end"] = chord
-      slur.placement ??= placement
-      slurs.set(id, slur)
-    })
-  }
-  return [...slurs.values()].flatMap(({ start, end, voiceId, placement }) => {
-    if (frame.isTile && !(start && frame.measures.includes(start.measure))) return []
-    const isSpanned = ({ plan, centreX }: DrawnChord): boolean =>
-      plan.voiceId === voiceId &&
-      !isRest(plan) &&
-      centreX > (start?.centreX ?? -Infinity) &&
-      centreX < (end?.centreX ?? Infinity)
-    const chords = partChords
-      .filter((chord) => chord === start || chord === end || isSpanned(chord))
-      .sort((first, second) => first.centreX - second.centreX)
-    return chords.length > 0 ? [{ start, end, chords, placement }] : []
-  })
-}
-
-/** Returns short slurs first, so that longer ones arch over them. */
-export function listSlurs(frame: SystemFrame): Slur[] {
-  return frame.score.parts
-    .flatMap((part) => listPartSlurs(frame, part))
-    .sort((first, second) => first.chords.length - second.chords.length)
-}
-
-/** Whether the slur's shape depends on the distance between staves. */
-export function isCrossStaffSlur({ chords }: Slur): boolean {
-  return chords.some(
-    ({ canvas, plan }) => canvas !== chords[0].canvas || isCrossStaff(plan.beam ?? [])
-  )
-}
+const MAX_SLOPE = 0.65
+/** A short slur can rise this far, whatever its slope. */
+const FREE_RISE = 20
 
 function getSlurSide({ chords, placement }: Slur): Side {
   const [{ plan }] = chords
@@ -112,17 +40,24 @@ function getAttachment(chord: DrawnChord, slur: Slur, side: Side, direction: num
   return { x: stemX + 2 * direction, y: stemTipY + side * 3.5 }
 }
 
+function createChordSkyline(chords: readonly DrawnChord[], canvas: StaffCanvas): Skyline {
+  const scratchCanvas = new StaffCanvas(canvas.width, canvas.staffHeight)
+  for (const chord of chords) {
+    for (const { outline, x, y } of chord.shapes) {
+      scratchCanvas.drawOutline(outline, x, y + chord.canvas.top - canvas.top)
+    }
+  }
+  return scratchCanvas.skyline
+}
+
 export function drawSlur(frame: SystemFrame, slur: Slur): void {
   const { start, end, chords } = slur
   const side = getSlurSide(slur)
-  const canvases = [...new Set(chords.map((chord) => chord.canvas))]
-  const [canvas] = canvases
-  const getEdge = (left: number, right: number): number => {
-    const x = (left + right) / 2
-    const nearest = canvases.length > 1 && minBy(chords, (chord) => Math.abs(chord.centreX - x))
-    const source = nearest ? nearest.canvas : canvas
-    return source.skyline.getEdge(side, left, right) + source.top - canvas.top
-  }
+  // The outermost staff takes the slur, so that later marks on that side clear it.
+  const { canvas } = maxBy(chords, ({ plan }) => plan.staff.indexInPart * side) ?? chords[0]
+  // Between two voices or staves, the skyline would belong to the other voice.
+  const isInner = chords.some((chord) => chord.canvas !== canvas || chord.plan.voiceSide === -side)
+  const skyline = isInner ? createChordSkyline(chords, canvas) : canvas.skyline
   const [startPoint, endPoint] = [chords[0], chords[chords.length - 1]].map((chord, index) => {
     const { x, y } = getAttachment(chord, slur, side, index === 0 ? 1 : -1)
     return { x, y: y + chord.canvas.top - canvas.top }
@@ -136,8 +71,8 @@ export function drawSlur(frame: SystemFrame, slur: Slur): void {
     endPoint.x = (lastMeasure?.contentRight ?? frame.right) - 1
     endPoint.y += side * 4
   }
-  const maxRise = Math.max((endPoint.x - startPoint.x) * MAX_SLOPE, 14)
+  const maxRise = Math.max((endPoint.x - startPoint.x) * MAX_SLOPE, FREE_RISE)
   startPoint.y = getOuterY(side, startPoint.y, endPoint.y - side * maxRise)
   endPoint.y = getOuterY(side, endPoint.y, startPoint.y - side * maxRise)
-  drawCurve(canvas, fitCurve(startPoint, endPoint, side, getEdge))
+  drawCurve(canvas, fitCurve(startPoint, endPoint, side, skyline))
 }

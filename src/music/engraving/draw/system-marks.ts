@@ -32,7 +32,7 @@ const JUMP_TEXTS = { "to-coda": "To Coda", fine: "Fine", "da-capo": "D.C.", "dal
 function formatTempoMark({ text = "", metronome }: TempoMark): string {
   const glyphName = metronome && METRONOME_GLYPH_NAMES[metronome.value]
   if (!glyphName) return text
-  const dots = getGlyph("metAugmentationDot").character.repeat(metronome.dotCount)
+  const dots = ".".repeat(metronome.dotCount)
   return `${text}  ${getGlyph(glyphName).character}${dots} = ${metronome.perMinute}`
 }
 

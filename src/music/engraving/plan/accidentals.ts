@@ -51,8 +51,8 @@ export function assignAccidentals({ staff, chords, isTab }: StaffPlan): void {
   const printedSigns = new Map<string, { alter: number; offsetBeats: number; order: number }>()
   for (const { heads, offsetBeats, graceOrder } of chords) {
     for (const head of heads) {
-      const { pitch, accidental, hasTieStop, percussionKey } = head.note
-      if (percussionKey !== undefined) continue
+      const { pitch, accidental, hasTieStop, percussionKey, notehead } = head.note
+      if (percussionKey !== undefined || notehead === "none") continue
       const position = pitch.step + pitch.octave
       const sign = printedSigns.get(position)
       const impliedAlter =

@@ -83,12 +83,21 @@ function splitChordByStaff(chord: Chord, staves: StaffPlan[], voiceId: string): 
   return plans
 }
 
+/** Editors hide a note to share the head of another voice; its stem still belongs to its beam. */
+function restoreBeamedStem(chord: Chord, voice: Voice): Chord {
+  if (!chord.isHidden || !chord.beams || chord.notes.length === 0 || chord.stem === "none")
+    return chord
+  if (!voice.chords.some((other) => other.beams && !other.isHidden)) return chord
+  const notes = chord.notes.map(({ pitch }): Note => ({ pitch, notehead: "none" }))
+  return { ...chord, notes, dotCount: 0, isHidden: false }
+}
+
 /** Plans each chord of `voice`, and adds the visible ones to their staff's `chords`. */
 export function planVoice(voice: Voice, staves: StaffPlan[]): ChordPlan[] {
   const voicePlans: ChordPlan[] = []
   let graceOrder = 0
   for (let index = voice.chords.length - 1; index >= 0; index--) {
-    const chord = voice.chords[index]
+    const chord = restoreBeamedStem(voice.chords[index], voice)
     graceOrder = chord.grace ? graceOrder - 1 : 0
     const plans = splitChordByStaff(chord, staves, voice.id)
     for (const plan of plans) {

@@ -15,6 +15,8 @@ const ACCIDENTAL_GAP = 3
 /** Accidentals at least this far apart can be above one another. */
 const ACCIDENTAL_HEIGHT = 3 * STAFF_SPACE
 
+const DYNAMIC_SCALE = 0.9
+const FORTE_KERNING = 3.5
 const DYNAMIC_GLYPH_NAMES: Partial<Record<string, GlyphName>> = {
   p: "dynamicPiano",
   m: "dynamicMezzo",
@@ -27,7 +29,13 @@ const DYNAMIC_GLYPH_NAMES: Partial<Record<string, GlyphName>> = {
 
 export function createDynamicRun(text: string): GlyphRun {
   const names = text.split("").flatMap((letter) => DYNAMIC_GLYPH_NAMES[letter] ?? [])
-  return createGlyphRun(names.map((name) => getGlyph(name, 0.9)))
+  return createGlyphRun(
+    names.map((name, index) => {
+      const glyph = getGlyph(name, DYNAMIC_SCALE)
+      const isKerned = name === "dynamicForte" && index < names.length - 1
+      return isKerned ? { ...glyph, advance: glyph.advance - FORTE_KERNING } : glyph
+    })
+  )
 }
 
 /** A syllable is centred on its note, or starts at it when it is sung to several. */
@@ -79,6 +87,9 @@ export function getChordExtent(plan: ChordPlan, accidentalWidth: number): Extent
     if (kind === "arpeggiate") left += ARPEGGIO_WIDTH
     if (kind === "breath-mark" || kind === "caesura") right += BREATH_MARK_WIDTH
   }
+  // Leaves room for the second half of a tie across a system break.
+  if (plan.offsetBeats === 0 && heads.some((head) => head.note.hasTieStop))
+    left += MIN_TIE_LENGTH - 3
   if (chord.tremolo?.type === "start" || heads.some((head) => head.note.hasTieStart)) {
     right += MIN_TIE_LENGTH
   }

@@ -1,3 +1,5 @@
+import { clamp } from "es-toolkit/math"
+
 import type { PartGroup } from "@/music/notation/notation"
 
 import { measureText, TEXT_STYLES, wrapText } from "../fonts/text-metrics"
@@ -22,8 +24,9 @@ export interface StaffRange {
 export const GROUP_SYMBOL_WIDTHS = { brace: 12, bracket: 8, line: 6 }
 
 const NAME_GAP = 5
-const MAX_NAME_WIDTH = 96
-const MAX_ABBREVIATION_WIDTH = 52
+const NAME_WIDTH = 96
+const ABBREVIATION_WIDTH = 56
+const MAX_WORD_WIDTH = 128
 const MAX_NAME_LINE_COUNT = 3
 /** With fewer parts, a reader keeps track of the staves without names. */
 const MIN_PART_COUNT_FOR_ABBREVIATIONS = 5
@@ -66,6 +69,16 @@ function getAbbreviation({ abbreviation, name }: PartSource): string {
   return abbreviation ?? name.replace(/(\S{3})\S{2,}/gu, "$1.")
 }
 
+/** Exceeds `width` rather than break a word. */
+function wrapName(name: string, width: number): string[] {
+  const style = TEXT_STYLES.partName
+  const wordWidth = Math.max(...name.split(/\s/).map((word) => measureText(word, style)))
+  return wrapText(name, style, clamp(wordWidth, width, MAX_WORD_WIDTH)).slice(
+    0,
+    MAX_NAME_LINE_COUNT
+  )
+}
+
 export function planMargin(
   score: ScoreSource,
   staves: readonly StaffPlan[],
@@ -75,10 +88,10 @@ export function planMargin(
   const hasNames = score.parts.length >= (isFirstSystem ? 2 : MIN_PART_COUNT_FOR_ABBREVIATIONS)
   const names = (hasNames ? score.parts : []).map((part) => {
     const lines = isFirstSystem
-      ? wrapText(part.name, style, MAX_NAME_WIDTH)
-      : wrapText(getAbbreviation(part), style, MAX_ABBREVIATION_WIDTH)
+      ? wrapName(part.name, NAME_WIDTH)
+      : wrapName(getAbbreviation(part), ABBREVIATION_WIDTH)
     const range = getStaffRange(staves.filter((staff) => staff.part === part))
-    return { ...range, lines: lines.slice(0, MAX_NAME_LINE_COUNT) }
+    return { ...range, lines }
   })
   const lineWidths = names.flatMap(({ lines }) => lines.map((line) => measureText(line, style)))
   const namesRight = Math.max(0, ...lineWidths)

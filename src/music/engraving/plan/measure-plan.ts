@@ -1,5 +1,7 @@
+import type { Direction } from "@/music/notation/direction"
 import { toNumber, ZERO, type Fraction } from "@/music/notation/fraction"
-import type { Voice } from "@/music/notation/notation"
+import type { PartMeasure, Voice } from "@/music/notation/notation"
+import { getFullMeasureBeats } from "@/music/notation/time-signature"
 
 import type { MeasureRange, PartSource, ScoreSource } from "../types"
 import { assignAccidentals } from "./accidentals"
@@ -17,8 +19,22 @@ function createRestVoice(staffIndex: number, durationBeats: Fraction): Voice {
   return { id: String(staffIndex), chords: [{ ...rest, value: "whole", isMeasureRest: true }] }
 }
 
+/** Fret numbers count from the capo, so the part has to say where it is. */
+function addCapoWords({ staves, directions = [] }: PartMeasure): Direction[] {
+  const capoFret = staves.find((staff) => staff.capoFret)?.capoFret
+  const isStated = directions.some((item) => item.kind === "words" && /capo/i.test(item.text))
+  if (!capoFret || isStated) return directions
+  return [
+    ...directions,
+    { kind: "words", text: `Capo ${capoFret}`, offsetBeats: ZERO, staffIndex: 0 },
+  ]
+}
+
 function createStaffPlans(part: PartSource, plan: MeasurePlan): StaffPlan[] {
-  const { staves, directions, clefChanges } = getPartMeasure(part, plan.firstMeasureIndex)
+  const measure = getPartMeasure(part, plan.firstMeasureIndex)
+  const { staves, clefChanges } = measure
+  const directions =
+    plan.firstMeasureIndex === 0 ? addCapoWords(measure) : (measure.directions ?? [])
   const nextStaves = part.measures.at(plan.lastMeasureIndex + 1)?.staves
   return staves.map((staff, staffIndex) => {
     const changes = clefChanges?.filter((change) => change.staffIndex === staffIndex) ?? []
@@ -35,7 +51,7 @@ function createStaffPlans(part: PartSource, plan: MeasurePlan): StaffPlan[] {
       isTab,
       hasRhythm: !isTab || staves.every(isTabStaff),
       chords: [],
-      directions: directions?.filter((direction) => direction.staffIndex === staffIndex) ?? [],
+      directions: directions.filter((direction) => direction.staffIndex === staffIndex),
       clefChanges: changes,
     }
   })
@@ -52,8 +68,8 @@ function addPart(plan: MeasurePlan, part: PartSource): void {
       ? measure.voices
       : staves.map((staff) => createRestVoice(staff.indexInPart, plan.firstMeasure.durationBeats))
   const voices = writtenVoices.map((voice) => planVoice(voice, staves))
-  const { numerator, denominator } = measure.timeSignature
-  const missingBeats = Math.max(0, (4 * numerator) / denominator - plan.durationBeats)
+  const fullBeats = toNumber(getFullMeasureBeats(measure.timeSignature))
+  const missingBeats = Math.max(0, fullBeats - plan.durationBeats)
   const pickupOffsetBeats = plan.firstMeasureIndex === 0 ? missingBeats : 0
   plan.voices.push(...voices)
   plan.beams.push(...planBeams(voices, measure.timeSignature, pickupOffsetBeats))

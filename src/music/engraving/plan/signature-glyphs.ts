@@ -62,7 +62,7 @@ export function createKeyRun(staff: Staff, previousKey?: KeySignature): GlyphRun
   for (const accidental of isCancellation ? listKeyAccidentals(previousKey) : accidentals) {
     const glyph = getGlyph(getAlterationGlyphName(isCancellation ? 0 : accidental.alter))
     run.glyphs.push({ glyph, x: run.width, y: getKeyAccidentalY(accidental, staff) })
-    run.width += glyph.advance + (isCancellation ? 2.5 : 0.3)
+    run.width += glyph.advance + (isCancellation ? 2.5 : 0.8)
   }
   return run
 }

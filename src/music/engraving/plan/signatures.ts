@@ -12,7 +12,7 @@ export interface SignatureBlock {
   columns: { x: number; runs: GlyphRun[] }[]
 }
 
-export const EMPTY_SIGNATURES: SignatureBlock = { width: 0, columns: [] }
+const EMPTY_SIGNATURES: SignatureBlock = { width: 0, columns: [] }
 
 const SIGNATURE_GAP = 7
 
@@ -51,6 +51,10 @@ function alignRuns(runsByKind: GlyphRun[][]): SignatureBlock {
   return block
 }
 
+function addEndPadding(block: SignatureBlock): SignatureBlock {
+  return block.width > 0 ? { ...block, width: block.width + SIGNATURE_GAP / 2 } : block
+}
+
 /** The start of a system: clef, key, and the metre if it is new or `isTimeForced`. */
 export function planOpeningSignatures(
   parts: readonly PartSource[],
@@ -72,7 +76,7 @@ export function planOpeningSignatures(
       times.push(hasTime ? createTimeRun(timeSignature, staff) : EMPTY_RUN)
     }
   }
-  return alignRuns([clefs, keys, times])
+  return addEndPadding(alignRuns([clefs, keys, times]))
 }
 
 /** The keys and metres that change at `measureIndex`. A new clef precedes the barline instead. */
@@ -101,6 +105,5 @@ export function planCourtesySignatures(
   parts: readonly PartSource[],
   lastMeasureIndex: number
 ): SignatureBlock {
-  const block = planSignatureChanges(parts, lastMeasureIndex + 1)
-  return block.width > 0 ? { ...block, width: block.width + SIGNATURE_GAP / 2 } : block
+  return addEndPadding(planSignatureChanges(parts, lastMeasureIndex + 1))
 }

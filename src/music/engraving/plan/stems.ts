@@ -74,24 +74,27 @@ function chooseStemSide(group: readonly ChordPlan[]): Side {
   return (topY + bottomY) / 2 > MIDDLE_LINE_Y ? ABOVE : BELOW
 }
 
-function assignBeamStemSides(beam: readonly ChordPlan[]): void {
-  if (!isCrossStaff(beam)) {
-    const side = chooseStemSide(beam)
-    for (const plan of beam) plan.stemSide = side
+function assignGroupStemSides(group: readonly ChordPlan[]): void {
+  if (!isCrossStaff(group)) {
+    const side = chooseStemSide(group)
+    for (const plan of group) plan.stemSide = side
     return
   }
-  const topStaffIndex = Math.min(...beam.map((plan) => plan.staff.indexInPart))
-  const firstSide = getWrittenStemSide(beam[0])
-  const isUniform = beam.every((plan) => isRest(plan) || getWrittenStemSide(plan) === firstSide)
-  for (const plan of beam) {
+  const topStaffIndex = Math.min(...group.map((plan) => plan.staff.indexInPart))
+  const firstSide = getWrittenStemSide(group[0])
+  const isUniform = group.every((plan) => isRest(plan) || getWrittenStemSide(plan) === firstSide)
+  for (const plan of group) {
     const inwardSide = plan.staff.indexInPart === topStaffIndex ? BELOW : ABOVE
     plan.stemSide = isUniform && firstSide !== undefined ? firstSide : inwardSide
   }
 }
 
 export function assignStemSides(voice: readonly ChordPlan[]): void {
-  for (const plan of voice) {
-    if (plan.beam?.[0] === plan) assignBeamStemSides(plan.beam)
-    else if (plan.beam === undefined && !isRest(plan)) plan.stemSide = chooseStemSide([plan])
-  }
+  voice.forEach((plan, index) => {
+    if (plan.beam?.[0] === plan) assignGroupStemSides(plan.beam)
+    if (plan.beam !== undefined || isRest(plan)) return
+    const isTremoloPair = plan.chord.tremolo?.type === "stop" && index > 0 && !voice[index - 1].beam
+    if (isTremoloPair) assignGroupStemSides([voice[index - 1], plan])
+    else plan.stemSide = chooseStemSide([plan])
+  })
 }

@@ -1,10 +1,21 @@
-import { ABOVE, BELOW, getOuterY, MIDDLE_LINE_Y, STAFF_SPACE, type Side } from "../units"
+import {
+  ABOVE,
+  BELOW,
+  getOuterY,
+  MIDDLE_LINE_Y,
+  STAFF_SPACE,
+  STEM_LENGTH,
+  THIN_LINE_WIDTH,
+  getOppositeSide,
+  type Side,
+} from "../units"
 import { getFlagCount, getHeadWidth, getOuterHeadY, isRest } from "./chords"
 import { getDisplayedPitchY } from "./heads"
 import { getStaffHeight } from "./staff-geometry"
 import type { ChordPlan, StaffPlan } from "./types"
 
 const REST_CLEARANCE = 3
+const STEM_SEPARATION = 4
 const HALF_HEAD_HEIGHT = STAFF_SPACE / 2
 
 function isWholeRest(plan: ChordPlan): boolean {
@@ -27,10 +38,9 @@ function getRestY(rest: ChordPlan, staff: StaffPlan): number {
   const centreY = staff.isTab ? getStaffHeight(staff.staff) / 2 : MIDDLE_LINE_Y
   const defaultY = isWholeRest(rest) && staff.staff.lineCount > 1 ? centreY - STAFF_SPACE : centreY
   if (voiceSide === undefined) {
-    const hasPosition = chord.restPosition !== undefined && !staff.isTab && !rest.isCentred
-    return hasPosition && chord.restPosition
-      ? getDisplayedPitchY(chord.restPosition, staff, offsetBeats)
-      : defaultY
+    if (chord.restPosition === undefined || staff.isTab || rest.isCentred) return defaultY
+    const writtenY = getDisplayedPitchY(chord.restPosition, staff, offsetBeats)
+    return Math.round(writtenY / STAFF_SPACE) * STAFF_SPACE
   }
   const others = staff.chords.filter(
     (other) => other !== rest && other.offsetBeats < endBeats && other.endBeats > offsetBeats
@@ -44,13 +54,13 @@ function getRestY(rest: ChordPlan, staff: StaffPlan): number {
       other.isCentred === rest.isCentred
   )
   if (isShared) return defaultY
-  const reach = getRestReach(rest, voiceSide === ABOVE ? BELOW : ABOVE) + REST_CLEARANCE
+  const reach = getRestReach(rest, getOppositeSide(voiceSide)) + REST_CLEARANCE
   let y = defaultY + voiceSide * STAFF_SPACE
   for (const other of others) {
     if (other.offsetBeats > offsetBeats && !rest.isCentred) continue
-    const edgeY = isRest(other)
-      ? centreY
-      : getOuterHeadY(other, voiceSide) + voiceSide * HALF_HEAD_HEIGHT
+    const otherReach =
+      other.hasStem && other.stemSide === voiceSide ? STEM_LENGTH : HALF_HEAD_HEIGHT
+    const edgeY = isRest(other) ? centreY : getOuterHeadY(other, voiceSide) + voiceSide * otherReach
     y = getOuterY(voiceSide, y, edgeY + voiceSide * reach)
   }
   return voiceSide * Math.ceil((voiceSide * y) / STAFF_SPACE) * STAFF_SPACE
@@ -65,16 +75,30 @@ function getHeadStyle({ chord, scale }: ChordPlan): string {
   return [isFilled ? "filled" : chord.value, chord.dotCount, scale].join()
 }
 
+function hasAlteredUnison(first: ChordPlan, second: ChordPlan): boolean {
+  return first.heads.some(({ y, note }) =>
+    second.heads.some((head) => head.y === y && head.note.pitch.alter !== note.pitch.alter)
+  )
+}
+
 /** Returns how far right of `placed` the simultaneous chord `plan` has to be. */
 function getRequiredShift(placed: ChordPlan, plan: ChordPlan): number {
   const headWidth = getHeadWidth(placed)
   const gap = getOuterHeadY(plan, ABOVE) - getOuterHeadY(placed, BELOW)
-  if (gap >= STAFF_SPACE) return 0
+  const hasStems = placed.hasStem && plan.hasStem
+  const isSameSide = placed.stemSide === plan.stemSide
+  if (gap >= STAFF_SPACE) {
+    // Stems in line read as one chord, which is right only for equal, unflagged values.
+    const canMerge = placed.endBeats === plan.endBeats && getFlagCount(plan.chord) === 0
+    const isAmbiguous = hasStems && isSameSide && gap < STEM_LENGTH && !canMerge
+    return isAmbiguous ? STEM_SEPARATION : 0
+  }
+  const isDoubling = plan.heads.every(({ y }) => placed.heads.some((head) => head.y === y))
   const canShareHead =
     (placed.hasStem || plan.hasStem) && getHeadStyle(placed) === getHeadStyle(plan)
-  if (gap === 0 && canShareHead) return 0
-  const isSecond = gap > 0 && placed.stemSide !== plan.stemSide && placed.hasStem && plan.hasStem
-  return isSecond ? headWidth - 1.3 : headWidth + 2
+  if ((gap === 0 || isDoubling) && canShareHead && !hasAlteredUnison(placed, plan)) return 0
+  // At the interval of a second, opposite stems line up.
+  return gap > 0 && hasStems && !isSameSide ? headWidth - THIN_LINE_WIDTH : headWidth + 2
 }
 
 function separateChords(chords: ChordPlan[]): void {
@@ -107,6 +131,9 @@ export function groupSimultaneousChords(chords: readonly ChordPlan[]): ChordPlan
 /** Sets `shiftX` where the heads of two voices would collide or cross. */
 export function separateVoices(staff: StaffPlan): void {
   if (staff.isTab) return
-  const chords = staff.chords.filter((plan) => plan.voiceSide !== undefined && !isRest(plan))
+  const chords = staff.chords.filter(
+    (plan) =>
+      plan.voiceSide !== undefined && plan.heads.some(({ note }) => note.notehead !== "none")
+  )
   for (const group of groupSimultaneousChords(chords)) if (group.length > 1) separateChords(group)
 }

@@ -12,7 +12,7 @@ export interface BreakItem {
 }
 
 /** A compressed line is harder to read than one stretched by the same ratio. */
-const COMPRESSION_WEIGHT = 2
+const COMPRESSION_WEIGHT = 5
 const FINAL_LINE_WEIGHT = 0.4
 
 function getLineCost(stretch: number, isFinalLine: boolean): number {

@@ -4,12 +4,12 @@ import type { StaffCanvas } from "../canvas/staff-canvas"
 import { getOuterHeadY } from "../plan/chords"
 import { getStaffHeight } from "../plan/staff-geometry"
 import type { MeasurePlan, StaffPlan } from "../plan/types"
-import { ABOVE, BELOW, convertPlacementToSide, type Side } from "../units"
+import { ABOVE, BELOW, convertPlacementToSide, STEM_LENGTH, type Side } from "../units"
 
 const MIN_GAP_IN_PART = 50
 const MIN_GAP_BETWEEN_PARTS = 52
-const INK_CLEARANCE = 9
-const STEM_LENGTH = 35
+const INK_CLEARANCE = 12
+
 const MARK_ROW_HEIGHT = 24
 
 /** Clear space above and below a system, and the least distance from its edge to a staff. */

@@ -1,15 +1,16 @@
 import { partition } from "es-toolkit/array"
 import { Beam, type StaveNote } from "vexflow/core"
 
-import { getOuterHeadY, isRest } from "../plan/chords"
+import { getFlagCount, getOuterHeadY, isRest } from "../plan/chords"
 import type { ChordPlan } from "../plan/types"
-import { MIDDLE_LINE_Y, STAFF_SPACE } from "../units"
+import { MIDDLE_LINE_Y, STAFF_SPACE, STEM_LENGTH } from "../units"
 import type { FormattedNotes } from "./notes"
 
 const MAX_RISE = 1.25 * STAFF_SPACE
 const MAX_SLOPE = 0.2
-const DEFAULT_STEM_LENGTH = 35
+
 const MAX_STEM_SHORTENING = 7.5
+const TREMOLO_STROKE_HEIGHT = 6
 
 function listBeamNotes(group: readonly ChordPlan[], notes: FormattedNotes): StaveNote[] {
   return group.flatMap((plan) => notes.get(plan)?.note ?? [])
@@ -37,9 +38,12 @@ export function adjustStemLength(plan: ChordPlan, note: StaveNote): void {
     stem.setExtension(plan.chord.value === "half" ? -23 : -MAX_STEM_SHORTENING - 2)
   } else if (isRest(plan)) {
     stem.setExtension(stem.getExtension() - STAFF_SPACE)
+  } else if (plan.chord.tremolo) {
+    const strokeCount = Math.min(plan.chord.tremolo.strokeCount, 5) + getFlagCount(plan.chord)
+    stem.setExtension(stem.getExtension() + Math.max(0, strokeCount - 2.5) * TREMOLO_STROKE_HEIGHT)
   } else if (plan.scale === 1 && !note.hasFlag()) {
     const outwardDistance = (getOuterHeadY(plan, plan.stemSide) - MIDDLE_LINE_Y) * plan.stemSide
-    if (outwardDistance < -DEFAULT_STEM_LENGTH + STAFF_SPACE) return
+    if (outwardDistance < -STEM_LENGTH + STAFF_SPACE) return
     const maxShortening = note.getBeamCount() > 1 ? 2.5 : MAX_STEM_SHORTENING
     const shortening = Math.max(plan.beam ? 2.5 : 0, outwardDistance / 4 + 1.25)
     stem.setExtension(stem.getExtension() - Math.min(shortening, maxShortening))
