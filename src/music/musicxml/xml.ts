@@ -16,6 +16,10 @@ type OrderedNode = Record<string, OrderedNode[]> & {
 }
 
 const FRAGMENT_LENGTH = 8192
+/** Indentation and page coordinates are never read, and are a third of the parser's work. */
+const INDENTATION_PATTERN = />\s+</g
+const LAYOUT_ATTRIBUTE_PATTERN =
+  / (?:(?:default|relative|bezier)-[xy]|color)="[^"<>]*"(?=[^<>]{0,500}>)/g
 const NO_ATTRIBUTES = {}
 const PARSER_OPTIONS = {
   preserveOrder: true,
@@ -31,7 +35,8 @@ const entityParser = new XMLParser({ ...PARSER_OPTIONS, htmlEntities: true })
 const plainParser = new XMLParser({ ...PARSER_OPTIONS, processEntities: false })
 
 /** Validates and parses a run of sibling elements. */
-export function parseElements(xml: string): XmlElement[] {
+export function parseElements(sourceXml: string): XmlElement[] {
+  const xml = sourceXml.replace(INDENTATION_PATTERN, "><").replace(LAYOUT_ATTRIBUTE_PATTERN, "")
   const validation = XMLValidator.validate(`<fragment>${xml}</fragment>`)
   if (validation !== true) throw new ImportError("invalid_musicxml", validation.err.msg)
   const parser = xml.includes("&") ? entityParser : plainParser

@@ -16,7 +16,7 @@ export interface Chord {
   notes: Note[]
   /** A grace chord precedes its main chord in the voice and has the same offset. */
   grace?: "acciaccatura" | "appoggiatura"
-  /** Drawn small, and neither played nor judged. */
+  /** Drawn small: a cue rest, or a chord whose notes are all cue notes. */
   isCue?: boolean
   /** Drawn small, but played. */
   isSmall?: boolean
@@ -76,6 +76,8 @@ export interface Note extends FingeringMarks {
   accidental?: (typeof ACCIDENTALS)[number]
   hasAccidentalParentheses?: boolean
   notehead?: (typeof NOTEHEADS)[number]
+  /** Neither played nor judged. */
+  isCue?: boolean
   hasTieStart?: boolean
   hasTieStop?: boolean
 }

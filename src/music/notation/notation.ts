@@ -22,6 +22,8 @@ export interface PartInfo {
   /** Unique in the score, and the same on every parse of the same file. */
   id: string
   name: string
+  /** The file gives no name, so `name` is the English name of the instrument. */
+  isUnnamed?: boolean
   abbreviation?: string
   instrument: Instrument
 }

@@ -2,6 +2,7 @@ import { range } from "es-toolkit/math"
 
 import type { NavigationMark, ScoreMeasure } from "../notation/notation"
 import { isMovementStart } from "./movements"
+import { findJumpMark, findMark } from "./navigation-marks"
 
 /** A D.C. or D.S. with its targets resolved to measure indexes. */
 export interface Jump {
@@ -9,10 +10,6 @@ export interface Jump {
   targetIndex: number
   /** Where the replay leaves, at Fine or To Coda, and the measure that follows. */
   exit?: { afterIndex: number; nextIndex: number }
-}
-
-export function findJumpMark(measure: ScoreMeasure): NavigationMark | undefined {
-  return findMark(measure, "dal-segno") ?? findMark(measure, "da-capo")
 }
 
 /** Returns undefined when the measure has no jump, or has a D.S. with no segno before it. */
@@ -99,8 +96,4 @@ function listMarkIndexes(
   endIndex: number
 ): number[] {
   return range(startIndex, endIndex).filter((index) => findMark(measures[index], kind))
-}
-
-function findMark(measure: ScoreMeasure, kind: NavigationMark["kind"]): NavigationMark | undefined {
-  return measure.navigationMarks?.find((mark) => mark.kind === kind)
 }

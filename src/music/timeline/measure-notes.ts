@@ -36,8 +36,8 @@ function listNotes({ voices, staves }: PartMeasure): MeasureNote[] {
     for (let chordIndex = chords.length - 1; chordIndex >= 0; chordIndex--) {
       const chord = chords[chordIndex]
       graceDistance = chord.grace ? graceDistance + 1 : 0
-      if (chord.isCue) continue
       for (const note of chord.notes) {
+        if (note.isCue) continue
         const staff = staves[note.staffIndex ?? chord.staffIndex]
         const soundingPitch =
           convertPitchToMidi(note.pitch) + (note.transposeSemitones ?? staff.transposeSemitones)

@@ -1,3 +1,4 @@
+import type { Chord } from "../notation/chord"
 import { getMaxFraction, subtractFractions } from "../notation/fraction"
 import type { Part } from "../notation/notation"
 import { listOnsets, type Onset } from "./attacks"
@@ -34,5 +35,10 @@ function createNoteEvent(partId: string, { onsetBeats, measureIndex, attacks }: 
       fingering: note.fingering,
     })),
     tupletRatio: chord.tupletRatio,
+    isTrill: attacks.some(({ source }) => hasTrill(source.chord)) || undefined,
   }
+}
+
+function hasTrill({ tremolo, marks = [] }: Chord): boolean {
+  return tremolo !== undefined || marks.some(({ kind }) => kind === "trill-mark")
 }

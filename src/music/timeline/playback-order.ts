@@ -1,5 +1,6 @@
 import type { ScoreMeasure } from "../notation/notation"
-import { findJumpMark, type Jump, resolveJump } from "./jumps"
+import { type Jump, resolveJump } from "./jumps"
+import { findJumpMark } from "./navigation-marks"
 import { analyzeRepeats, type EndingGroup, type Repeat, type RepeatStructure } from "./repeats"
 
 /** Beyond these, the rest of the score is played straight through. */
@@ -75,10 +76,8 @@ function takeJumpExit(traversal: Traversal, measureIndex: number): number | unde
   return exit?.afterIndex === measureIndex ? exit.nextIndex : undefined
 }
 
-function takeRepeat(
-  { repeats, passNumbers, activeJump }: Traversal,
-  measureIndex: number
-): number | undefined {
+function takeRepeat(traversal: Traversal, measureIndex: number): number | undefined {
+  const { repeats, passNumbers, activeJump } = traversal
   const repeat = repeats.get(measureIndex)
   if (repeat === undefined || activeJump !== undefined) return undefined
   const section = repeat.endingGroup ?? repeat
@@ -88,6 +87,11 @@ function takeRepeat(
     return undefined
   }
   passNumbers.set(section, passNumber + 1)
+  // A section can open inside the last ending of the one before it.
+  const startGroup = traversal.endingGroups.get(repeat.startIndex)
+  if (startGroup !== undefined && startGroup.lastMeasureIndex < measureIndex) {
+    passNumbers.set(startGroup, startGroup.finalPassNumber)
+  }
   return repeat.startIndex
 }
 
@@ -98,6 +102,10 @@ function takeJump(traversal: Traversal, measureIndex: number): number | undefine
     return undefined
   visitedJumpIndexes.add(measureIndex)
   const jump = resolveJump(measures, measureIndex)
-  traversal.activeJump = jump ?? traversal.activeJump
-  return jump?.targetIndex
+  if (jump === undefined) return undefined
+  traversal.activeJump = jump
+  // The replay of a jump from inside an ending is over before the last ending is reached.
+  const group = traversal.endingGroups.get(measureIndex)
+  if (group !== undefined) traversal.passNumbers.set(group, group.finalPassNumber)
+  return jump.targetIndex
 }

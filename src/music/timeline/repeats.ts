@@ -1,8 +1,8 @@
 import { isEqual } from "es-toolkit/predicate"
 
 import type { ScoreMeasure } from "../notation/notation"
-import { findJumpMark } from "./jumps"
 import { isMovementStart } from "./movements"
+import { findJumpMark } from "./navigation-marks"
 
 /** Adjacent endings that are alternatives to one another. */
 export interface EndingGroup {

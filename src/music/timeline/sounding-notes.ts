@@ -8,7 +8,6 @@ import {
   multiplyFractions,
   subtractFractions,
   toNumber,
-  ZERO,
 } from "../notation/fraction"
 import type { Part } from "../notation/notation"
 import { type Attack, listOnsets } from "./attacks"
@@ -76,11 +75,8 @@ function getGraceOnset(
   const getLeadBeats = (distance: number): Fraction =>
     multiplyFractions(GRACE_BEATS, createFraction(distance))
   const onsetBeats = subtractFractions(mainBeats, getLeadBeats(graceDistance))
-  const firstDistance = group[group.length - 1].graceDistance
-  return getMaxFraction(
-    getMaxFraction(onsetBeats, getLeadBeats(firstDistance - graceDistance)),
-    ZERO
-  )
+  const firstDistance = group.reduce((max, note) => Math.max(max, note.graceDistance), 0)
+  return getMaxFraction(onsetBeats, getLeadBeats(firstDistance - graceDistance))
 }
 
 function getReleaseBeats({ endBeats, lastChord }: Attack): Fraction {

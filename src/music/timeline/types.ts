@@ -54,6 +54,8 @@ export interface NoteEvent extends WrittenPosition {
   /** One for each of `pitches`. */
   writtenNotes: WrittenNote[]
   tupletRatio?: TupletRatio
+  /** A trill or tremolo: the player sounds more notes than are written. */
+  isTrill?: boolean
 }
 
 export interface WrittenNote extends FingeringMarks {

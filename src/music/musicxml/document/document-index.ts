@@ -46,7 +46,8 @@ export async function indexDocument(xml: string, checkpoint: Checkpoint): Promis
   const root = ROOT_PATTERN.exec(xml)
   if (root === null) throw new ImportError("invalid_musicxml", "no score root element")
   const rootEndIndex = xml.lastIndexOf(`</score-${root[1]}`)
-  if (rootEndIndex === -1) throw new ImportError("invalid_musicxml", "root element is not closed")
+  if (rootEndIndex === -1 || !xml.includes(">", rootEndIndex))
+    throw new ImportError("invalid_musicxml", "root element is not closed")
 
   const content = xml.slice(root.index + root[0].length, rootEndIndex)
   const tags = await findStructureTags(content, checkpoint)

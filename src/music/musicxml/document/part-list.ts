@@ -1,5 +1,6 @@
 import { startCase } from "es-toolkit/string"
 
+import type { Instrument } from "../../notation/instrument"
 import type { PartGroup, PartInfo } from "../../notation/notation"
 import {
   collapseWhitespace,
@@ -35,15 +36,7 @@ export function readPartList(
   )
   const instruments = identifyInstruments(matches.map((match) => match.scorePart))
   const parts = matches.map(({ scorePart, source }, partIndex) => ({
-    info: {
-      // Ids in files can be missing or repeated, so a part is known by its position.
-      id: `P${partIndex + 1}`,
-      name:
-        collapseWhitespace(getChildText(scorePart, "part-name")) ||
-        startCase(instruments[partIndex]),
-      abbreviation: collapseWhitespace(getChildText(scorePart, "part-abbreviation")) || undefined,
-      instrument: instruments[partIndex],
-    },
+    info: readPartInfo(scorePart, partIndex, instruments[partIndex]),
     measureXmls: source.measureXmls,
     percussionKeys: readPercussionKeys(scorePart),
   }))
@@ -68,6 +61,22 @@ function matchParts(
     remainingSources = remainingSources.filter((remainingSource) => remainingSource !== source)
     return source === undefined ? [] : [{ scorePart, source }]
   })
+}
+
+function readPartInfo(
+  scorePart: XmlElement | undefined,
+  partIndex: number,
+  instrument: Instrument
+): PartInfo {
+  const name = collapseWhitespace(getChildText(scorePart, "part-name"))
+  return {
+    // Ids in files can be missing or repeated, so a part is known by its position.
+    id: `P${partIndex + 1}`,
+    name: name || startCase(instrument),
+    isUnnamed: name === "" || undefined,
+    abbreviation: collapseWhitespace(getChildText(scorePart, "part-abbreviation")) || undefined,
+    instrument,
+  }
 }
 
 function readPercussionKeys(scorePart: XmlElement | undefined): DocumentPart["percussionKeys"] {

@@ -30,9 +30,6 @@ export function readChordChild(element: XmlElement, chord: Chord): void {
       return readBeam(element, chord)
     case "lyric":
       return readLyric(element, chord)
-    case "cue":
-      if (chord.notes.length <= 1) chord.isCue = true
-      return
     case "type":
       if (element.attributes.size === "cue" && chord.notes.length <= 1) chord.isSmall = true
   }

@@ -40,6 +40,7 @@ function startChord(element: XmlElement, staffIndex: number, state: MeasureState
     chord.grace = grace?.attributes.slash === "yes" ? "acciaccatura" : "appoggiatura"
   if (duration.tupletRatio) chord.tupletRatio = duration.tupletRatio
   if (!isPrinted(element)) chord.isHidden = true
+  if (findChild(element, "cue")) chord.isCue = true
 
   const isEmptyRest = chord.grace !== undefined && findChild(element, "rest") !== undefined
   if (!isEmptyRest) appendToVoice(state.voices, getChildText(element, "voice") || "1", chord)
@@ -82,7 +83,8 @@ function addNote(
   if (transposeSemitones !== state.startStaves[staffIndex].transposeSemitones)
     note.transposeSemitones = transposeSemitones
 
-  // A chord is hidden only while all of its notes are.
+  // A chord is hidden, or a cue, only while all of its notes are.
+  if (chord.isCue && !note.isCue) chord.isCue = undefined
   if (!isPrinted(element)) note.notehead = "none"
   else if (chord.isHidden) chord.isHidden = undefined
   chord.notes.push(note)

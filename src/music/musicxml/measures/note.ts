@@ -2,7 +2,6 @@ import { clamp } from "es-toolkit/math"
 
 import { ACCIDENTALS, type Note, NOTEHEADS } from "../../notation/chord"
 import { type Pitch, STEPS } from "../../notation/pitch"
-import { ImportError } from "../import-error"
 import {
   findChild,
   getChildText,
@@ -18,7 +17,7 @@ const MIDDLE_LINE: Pitch = { step: "B", alter: 0, octave: 4 }
 
 /**
  * Reads what belongs to one notehead; `notations` are the children of its <notations> elements.
- * Returns undefined for a rest.
+ * Returns undefined for a rest, and for a note whose pitch is unreadable.
  */
 export function readNote(
   element: XmlElement,
@@ -29,8 +28,7 @@ export function readNote(
   if (source === undefined) return undefined
   const isPitched = source.name === "pitch"
   const pitch = isPitched ? readPitch(source, "") : (readPitch(source, "display-") ?? MIDDLE_LINE)
-  if (pitch === undefined)
-    throw new ImportError("invalid_musicxml", "<pitch> has no valid <step> and <octave>")
+  if (pitch === undefined) return undefined
 
   const note: Note = { pitch }
   for (const child of element.children) readNoteProperty(child, note)
@@ -58,6 +56,9 @@ function readNoteProperty(element: XmlElement, note: Note): void {
     case "tied":
       if (attributes.type === "start") note.hasTieStart = true
       if (attributes.type === "stop") note.hasTieStop = true
+      return
+    case "cue":
+      note.isCue = true
       return
     case "accidental":
       note.accidental = text === "sharp-sharp" ? "double-sharp" : parseEnum(text, ACCIDENTALS)
