@@ -1,5 +1,4 @@
-import { Mutex } from "es-toolkit/promise"
-
+import { createSerialQueue } from "@/lib/serial-queue"
 import type { Services } from "@/services/services"
 
 import { getStorageFaultStore } from "./fault-store"
@@ -25,16 +24,7 @@ const SUCCESSOR_SUFFIX = "+"
 export function createTable<Value>(services: Services, format: StoredFormat<Value>): Table<Value> {
   const storage = services.keyValueStorage
   const keyPrefix = `${format.name}/`
-  const mutex = new Mutex()
-
-  async function runExclusive<Result>(operation: () => Promise<Result>): Promise<Result> {
-    await mutex.acquire()
-    try {
-      return await operation()
-    } finally {
-      mutex.release()
-    }
-  }
+  const enqueueTask = createSerialQueue()
 
   function decodeOrReport(key: string, text: string): Value | undefined {
     const value = decodeValue(format, text)
@@ -56,22 +46,22 @@ export function createTable<Value>(services: Services, format: StoredFormat<Valu
 
   return {
     listIds: async () => {
-      const keys = await runExclusive(listKeys)
+      const keys = await enqueueTask(listKeys)
       const ids = keys.map((key) => key.slice(keyPrefix.length).replaceAll(SUCCESSOR_SUFFIX, ""))
       return [...new Set(ids)]
     },
     readValue: async (id) => {
-      const entry = await runExclusive(() => findWritableEntry(keyPrefix + id))
+      const entry = await enqueueTask(() => findWritableEntry(keyPrefix + id))
       return entry.value
     },
     readAllValues: async () => {
-      const entries = await runExclusive(async () => storage.multiGet(await listKeys()))
+      const entries = await enqueueTask(async () => storage.multiGet(await listKeys()))
       return entries
         .map(([key, text]) => (text === null ? undefined : decodeOrReport(key, text)))
         .filter((value) => value !== undefined)
     },
     updateValue: (id, update) =>
-      runExclusive(async () => {
+      enqueueTask(async () => {
         const { key, value } = await findWritableEntry(keyPrefix + id)
         const updatedValue = update(value)
         if (updatedValue === undefined) await storage.removeItem(key)
