@@ -3,11 +3,11 @@ import path from "node:path"
 
 import { OfflineAudioContext } from "node-web-audio-api"
 
-import type { AudioGraphContext } from "@/services/audio-graph"
 import type { AudioOutput } from "@/services/audio-output"
 
 import { createFakeAudioOutput } from "./audio-output"
 import { createFakeClock, type FakeClock } from "./clock"
+import { createClockedContext } from "./offline-audio-context"
 
 /** Pass `clock` and `audioOutput` to `createFakeServices`. */
 export interface OfflineAudio {
@@ -25,36 +25,6 @@ const SAMPLES_DIRECTORY = path.join(__dirname, "../../src/assets/samples")
 const TIME_STEP_MS = 50
 const ONSET_THRESHOLD = 0.005
 const MIN_SILENCE_MS = 10
-
-/** The graph is rendered after the clock has run, so a call must not act on times before it. */
-function createClockedContext(
-  context: OfflineAudioContext,
-  getTimeSec: () => number
-): AudioGraphContext {
-  return {
-    get currentTime() {
-      return getTimeSec()
-    },
-    sampleRate: context.sampleRate,
-    destination: context.destination,
-    createBuffer: context.createBuffer.bind(context),
-    createGain: context.createGain.bind(context),
-    createBufferSource: () => {
-      const source = context.createBufferSource()
-      const startSource = source.start.bind(source)
-      const stopSource = source.stop.bind(source)
-      let stopTimeSec = Infinity
-      source.start = (timeSec = 0, offsetSec = 0) =>
-        startSource(Math.max(timeSec, getTimeSec()), offsetSec)
-      source.stop = (timeSec = 0) => {
-        if (stopTimeSec <= getTimeSec()) return
-        stopTimeSec = Math.max(timeSec, getTimeSec())
-        stopSource(stopTimeSec)
-      }
-      return source
-    },
-  }
-}
 
 /** Records `durationSec` of real Web Audio output, with the committed samples, on a fake clock. */
 export function createOfflineAudio(
@@ -92,6 +62,7 @@ export function createOfflineAudio(
     advanceTime,
     renderAudio: async () => {
       await advanceTime((durationSec - fakeOutput.getTimeSec()) * 1000)
+      clockedContext.flushDeferredCalls()
       // The copy outlives the native buffer that backs the channel data.
       return new Float32Array((await context.startRendering()).getChannelData(0))
     },

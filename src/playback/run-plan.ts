@@ -8,6 +8,9 @@ import type { Arrangement } from "./note-window"
 import { createPartTracks, createWoodblockTrack, type Track } from "./tracks"
 import type { PlaybackRequest, PlayOptions, TransportOptions } from "./transport-types"
 
+/** Leaves headroom for the woodblock. */
+const PARTS_GAIN_WITH_WOODBLOCK = 0.75
+
 export function getSpan({ span, timeline }: PlaybackRequest): PlayedSpan {
   return span ?? { startBeats: ZERO, endBeats: timeline.durationBeats }
 }
@@ -19,7 +22,10 @@ export function createTracks(manifests: SampleManifests, options: TransportOptio
     toNumber(options.timeline.durationBeats)
   )
   if (options.hasBeatClicks !== true) return partTracks
-  return [createWoodblockTrack(manifests, listPulses(options.timeline)), ...partTracks]
+  return [
+    createWoodblockTrack(manifests, listPulses(options.timeline)),
+    ...partTracks.map((track) => ({ ...track, gain: track.gain * PARTS_GAIN_WITH_WOODBLOCK })),
+  ]
 }
 
 export function resolveStart(

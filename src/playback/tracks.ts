@@ -24,8 +24,8 @@ const MEZZO_FORTE_VELOCITY = 80
 const ACCENTED_PULSE = { midiPitch: 76, velocity: MEZZO_FORTE_VELOCITY }
 const NORMAL_PULSE = { midiPitch: 77, velocity: 68 }
 
-/** Shares of full scale. Their sum leaves a margin, because the peak of the parts is an estimate. */
-const PARTS_PEAK = 0.55
+/** Of the estimated peak. The true peak of real scores is up to 1.6 times the estimate. */
+const PARTS_PEAK = 0.5
 const WOODBLOCK_PEAK = 0.3
 
 /** Limits how far a score that is quiet throughout is amplified. */
@@ -35,7 +35,7 @@ const STEPS_PER_BEAT = 12
 /** How long a struck or plucked note counts at its full level. */
 const DECAY_BEATS = 0.5
 
-/** Spans 18 dB from pianissimo to fortissimo, which keeps both audible on a phone speaker. */
+/** Flatter than the square law of General MIDI, to keep pianissimo audible on a phone speaker. */
 export function convertVelocityToGain(velocity: number): number {
   return (velocity / MEZZO_FORTE_VELOCITY) ** 1.6
 }

@@ -1,11 +1,9 @@
-import { type NativeModule, requireOptionalNativeModule } from "expo"
 import { AudioManager } from "react-native-audio-api"
 
 import { createEmitter } from "@/lib/emitter"
 
+import { audioRouteModule } from "../../../modules/audio-route"
 import type { AudioRoute, OutputType } from "../audio-route"
-
-type AudioRouteEvents = { onOutputsChange: (event: { isBecomingNoisy: boolean }) => void }
 
 // iOS reports AVAudioSession port types. Android reports a name or "Other (<AudioDeviceInfo type>)":
 // 11 is TYPE_USB_DEVICE, 22 TYPE_USB_HEADSET, 23 TYPE_HEARING_AID and 26 TYPE_BLE_HEADSET.
@@ -50,9 +48,7 @@ export function createNativeAudioRoute(): AudioRoute {
 
   // react-native-audio-api emits `routeChange` only on iOS; the local module exists only on Android.
   AudioManager.addSystemEventListener("routeChange", refreshOutputType)
-  requireOptionalNativeModule<InstanceType<typeof NativeModule<AudioRouteEvents>>>(
-    "AudioRoute"
-  )?.addListener(
+  audioRouteModule?.addListener(
     "onOutputsChange",
     // Android still lists the headphones when it announces that sound is moving to the speaker.
     ({ isBecomingNoisy }) => (isBecomingNoisy ? updateOutputType("speaker") : refreshOutputType())
