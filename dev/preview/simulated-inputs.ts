@@ -1,4 +1,5 @@
 import type { SimulatedInput } from "./services/synthetic-capture"
+import { createSimulatedPlayer } from "./simulated-player/simulated-player"
 
 /** The signals that are mixed into the microphone while `input` is "simulated" or "accurate". */
-export const SIMULATED_INPUTS: SimulatedInput[] = []
+export const SIMULATED_INPUTS: SimulatedInput[] = [createSimulatedPlayer]

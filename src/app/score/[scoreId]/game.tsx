@@ -1,0 +1,1 @@
+export { GameScreen as default } from "@/modules/game/ui/game-screen"

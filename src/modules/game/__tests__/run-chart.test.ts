@@ -1,0 +1,55 @@
+import { countRestMeasures, listRunCountIn } from "../run-chart"
+import { createRun } from "../run-state"
+import { buildChart } from "./game-harness"
+
+it("times the notes at the effective tempo", async () => {
+  const { notes } = await buildChart({ measures: ["G4:1 r:1 A4:2"], bpm: 60 })
+
+  expect(notes).toMatchObject([
+    { onsetMs: 0, durationMs: 1000 },
+    { onsetMs: 2000, durationMs: 2000 },
+  ])
+})
+
+it("starts the time of a partial run at its first measure", async () => {
+  const { notes } = await buildChart({ selection: { startMeasureIndex: 1 } })
+
+  expect(notes.map(({ onsetMs }) => onsetMs)).toEqual([0, 1000])
+})
+
+it("writes a loop out pass after pass", async () => {
+  const { notes } = await buildChart({ selection: { startMeasureIndex: 1, endMeasureIndex: 1 } })
+
+  expect(notes.slice(1, 3)).toMatchObject([
+    { eventIndex: 5, startBeats: 6, onsetMs: 1000 },
+    { eventIndex: 4, startBeats: 8, onsetMs: 2000 },
+  ])
+})
+
+it.each([
+  ["4/4", "G4:4", [-4, -3, -2, -1]],
+  ["6/8", "G4:3", [-3, -1.5]],
+])("counts in one measure of %s", async (time, measure, expectedBeats) => {
+  const chart = await buildChart({ time, measures: [measure] })
+
+  const pulses = listRunCountIn(chart, chart.measures[0])
+
+  expect(pulses.map(({ startBeats }) => startBeats)).toEqual(expectedBeats)
+})
+
+it("counts the measures of rest from each measure on", async () => {
+  const chart = await buildChart({ measures: ["r:4", "r:4", "r:3 G4:1~", "G4:4", "r:4"] })
+
+  const restCounts = chart.measures.map((_, index) => countRestMeasures(chart, index))
+
+  expect(restCounts).toEqual([2, 1, 0, 0, 1])
+})
+
+it.each([
+  [{}, undefined],
+  [{ startMeasureIndex: 0 }, undefined],
+  [{ startMeasureIndex: 1 }, "partial"],
+  [{ startMeasureIndex: 0, endMeasureIndex: 1 }, "partial"],
+])("gives the selection %j the unscored reason %s", async (selection, expectedReason) => {
+  expect(createRun(await buildChart({ selection })).unscoredReason).toBe(expectedReason)
+})

@@ -1,0 +1,44 @@
+import HeadphoneOffIcon from "@hugeicons/core-free-icons/HeadphoneOffIcon"
+import HeadphonesIcon from "@hugeicons/core-free-icons/HeadphonesIcon"
+import type { ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import { StackHeader } from "@/components/ui/header"
+import { Icon } from "@/components/ui/icon"
+import type { OutputType } from "@/services/audio-route"
+
+import type { RunSetup } from "../run-setup"
+
+function HeadphoneStatus({ isConnected }: { isConnected: boolean }): ReactNode {
+  const { t } = useTranslation()
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={isConnected ? t("game.headphonesOn") : t("game.headphonesOff")}
+      className="size-11 items-center justify-center"
+    >
+      <Icon icon={isConnected ? HeadphonesIcon : HeadphoneOffIcon} size={24} />
+    </View>
+  )
+}
+
+interface GameHeaderProps {
+  setup: RunSetup
+  outputType?: OutputType
+}
+
+export function GameHeader({ setup, outputType }: GameHeaderProps): ReactNode {
+  const { t } = useTranslation()
+  return (
+    <StackHeader
+      exitType="close"
+      title={setup.title}
+      subtitle={[setup.partName, t("units.bpm", { bpm: Math.round(setup.bpm) })].join(" · ")}
+      actions={
+        outputType !== undefined && <HeadphoneStatus isConnected={outputType !== "speaker"} />
+      }
+    />
+  )
+}

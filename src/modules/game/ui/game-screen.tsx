@@ -1,0 +1,78 @@
+import MusicNote01Icon from "@hugeicons/core-free-icons/MusicNote01Icon"
+import { Redirect, useLocalSearchParams } from "expo-router"
+import { type ReactNode, useState } from "react"
+import { useTranslation } from "react-i18next"
+
+import { MicrophoneState } from "@/components/microphone/microphone-state"
+import { Button } from "@/components/ui/button"
+import { EmptyState } from "@/components/ui/empty-state"
+import { useGoBack } from "@/components/ui/use-go-back"
+import { parseSelection } from "@/modules/score-detail/selection"
+import { type OpenedScore, ScoreGate } from "@/modules/scores/ui/score-gate"
+
+import { buildRunChart, type RunChart } from "../run-chart"
+import { createRunSetup } from "../run-setup"
+import { useRun } from "../use-run"
+import { GameHeader } from "./game-header"
+import { GradientScreen } from "./gradient-screen"
+import { PauseMenu } from "./pause-menu"
+import { RunView } from "./run-view"
+
+function NoNotesScreen({ chart: { setup } }: { chart: RunChart }): ReactNode {
+  const { t } = useTranslation()
+  const goBack = useGoBack()
+  return (
+    <GradientScreen title={setup.title}>
+      <GameHeader setup={setup} />
+      <EmptyState
+        icon={MusicNote01Icon}
+        title={t("game.noNotes.title")}
+        message={t("game.noNotes.message")}
+      >
+        <Button label={t("common.back")} onPress={goBack} />
+      </EmptyState>
+    </GradientScreen>
+  )
+}
+
+function RunScreen({
+  chart,
+  openedScore,
+}: {
+  chart: RunChart
+  openedScore: OpenedScore
+}): ReactNode {
+  const { run, capture } = useRun(chart)
+  const isMicrophoneUsable = capture.status === "capturing" || capture.status === "idle"
+  const isRunShown = run !== undefined && run.phase !== "ready" && isMicrophoneUsable
+  return (
+    <GradientScreen
+      title={chart.setup.title}
+      overlay={isRunShown && run.phase === "paused" && <PauseMenu run={run} />}
+    >
+      <GameHeader setup={chart.setup} outputType={run?.outputType} />
+      {isRunShown ? (
+        <RunView run={run} openedScore={openedScore} />
+      ) : (
+        <MicrophoneState capture={capture} />
+      )}
+      {run?.resultId !== undefined && <Redirect href={`/result/${run.resultId}`} />}
+    </GradientScreen>
+  )
+}
+
+function OpenedGameScreen({ openedScore }: { openedScore: OpenedScore }): ReactNode {
+  const { t } = useTranslation()
+  const parameters = useLocalSearchParams()
+  // The score's record changes during the run, which must not restart it.
+  const [chart] = useState(() => {
+    const selection = parseSelection(parameters, openedScore.score.measureCount)
+    return buildRunChart(createRunSetup(openedScore, selection, t))
+  })
+  if (chart.notes.length === 0) return <NoNotesScreen chart={chart} />
+  return <RunScreen chart={chart} openedScore={openedScore} />
+}
+
+export function GameScreen(): ReactNode {
+  return <ScoreGate>{(openedScore) => <OpenedGameScreen openedScore={openedScore} />}</ScoreGate>
+}

@@ -1,0 +1,50 @@
+import type { ReactNode } from "react"
+import type { SharedValue } from "react-native-reanimated"
+
+import { ContinuousStaff } from "@/components/staff/continuous-staff"
+import { useColor } from "@/components/ui/use-color"
+import type { ScoreSource } from "@/music/engraving/types"
+
+import { findEventNoteIndex } from "../run-chart"
+import type { Run } from "../run-state"
+import { useCurrentIndex, useTimelinePosition } from "../use-run-position"
+
+const STAFF_SCALE = 1.6
+
+interface StaffStageProps extends Pick<Run, "chart" | "judgments"> {
+  notation: ScoreSource
+  position: SharedValue<number>
+}
+
+export function StaffStage({ notation, chart, judgments, position }: StaffStageProps): ReactNode {
+  const { partId, timeline, events } = chart.setup
+  const timelinePosition = useTimelinePosition(chart, position)
+  const currentNoteIndex = useCurrentIndex(position, chart.notes)
+  const currentColor = useColor("link")
+  const judgmentColors = {
+    perfect: useColor("success"),
+    good: useColor("warning"),
+    miss: useColor("danger"),
+  }
+
+  function getEventColor(eventIndex: number): string | undefined {
+    const noteIndex = findEventNoteIndex(chart, eventIndex, Math.max(0, currentNoteIndex))
+    if (noteIndex === undefined) return undefined
+    if (noteIndex < judgments.length) return judgmentColors[judgments[noteIndex].judgment]
+    return noteIndex <= currentNoteIndex ? currentColor : undefined
+  }
+
+  return (
+    <ContinuousStaff
+      score={notation}
+      partId={partId}
+      timeline={timeline}
+      events={events}
+      position={timelinePosition}
+      scale={STAFF_SCALE}
+      getEventColor={getEventColor}
+      hasCursorLine
+      className="max-h-[260px] flex-1 border-y border-foreground/10 bg-foreground/5"
+    />
+  )
+}

@@ -1,0 +1,52 @@
+import { router, useIsFocused } from "expo-router"
+import { usePreventRemove } from "expo-router/react-navigation"
+import { useEffect, useEffectEvent } from "react"
+import { useStore } from "zustand"
+
+import type { MicrophoneCapture } from "@/components/microphone/capture-store"
+import { useMicrophone } from "@/components/microphone/use-microphone"
+import { markScorePlayed } from "@/modules/scores/repository"
+import { useServices } from "@/services/context"
+
+import type { RunChart } from "./run-chart"
+import type { Run } from "./run-state"
+import { type Game, getGameStore } from "./store"
+
+/** Returns the game's functions, without subscribing to its state. */
+export function useGameActions(): Omit<Game, "run"> {
+  return getGameStore(useServices()).getInitialState()
+}
+
+/** Opens a run of `chart` for the calling screen, and starts it once the microphone is open. */
+export function useRun(chart: RunChart): { run: Run | undefined; capture: MicrophoneCapture } {
+  const services = useServices()
+  const { openRun, play, pause, processBuffer } = useGameActions()
+  const run = useStore(getGameStore(services), (game) =>
+    game.run?.chart === chart ? game.run : undefined
+  )
+  const capture = useMicrophone(processBuffer)
+  const isListening = useIsFocused() && capture.status === "capturing"
+  const phase = run?.phase
+
+  useEffect(() => openRun(chart), [openRun, chart])
+
+  // The microphone also reopens on return from the audio test, which is when that run goes on.
+  const playUnlessPaused = useEffectEvent(() => {
+    if (phase !== "paused") play()
+  })
+  useEffect(() => {
+    if (isListening) playUnlessPaused()
+    else pause()
+  }, [isListening, pause])
+
+  useEffect(() => {
+    if (phase === "calibrating") router.navigate("/settings/audio-latency")
+    if (phase === "playing") void markScorePlayed(services, chart.setup.scoreId)
+  }, [phase, services, chart])
+
+  // The close button, a swipe or Android's back button would otherwise discard a scored run unasked.
+  const hasProgress = run?.unscoredReason === undefined && (run?.judgments.length ?? 0) > 0
+  usePreventRemove(phase === "playing" && hasProgress, pause)
+
+  return { run, capture }
+}
