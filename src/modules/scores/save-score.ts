@@ -79,6 +79,7 @@ export async function addScore(
   options: TaskOptions
 ): Promise<Score> {
   const { header, fileName, bytes } = foundScore
+  const checkpoint = createCheckpoint(options)
   const scoreId = createScoreId()
   const partIds = choices.filter((choice) => choice.selected).map((choice) => choice.id)
   try {
@@ -101,6 +102,7 @@ export async function addScore(
       })),
     }
     await services.fileStorage.writeFile(score.originalFile, bytes)
+    await checkpoint(1)
     await insertScore(services, score)
     return score
   } catch (error) {

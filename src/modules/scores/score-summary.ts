@@ -28,15 +28,15 @@ export function formatTempo(bpm: number, t: TFunction): string {
 
 export function formatLastPlayed(
   lastPlayedAt: string | undefined,
-  nowEpochMs: number,
+  todayEpochMs: number,
   t: TFunction,
   { formatDate }: Formatters
 ): string {
   if (lastPlayedAt === undefined) return t("scores.played.never")
   const date = new Date(lastPlayedAt)
-  const elapsedDayCount = differenceInCalendarDays(nowEpochMs, date)
+  const elapsedDayCount = differenceInCalendarDays(todayEpochMs, date)
   if (elapsedDayCount === 0) return t("scores.played.today")
   if (elapsedDayCount === 1) return t("scores.played.yesterday")
-  const style = isSameYear(nowEpochMs, date) ? "dayAndMonth" : "date"
+  const style = isSameYear(todayEpochMs, date) ? "dayAndMonth" : "date"
   return t("scores.played.onDate", { date: formatDate(date, style) })
 }

@@ -1,10 +1,5 @@
-import FileCorruptIcon from "@hugeicons/core-free-icons/FileCorruptIcon"
-import { router } from "expo-router"
 import { Fragment, type ReactNode } from "react"
-import { useTranslation } from "react-i18next"
 
-import { Button } from "@/components/ui/button"
-import { EmptyState } from "@/components/ui/empty-state"
 import { StackHeader } from "@/components/ui/header"
 import { LoadingState } from "@/components/ui/loading-state"
 import { Screen } from "@/components/ui/screen"
@@ -12,6 +7,7 @@ import { Screen } from "@/components/ui/screen"
 import { getActivePart, getKeptParts, type Score, type ScorePart } from "../score"
 import type { ScoreMusic } from "../score-music"
 import { useScoreMusic } from "../use-score-music"
+import { DamagedScoreState } from "./damaged-score-state"
 import { ScoreRecordGate } from "./score-record-gate"
 
 export interface OpenedScore {
@@ -27,7 +23,6 @@ interface ScoreGateProps {
 }
 
 function MusicGate({ score, children }: ScoreGateProps & { score: Score }): ReactNode {
-  const { t } = useTranslation()
   const { data: music, isError } = useScoreMusic(score)
 
   if (music !== undefined) {
@@ -40,17 +35,7 @@ function MusicGate({ score, children }: ScoreGateProps & { score: Score }): Reac
   return (
     <Screen>
       <StackHeader title={score.title} />
-      {isError ? (
-        <EmptyState
-          icon={FileCorruptIcon}
-          title={t("scores.damaged.title")}
-          message={t("scores.damaged.message")}
-        >
-          <Button label={t("scores.goToScores")} onPress={() => router.dismissTo("/scores")} />
-        </EmptyState>
-      ) : (
-        <LoadingState />
-      )}
+      {isError ? <DamagedScoreState score={score} /> : <LoadingState />}
     </Screen>
   )
 }

@@ -12,7 +12,7 @@ import { Touchable } from "@/components/ui/touchable"
 import { useFormatters } from "@/localization/formatters"
 import { MAX_STAR_COUNT } from "@/modules/results/game-result"
 import { useBestStars } from "@/modules/results/queries"
-import { useServices } from "@/services/context"
+import { useToday } from "@/services/use-today"
 
 import { getEffectiveTempo, type Score } from "../score"
 import { DETAIL_SEPARATOR, formatKeptParts, formatLastPlayed, formatTempo } from "../score-summary"
@@ -46,10 +46,10 @@ interface ScoreRowProps extends Partial<ComponentProps<typeof Touchable>> {
 export function ScoreRow({ score, accessory, className, ...props }: ScoreRowProps): ReactNode {
   const { t } = useTranslation()
   const formatters = useFormatters()
-  const { clock } = useServices()
+  const todayEpochMs = useToday()
   const details = [
     formatTempo(getEffectiveTempo(score), t),
-    formatLastPlayed(score.lastPlayedAt, clock.getEpochMs(), t, formatters),
+    formatLastPlayed(score.lastPlayedAt, todayEpochMs, t, formatters),
   ]
   return (
     <Touchable

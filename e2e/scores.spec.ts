@@ -1,0 +1,84 @@
+import { expect } from "@playwright/test"
+import { strToU8, zipSync } from "fflate"
+
+import { buildMxl } from "@dev/fixtures/musicxml"
+
+import {
+  getScoreRow,
+  importSampleScore,
+  importScoreFile,
+  saveParts,
+  shareFile,
+  swipeScoreRow,
+} from "./support/scores"
+import { test } from "./support/test"
+
+const DUET = buildMxl({
+  title: "Duet",
+  parts: [
+    { name: "Violin", measures: ["G4:2 A4:2"] },
+    { name: "Cello", measures: ["G2:4"] },
+  ],
+})
+
+test("acceptance 1: first launch", async ({ page }) => {
+  await page.goto("/")
+
+  await page.getByRole("tab", { name: "Scores" }).click()
+
+  await expect(page.getByText("Import a MusicXML or zip file")).toBeVisible()
+  await expect(page.getByRole("button", { name: "Import", exact: true })).toBeVisible()
+})
+
+test("acceptance 2: selective import", async ({ page }) => {
+  await page.goto("/")
+  await shareFile(
+    page,
+    "lesson.zip",
+    zipSync({ "week 1/duet.mxl": DUET, "notes.txt": strToU8("Slowly") })
+  )
+
+  await page.getByRole("checkbox", { name: "Cello" }).uncheck()
+  await saveParts(page)
+  await page.goto("/scores")
+
+  await expect(getScoreRow(page, "Duet")).toContainText("Violin")
+  await expect(getScoreRow(page, "Duet")).not.toContainText("Cello")
+
+  // A file is recognised by comparing it with the stored original, byte for byte.
+  await shareFile(page, "duet.mxl", DUET)
+  await expect(page.getByText("Already in your library")).toBeVisible()
+})
+
+test("imports a file from the picker", async ({ page }) => {
+  await page.goto("/scores")
+  const fileChooser = page.waitForEvent("filechooser")
+
+  await page.getByRole("button", { name: "Import", exact: true }).click()
+  await (await fileChooser).setFiles({ name: "duet.mxl", mimeType: "", buffer: Buffer.from(DUET) })
+  await saveParts(page)
+
+  await expect(page.getByRole("heading", { name: "Duet" })).toBeVisible()
+})
+
+test("offers the samples from the + button once the library has a score", async ({ page }) => {
+  await page.goto("/scores")
+  await importScoreFile(page, "duet.mxl", DUET)
+  await page.getByRole("button", { name: "Back" }).click()
+
+  await importSampleScore(page, "Amazing Grace")
+
+  await expect(page.getByRole("heading", { name: "Amazing Grace" })).toBeVisible()
+})
+
+test("deletes a score after a swipe and a confirmation", async ({ page }) => {
+  await page.goto("/scores")
+  await importScoreFile(page, "duet.mxl", DUET)
+  await page.goto("/scores")
+
+  await swipeScoreRow(page, "Duet")
+  await page.getByText("Delete", { exact: true }).click()
+  await page.getByRole("button", { name: "Delete" }).click()
+
+  await expect(page.getByRole("heading", { name: "Import a MusicXML or zip file" })).toBeVisible()
+})

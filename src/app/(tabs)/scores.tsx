@@ -1,0 +1,1 @@
+export { ScoresScreen as default } from "@/modules/scores/ui/scores-screen"

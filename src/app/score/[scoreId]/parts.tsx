@@ -1,0 +1,1 @@
+export { PartsScreen as default } from "@/modules/scores/ui/parts/parts-screen"

@@ -1,0 +1,72 @@
+import { useLocalSearchParams } from "expo-router"
+import { type ReactNode, useEffect, useEffectEvent, useState } from "react"
+
+import { Screen } from "@/components/ui/screen"
+import { useLongTask } from "@/modules/scores/use-long-task"
+import type { FoundScore } from "@/music/musicxml/find-scores"
+import { useServices } from "@/services/context"
+
+import { openFiles } from "../open-files"
+import { scanFiles, type ScanResult } from "../scan-files"
+import { ExistingScoreState } from "./existing-score-state"
+import { FailureState } from "./failure-state"
+import { ImportHeader } from "./import-header"
+import { ImportQueue } from "./import-queue"
+import { ScanProgress } from "./scan-progress"
+import { ScoreChooser } from "./score-chooser"
+
+const NO_FILES: ScanResult = { newScores: [], existingScores: [], failures: [] }
+
+function countFiles({ newScores, existingScores, failures }: ScanResult): number {
+  return newScores.length + existingScores.length + failures.length
+}
+
+interface ScanOutcomeProps {
+  scanResult: ScanResult
+  onChoose: (foundScores: FoundScore[]) => void
+}
+
+function ScanOutcome({ scanResult, onChoose }: ScanOutcomeProps): ReactNode {
+  const { existingScores, failures } = scanResult
+  if (countFiles(scanResult) > 1)
+    return <ScoreChooser scanResult={scanResult} onChoose={onChoose} />
+  if (existingScores.length > 0) return <ExistingScoreState score={existingScores[0]} />
+  return <FailureState failure={failures.at(0) ?? { code: "unreadable_file" }} />
+}
+
+function ImportFlow({ url }: { url: string }): ReactNode {
+  const services = useServices()
+  const scanTask = useLongTask<ScanResult>()
+  const [chosenScores, setChosenScores] = useState<FoundScore[]>()
+
+  const startScan = useEffectEvent(() =>
+    scanTask.start(async (options) => scanFiles(services, await openFiles(services, url), options))
+  )
+  useEffect(() => startScan(), [])
+
+  const scanResult = scanTask.error === null ? scanTask.result : NO_FILES
+  const isSingleNewScore = scanResult?.newScores.length === 1 && countFiles(scanResult) === 1
+  const queuedScores = isSingleNewScore ? scanResult.newScores : chosenScores
+  if (queuedScores !== undefined) return <ImportQueue foundScores={queuedScores} />
+
+  return (
+    <>
+      <ImportHeader />
+      {scanResult === undefined ? (
+        <ScanProgress progress={scanTask.progress} />
+      ) : (
+        <ScanOutcome scanResult={scanResult} onChoose={setChosenScores} />
+      )}
+    </>
+  )
+}
+
+/** Imports the files that the `url` route parameter names. A new `url` starts a new import. */
+export function ImportScreen(): ReactNode {
+  const { url = "" } = useLocalSearchParams<{ url?: string }>()
+  return (
+    <Screen>
+      <ImportFlow key={url} url={url} />
+    </Screen>
+  )
+}

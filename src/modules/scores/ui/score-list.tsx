@@ -1,0 +1,74 @@
+import Search01Icon from "@hugeicons/core-free-icons/Search01Icon"
+import { LegendList } from "@legendapp/list/react-native"
+import { type ReactNode, useState } from "react"
+import { useTranslation } from "react-i18next"
+import { Keyboard, View } from "react-native"
+
+import { EmptyState } from "@/components/ui/empty-state"
+import { SearchField } from "@/components/ui/search-field"
+
+import type { Score } from "../score"
+import { searchScores } from "../score-list"
+import { DeleteScoreDialog } from "./delete-score-dialog"
+import { ScoreMenu } from "./score-menu"
+import { SwipeableScoreRow } from "./swipeable-score-row"
+
+const ESTIMATED_ROW_HEIGHT = 76
+
+/** `score` stays set after its overlay closes, so that the overlay can animate out. */
+interface OverlayState {
+  score: Score
+  openOverlay?: "menu" | "delete"
+}
+
+export function ScoreList({ scores }: { scores: Score[] }): ReactNode {
+  const { t } = useTranslation()
+  const [searchText, setSearchText] = useState("")
+  const [{ score, openOverlay }, setOverlayState] = useState<OverlayState>({ score: scores[0] })
+  const matchingScores = searchScores(scores, searchText, t)
+  const closeOverlay = (): void => setOverlayState({ score })
+
+  function showOverlay(state: OverlayState): void {
+    Keyboard.dismiss()
+    setOverlayState(state)
+  }
+
+  return (
+    <View className="w-full max-w-[640px] flex-1 self-center">
+      <View className="px-4 pt-2 pb-3">
+        <SearchField
+          label={t("scores.search")}
+          clearLabel={t("scores.clearSearch")}
+          value={searchText}
+          onChange={setSearchText}
+        />
+      </View>
+      {matchingScores.length === 0 ? (
+        <EmptyState
+          icon={Search01Icon}
+          title={t("scores.noMatch.title")}
+          message={t("scores.noMatch.message")}
+        />
+      ) : (
+        <LegendList
+          data={matchingScores}
+          keyExtractor={({ id }) => id}
+          estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+          recycleItems={false}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          style={{ flex: 1 }}
+          renderItem={({ item }) => (
+            <SwipeableScoreRow
+              score={item}
+              onOpenMenu={() => showOverlay({ score: item, openOverlay: "menu" })}
+              onRequestDelete={() => showOverlay({ score: item, openOverlay: "delete" })}
+            />
+          )}
+        />
+      )}
+      <ScoreMenu score={score} isOpen={openOverlay === "menu"} onClose={closeOverlay} />
+      <DeleteScoreDialog score={score} isOpen={openOverlay === "delete"} onClose={closeOverlay} />
+    </View>
+  )
+}
