@@ -1,5 +1,7 @@
 import { Uniwind } from "uniwind"
 
+import { getFocusStore } from "@/modules/focus-mode/store"
+import { getRecoveryStore } from "@/modules/practice-log/recovery-store"
 import { deleteOrphanFiles } from "@/modules/scores/repository"
 import { getSettingsStore } from "@/modules/settings/store"
 import { getTunerSettingsStore } from "@/modules/settings/tuner-settings"
@@ -18,7 +20,9 @@ export async function startApp(services: Services): Promise<void> {
   await Promise.all([
     getSettingsStore(services).loadValues(),
     getTunerSettingsStore(services).loadValues(),
+    getRecoveryStore(services).getState().recoverSessions(),
   ])
+  await getFocusStore(services).getState().restoreState()
   followAppearanceSetting(services)
   void deleteOrphanFiles(services)
 }

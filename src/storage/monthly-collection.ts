@@ -10,6 +10,8 @@ export interface MonthlyCollection<Item> {
   /** `month` has the form "2027-01". */
   readMonth: (month: string) => Promise<Item[]>
   readAllItems: () => Promise<Item[]>
+  /** Checks and returns only the fields in `fieldSchema`, which is faster on a long history. */
+  readAllFields: <Fields extends Partial<Item>>(fieldSchema: z.ZodType<Fields>) => Promise<Fields[]>
   /** Adds `item`, or replaces the one with its id. */
   saveItem: (item: Item) => Promise<void>
   deleteItem: (item: Item) => Promise<void>
@@ -21,6 +23,11 @@ interface DatedItem {
   localDate: string
 }
 
+/** "2027-01-08" gives "2027-01". */
+export function getMonthKey(localDate: string): string {
+  return localDate.slice(0, "yyyy-MM".length)
+}
+
 export function createMonthlyCollection<Item extends DatedItem>(
   services: Services,
   itemFormat: StoredFormat<Item>
@@ -28,8 +35,7 @@ export function createMonthlyCollection<Item extends DatedItem>(
   const table = createTable(services, { ...itemFormat, schema: z.array(itemFormat.schema) })
 
   function replaceItem({ id, localDate }: Item, replacements: Item[]): Promise<void> {
-    const month = localDate.slice(0, "yyyy-MM".length)
-    return table.updateValue(month, (items = []) => [
+    return table.updateValue(getMonthKey(localDate), (items = []) => [
       ...items.filter((item) => item.id !== id),
       ...replacements,
     ])
@@ -38,6 +44,10 @@ export function createMonthlyCollection<Item extends DatedItem>(
   return {
     readMonth: async (month) => (await table.readValue(month)) ?? [],
     readAllItems: async () => (await table.readAllValues()).flat(),
+    readAllFields: async (fieldSchema) => {
+      const fieldTable = createTable(services, { ...itemFormat, schema: z.array(fieldSchema) })
+      return (await fieldTable.readAllValues()).flat()
+    },
     saveItem: (item) => replaceItem(item, [item]),
     deleteItem: (item) => replaceItem(item, []),
   }

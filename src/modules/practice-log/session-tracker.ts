@@ -1,0 +1,145 @@
+import { millisecondsInMinute } from "date-fns/constants"
+import { millisecondsToSeconds } from "date-fns/millisecondsToSeconds"
+
+import type { Unsubscribe } from "@/lib/emitter"
+import type { Services } from "@/services/services"
+import { defineSingleton } from "@/services/singleton"
+
+import { getCheckpoints } from "./checkpoints"
+import {
+  createSession,
+  MIN_SESSION_DURATION_SEC,
+  type PracticeSession,
+  resizeSession,
+  type SessionSource,
+} from "./practice-session"
+import { getSteadyClock } from "./steady-clock"
+
+const HEARTBEAT_INTERVAL_MS = 30_000
+
+/** Idempotent. The last `idleDurationMs` before the call do not count. */
+export type EndActivity = (options?: { idleDurationMs: number }) => void
+
+/**
+ * Logs the time during which at least one activity runs. The one open session belongs to the
+ * practice timer, or else to the oldest activity; the next activity takes over when that one ends.
+ */
+interface SessionTracker {
+  /** With `plannedMinutes`, the activity stops counting after that time, even in a suspended app. */
+  beginActivity: (source: SessionSource, plannedMinutes?: number) => EndActivity
+}
+
+/** All times are on the steady clock. */
+interface Activity {
+  source: SessionSource
+  plannedMinutes: number
+  startMs: number
+  deadlineMs: number
+}
+
+interface OpenSession {
+  session: PracticeSession
+  owner: Activity
+  startMs: number
+  cancelHeartbeat: Unsubscribe
+}
+
+function measureSession({ session, startMs }: OpenSession, endMs: number): PracticeSession {
+  return resizeSession(session, millisecondsToSeconds(Math.max(endMs - startMs, 0)))
+}
+
+function isTooShort(openSession: OpenSession, endMs: number): boolean {
+  return measureSession(openSession, endMs).durationSec < MIN_SESSION_DURATION_SEC
+}
+
+function createSessionTracker(services: Services): SessionTracker {
+  const { appLifecycle, clock } = services
+  const { getTimeMs, convertToEpochMs } = getSteadyClock(services)
+  const { writeCheckpoint, commitSession } = getCheckpoints(services)
+  let activities: Activity[] = []
+  let openSession: OpenSession | undefined
+  let latestEndMs = -Infinity
+
+  function startSession(owner: Activity, startMs: number): void {
+    openSession = {
+      session: createSession(owner.source, convertToEpochMs(startMs), owner.plannedMinutes),
+      owner,
+      startMs,
+      cancelHeartbeat: clock.setInterval(writeHeartbeat, HEARTBEAT_INTERVAL_MS),
+    }
+  }
+
+  function closeSession(endMs: number): void {
+    if (openSession === undefined) return
+    openSession.cancelHeartbeat()
+    void commitSession(measureSession(openSession, endMs))
+    openSession = undefined
+  }
+
+  function assignOwner(timeMs: number): void {
+    const owner = activities.find(({ source }) => source === "practice") ?? activities.at(0)
+    if (owner === undefined) return closeSession(timeMs)
+    if (owner === openSession?.owner) return
+
+    if (openSession !== undefined && owner.startMs <= timeMs && isTooShort(openSession, timeMs)) {
+      // Closing the session would discard its time, so the new owner continues it.
+      const { source, plannedMinutes } = owner
+      openSession.session = { ...openSession.session, source, plannedMinutes }
+      openSession.owner = owner
+      return
+    }
+    closeSession(timeMs)
+    startSession(owner, Math.max(owner.startMs, timeMs))
+  }
+
+  function endActivity(activity: Activity, endMs: number): void {
+    if (!activities.includes(activity)) return
+    activities = activities.filter((other) => other !== activity)
+    // One activity's idle time never removes time during which another one ran.
+    latestEndMs = Math.max(latestEndMs, endMs)
+    assignOwner(latestEndMs)
+  }
+
+  /** No timer fires in a suspended app, so each entry point applies the deadlines first. */
+  function applyDeadlines(timeMs: number): void {
+    for (const activity of activities.filter(({ deadlineMs }) => deadlineMs <= timeMs)) {
+      endActivity(activity, activity.deadlineMs)
+    }
+  }
+
+  function writeHeartbeat(): void {
+    const timeMs = getTimeMs()
+    applyDeadlines(timeMs)
+    if (openSession === undefined) return
+    const { deadlineMs } = openSession.owner
+    const isTimerInBackground = deadlineMs !== Infinity && !appLifecycle.isForeground()
+    void writeCheckpoint({
+      session: measureSession(openSession, timeMs),
+      unconfirmedDurationSec: isTimerInBackground
+        ? measureSession(openSession, deadlineMs).durationSec
+        : undefined,
+    })
+  }
+
+  appLifecycle.subscribe(writeHeartbeat)
+
+  return {
+    beginActivity: (source, plannedMinutes = 0) => {
+      const startMs = getTimeMs()
+      const deadlineMs =
+        plannedMinutes > 0 ? startMs + plannedMinutes * millisecondsInMinute : Infinity
+      const activity = { source, plannedMinutes, startMs, deadlineMs }
+      applyDeadlines(startMs)
+      activities.push(activity)
+      assignOwner(startMs)
+
+      return (options) => {
+        const timeMs = getTimeMs()
+        applyDeadlines(timeMs)
+        endActivity(activity, timeMs - (options?.idleDurationMs ?? 0))
+      }
+    },
+  }
+}
+
+export const getSessionTracker = defineSingleton(createSessionTracker)
