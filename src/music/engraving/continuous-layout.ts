@@ -18,6 +18,7 @@ import type {
 import { PIXELS_PER_UNIT } from "./units"
 
 const LINE_STRETCH = 1.2
+const MEASURE_NUMBER_HEIGHT = 16
 const MAX_FOLLOWING_MEASURE_COUNT = 8
 
 function listTiles(
@@ -76,11 +77,13 @@ export function createContinuousLayout(
   const measures = placeMeasures(spacedMeasures, 0, LINE_STRETCH)
   const tiles = listTiles(measures, tileWidth, pathScale)
   const lastTile = tiles[tiles.length - 1]
+  const { staffTops, height } = estimateVerticalLayout(plans)
   const settings: LineSettings = {
     score,
     stretch: LINE_STRETCH,
     pathScale,
-    ...estimateVerticalLayout(plans),
+    staffTops: staffTops.map((top) => top + MEASURE_NUMBER_HEIGHT),
+    height: height + MEASURE_NUMBER_HEIGHT,
   }
 
   function createTile(tileIndex: number): EngravedSystem {

@@ -11,6 +11,7 @@ const STROKE_THICKNESS = 3.6
 const STROKE_SPACING = 6
 const BEAM_SPACING = 7.5
 const MAX_STROKE_COUNT = 5
+const MAX_HALF_RISE = 3
 
 /** Draws parallel strokes, centred on the line from `start` to `end`. */
 function drawStrokes(canvas: StaffCanvas, start: Point, end: Point, strokeCount: number): void {
@@ -56,8 +57,10 @@ export function drawTremolo(chord: DrawnChord, staffChords: readonly DrawnChord[
     return
   }
   const inset = plan.hasStem ? 4 : 8
-  const end = { x: next.stemX - inset, y: getStrokeCentreY(next) }
-  drawStrokes(canvas, { x: stemX + inset, y }, end, strokeCount)
+  const centreY = (y + getStrokeCentreY(next)) / 2
+  const halfRise = clamp(centreY - y, -MAX_HALF_RISE, MAX_HALF_RISE)
+  const end = { x: next.stemX - inset, y: centreY + halfRise }
+  drawStrokes(canvas, { x: stemX + inset, y: centreY - halfRise }, end, strokeCount)
 }
 
 /** Joins heads on another staff to the stem of their chord. Needs the staves stacked. */

@@ -87,20 +87,18 @@ export function drawCurve(canvas: StaffCanvas, { start, end, side, height }: Cur
   const lowerEdge = formatEdge(1, side * height + CONTROL_THICKNESS / 2)
   const upperEdge = formatEdge(-1, side * height - CONTROL_THICKNESS / 2)
   const path = `v${END_THICKNESS}c${lowerEdge}v${-END_THICKNESS}c${upperEdge}z`
-  const top = Math.min(0, rise) + Math.min(0, side * height)
-  const bottom = Math.max(0, rise) + Math.max(0, side * height)
-  canvas.symbols.push({ ...start, outline: { left: 0, top, right: width, bottom, path } })
+  const outline = { left: 0, top: 0, right: width, bottom: 0, path }
+  canvas.symbols.push({ ...start, outline })
 
   let previous = start
   for (const { progress, bulge } of sampleCurve(width)) {
     const x = start.x + progress * width
     const y = start.y + progress * rise + side * height * bulge
-    canvas.skyline.addBounds(
-      previous.x,
-      Math.min(previous.y, y) - 1,
-      x,
-      Math.max(previous.y, y) + 1
-    )
+    const top = Math.min(previous.y, y) - CONTROL_THICKNESS / 2
+    const bottom = Math.max(previous.y, y) + CONTROL_THICKNESS / 2 + END_THICKNESS
+    canvas.skyline.addBounds(previous.x, top, x, bottom)
+    outline.top = Math.min(outline.top, top - start.y)
+    outline.bottom = Math.max(outline.bottom, bottom - start.y)
     previous = { x, y }
   }
 }

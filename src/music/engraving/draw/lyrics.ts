@@ -20,6 +20,8 @@ interface Syllable {
 const HYPHEN_LENGTH = 6
 const HYPHEN_RISE = 4.5
 const MIN_EXTENDER_LENGTH = 6
+/** Exceeds the usual reach of notes, so that neighbouring tiles choose the same baseline. */
+const TILE_CLEARANCE = 22
 
 /** Returns the right edge of the last note that is sung to `syllable`. */
 function findMelismaEndX({ chord }: Syllable, staff: StaffFrame, limitX: number): number {
@@ -58,6 +60,9 @@ export function drawLyrics(frame: SystemFrame, staff: StaffFrame): void {
         return { lyric, chord, left: x - extent.left, right: x + extent.right }
       })
     })
+  if (frame.isTile && syllables.length > 0) {
+    staff.canvas.skyline.addBounds(0, 0, frame.right, staff.canvas.staffHeight + TILE_CLEARANCE)
+  }
   const { fontSize } = TEXT_STYLES.lyric
   for (const verse of Object.values(groupBy(syllables, ({ lyric }) => lyric.verseIndex))) {
     const items = verse.map((syllable) => {

@@ -17,7 +17,7 @@ function drawOnBaseline(canvas: StaffCanvas, items: readonly RowItem[], side: Si
   const staffEdgeY = side === ABOVE ? -STAFF_GAP : canvas.staffHeight + STAFF_GAP
   let baselineY = staffEdgeY
   for (const { left, right, ascent, descent } of items) {
-    const inkEdgeY = canvas.skyline.getEdge(side, left - 1, right + 1) + side * INK_GAP
+    const inkEdgeY = canvas.skyline.getEdge(side, left - 2, right + 2) + side * INK_GAP
     const edgeY = getOuterY(side, staffEdgeY, inkEdgeY)
     baselineY = getOuterY(side, baselineY, side === ABOVE ? edgeY - descent : edgeY + ascent)
   }

@@ -15,7 +15,10 @@ const FREE_RISE = 20
 
 function getSlurSide({ chords, placement }: Slur): Side {
   const [{ plan }] = chords
-  const side = convertPlacementToSide(placement) ?? plan.voiceSide
+  const side =
+    convertPlacementToSide(placement) ??
+    chords.find((chord) => chord.canvas === chords[0].canvas && chord.plan.voiceSide)?.plan
+      .voiceSide
   if (side !== undefined) return side
   const isGraceStemUp = plan.chord.grace && plan.stemSide === ABOVE && chords.length <= 4
   return isGraceStemUp || chords.every((chord) => chord.plan.stemSide === ABOVE) ? BELOW : ABOVE
@@ -31,7 +34,11 @@ function getAttachment(chord: DrawnChord, slur: Slur, side: Side, direction: num
     return { x: centreX + direction, y: headY }
   }
   const isBeamInside = plan.beam !== undefined && plan.beam.at(direction > 0 ? -1 : 0) !== plan
-  if (isBeamInside) return { x: stemX, y: stemTipY + side * 5.5 }
+  const isGraceTarget =
+    direction < 0 &&
+    !plan.chord.grace &&
+    slur.chords.every((other) => other === chord || other.plan.chord.grace)
+  if (isBeamInside && !isGraceTarget) return { x: stemX, y: stemTipY + side * 5.5 }
   const isStemInside = (stemX - centreX) * direction > 0
   const hasMixedStems = slur.chords.some((other) => other.plan.stemSide !== side)
   if (hasMixedStems && !isStemInside) return { x: centreX + 2 * direction, y: headY }
@@ -56,7 +63,9 @@ export function drawSlur(frame: SystemFrame, slur: Slur): void {
   // The outermost staff takes the slur, so that later marks on that side clear it.
   const { canvas } = maxBy(chords, ({ plan }) => plan.staff.indexInPart * side) ?? chords[0]
   // Between two voices or staves, the skyline would belong to the other voice.
-  const isInner = chords.some((chord) => chord.canvas !== canvas || chord.plan.voiceSide === -side)
+  const isInner =
+    chords.some((chord) => chord.canvas !== canvas) ||
+    chords.every(({ plan }) => plan.voiceSide === -side)
   const skyline = isInner ? createChordSkyline(chords, canvas) : canvas.skyline
   const [startPoint, endPoint] = [chords[0], chords[chords.length - 1]].map((chord, index) => {
     const { x, y } = getAttachment(chord, slur, side, index === 0 ? 1 : -1)

@@ -1,9 +1,10 @@
 import { groupBy } from "es-toolkit/array"
-import { meanBy, sumBy } from "es-toolkit/math"
+import { mean, sumBy } from "es-toolkit/math"
 
-import { ABOVE, BELOW, getOppositeSide, MIDDLE_LINE_Y, type Side } from "../units"
+import { ABOVE, BELOW, MIDDLE_LINE_Y, type Side } from "../units"
 import { isCrossStaff } from "./beams"
 import { getOuterHeadY, isRest } from "./chords"
+import { STEP_HEIGHT } from "./staff-geometry"
 import type { ChordPlan, StaffPlan } from "./types"
 
 function getWrittenStemSide({ chord, hasStem }: ChordPlan): Side | undefined {
@@ -18,21 +19,19 @@ function findPrevailingSide(voice: readonly ChordPlan[]): Side | undefined {
   return balance < 0 ? ABOVE : BELOW
 }
 
-/** Decides by the voice's stems, then by those of `other`, then by pitch, then by file order. */
+/** Returns NaN for a voice of rests. */
+function getMeanHeadY(voice: readonly ChordPlan[]): number {
+  return mean(voice.flatMap((plan) => plan.heads.map((head) => head.y)))
+}
+
+/** Decides by opposed stems, then by pitch, then by the stems of either voice, then by order. */
 function chooseVoiceSide(voice: ChordPlan[], other: ChordPlan[], isFirst: boolean): Side {
   const ownSide = findPrevailingSide(voice)
-  if (ownSide !== undefined) return ownSide
   const otherSide = findPrevailingSide(other)
-  if (otherSide !== undefined) return getOppositeSide(otherSide)
-  const [ownY, otherY] = [voice, other].map((chords) =>
-    meanBy(
-      chords.flatMap((plan) => plan.heads),
-      (head) => head.y
-    )
-  )
-  // A voice of rests has a NaN mean, which fails both comparisons.
-  if (ownY < otherY) return ABOVE
-  if (ownY > otherY) return BELOW
+  if (ownSide !== undefined && otherSide === -ownSide) return ownSide
+  const distance = getMeanHeadY(voice) - getMeanHeadY(other)
+  if (Math.abs(distance) >= STEP_HEIGHT) return distance < 0 ? ABOVE : BELOW
+  if (ownSide !== otherSide) return ownSide ?? (otherSide === ABOVE ? BELOW : ABOVE)
   return isFirst ? ABOVE : BELOW
 }
 
@@ -44,11 +43,13 @@ export function assignVoiceSides({ chords }: StaffPlan): void {
     voices.forEach((other, otherIndex) => {
       if (other === voice) return
       const side = chooseVoiceSide(voice, other, voiceIndex < otherIndex)
+      // Beside whole notes, a written stem follows the pitch and says nothing about the voice.
+      const hasVoiceStems = other.some((plan) => plan.hasStem)
       const startBeats = other[0].offsetBeats
       const { endBeats } = other[other.length - 1]
       for (const plan of voice) {
         if (plan.offsetBeats < endBeats && plan.endBeats > startBeats) {
-          plan.voiceSide ??= getWrittenStemSide(plan) ?? side
+          plan.voiceSide ??= hasVoiceStems ? (getWrittenStemSide(plan) ?? side) : side
         }
       }
     })

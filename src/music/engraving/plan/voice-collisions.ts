@@ -93,6 +93,8 @@ function getRequiredShift(placed: ChordPlan, plan: ChordPlan): number {
     const isAmbiguous = hasStems && isSameSide && gap < STEM_LENGTH && !canMerge
     return isAmbiguous ? STEM_SEPARATION : 0
   }
+  const crossedGap = getOuterHeadY(placed, ABOVE) - getOuterHeadY(plan, BELOW)
+  if (crossedGap > STEM_LENGTH + HALF_HEAD_HEIGHT) return 0
   const isDoubling = plan.heads.every(({ y }) => placed.heads.some((head) => head.y === y))
   const canShareHead =
     (placed.hasStem || plan.hasStem) && getHeadStyle(placed) === getHeadStyle(plan)

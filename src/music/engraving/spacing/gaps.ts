@@ -10,6 +10,7 @@ export interface Gap {
 const QUARTER_NOTE_WIDTH = 35
 /** Doubling a duration widens its space by the square root of 2. */
 const DURATION_EXPONENT = 0.5
+const MAX_SPACED_BEATS = 8
 const MULTI_MEASURE_REST_WIDTH = 120
 const MEASURE_START_PADDING = 11
 const ACCIDENTAL_START_PADDING = 5
@@ -28,7 +29,11 @@ function getIdealWidth(column: Column, intervalBeats: number): number {
   }
   const noteBeats =
     shortestBeats === Infinity ? intervalBeats : Math.max(shortestBeats, intervalBeats)
-  return (intervalBeats / noteBeats) * QUARTER_NOTE_WIDTH * noteBeats ** DURATION_EXPONENT
+  return (
+    (intervalBeats / noteBeats) *
+    QUARTER_NOTE_WIDTH *
+    Math.min(noteBeats, MAX_SPACED_BEATS) ** DURATION_EXPONENT
+  )
 }
 
 /** Raises the minimum widths of gaps[startIndex..endIndex] until they add up to `width`. */

@@ -10,13 +10,14 @@ const MIN_GAP_IN_PART = 50
 const MIN_GAP_BETWEEN_PARTS = 52
 const INK_CLEARANCE = 12
 
+const HEAD_REACH = 10
 const MARK_ROW_HEIGHT = 24
 
 /** Clear space above and below a system, and the least distance from its edge to a staff. */
-const SYSTEM_PADDING = 7
-const MIN_SYSTEM_MARGIN = 28
+const SYSTEM_PADDING = 10
+const MIN_SYSTEM_MARGIN = 31
 /** Systems of several staves stand further apart than the staves within them. */
-const MULTI_STAFF_PADDING = 9
+const MULTI_STAFF_PADDING = 6
 
 export interface VerticalLayout {
   staffTops: number[]
@@ -57,12 +58,12 @@ function estimateChordReach(staff: StaffPlan, side: Side): number {
   for (const plan of staff.chords) {
     const { marks, tuplets, slurs, lyrics } = plan.chord
     const headReach = staff.isTab ? 0 : (getOuterHeadY(plan, side) - edgeY) * side
-    const stemReach = plan.hasStem && plan.stemSide === side ? STEM_LENGTH : 5
+    const stemReach = plan.hasStem && plan.stemSide === side ? STEM_LENGTH : HEAD_REACH
     const markReach = (marks ?? tuplets ?? slurs) ? MARK_ROW_HEIGHT * 0.75 : 0
     reach = Math.max(reach, Math.max(0, headReach + stemReach) + markReach)
     if (lyrics && side === BELOW) verseCount = Math.max(verseCount, lyrics.length)
   }
-  return reach + verseCount * MARK_ROW_HEIGHT
+  return verseCount > 0 ? Math.max(reach, MARK_ROW_HEIGHT) + verseCount * MARK_ROW_HEIGHT : reach
 }
 
 function countMarkRows(plan: MeasurePlan, staff: StaffPlan, side: Side): number {
