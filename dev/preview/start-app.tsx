@@ -3,13 +3,17 @@ import { View } from "react-native"
 
 import { AppRoot } from "@/app-root"
 
+import { applyBehaviorFixes } from "./behavior-fixes"
 import { completeReinstall, createPreviewController, runLaunchActions } from "./controller"
+import { extendTokensToScopedTheme } from "./scoped-theme"
 import { createPreviewServices } from "./services/services"
 import { createPreviewStore } from "./store"
 
 /** Starts the app in this window, with browser stand-ins as its services. */
 export async function startApp(): Promise<void> {
+  applyBehaviorFixes()
   completeReinstall()
+  extendTokensToScopedTheme()
   const store = createPreviewStore()
   const services = createPreviewServices(store)
   window.preview = createPreviewController(store, services)
