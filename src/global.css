@@ -15,6 +15,12 @@
 @theme inline static {
   --color-star: var(--star);
   --color-track: var(--track);
+  --color-tint: var(--tint);
+  --color-streak: var(--streak);
+  --color-heat-1: var(--heat-1);
+  --color-heat-2: var(--heat-2);
+  --color-heat-3: var(--heat-3);
+  --color-heat-4: var(--heat-4);
   --color-danger-fill: #dc2626;
 }
 
@@ -44,6 +50,12 @@
       --danger: #dc2626;
       --danger-foreground: #ffffff;
       --star: #f59e0b;
+      --tint: #dbeafe;
+      --streak: #ea580c;
+      --heat-1: #dbeafe;
+      --heat-2: #93c5fd;
+      --heat-3: #2563eb;
+      --heat-4: #1e3a8a;
     }
 
     @variant dark {
@@ -69,6 +81,12 @@
       --danger: #f87171;
       --danger-foreground: #09090b;
       --star: #fbbf24;
+      --tint: #172554;
+      --streak: #fb923c;
+      --heat-1: #1b2d66;
+      --heat-2: #1e40af;
+      --heat-3: #2563eb;
+      --heat-4: #93c5fd;
     }
   }
 }

@@ -13,8 +13,10 @@ export type ColorToken =
   | "link"
   | "muted"
   | "star"
+  | "streak"
   | "success"
   | "surface"
+  | "tint"
   | "track"
   | "warning"
 
