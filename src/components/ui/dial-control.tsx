@@ -88,7 +88,8 @@ export function DialControl({
     <GestureDetector gesture={dragGesture}>
       <View
         accessible
-        role="slider"
+        // React Native derives the adjustable trait on iOS from this name only, not from role="slider".
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={min}
         aria-valuemax={max}

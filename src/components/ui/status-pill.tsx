@@ -7,6 +7,11 @@ import { Text } from "./text"
 
 const TONES = {
   neutral: { background: "bg-foreground/10", text: "text-foreground", iconColor: "foreground" },
+  muted: {
+    background: "bg-default dark:bg-surface",
+    text: "font-medium text-muted",
+    iconColor: "muted",
+  },
   accent: { background: "bg-foreground/10", text: "text-foreground", iconColor: "link" },
   success: {
     background: "bg-success/12",

@@ -9,10 +9,10 @@ import { defineSingleton } from "@/services/singleton"
 
 import { getFocusTriggers } from "./triggers"
 
-export type FocusFailure = Exclude<FocusTriggerOutcome, "succeeded">
+type FocusFailure = Exclude<FocusTriggerOutcome, "succeeded">
 
 interface FocusState {
-  /** Why the current request has not silenced the phone. */
+  /** Why the latest request did not silence the phone. */
   startFailure: FocusFailure | undefined
   /** Why the phone may still be silenced. */
   stopFailure: FocusFailure | undefined
@@ -83,6 +83,7 @@ function createFocusStore(services: Services): StoreApi<FocusState> {
     },
     completeSetup: () => {
       settingsStore.updateValues({ focusSetupDone: true })
+      set({ startFailure: undefined })
       scheduleAttempt()
     },
     restoreState: async () => {

@@ -13,9 +13,8 @@ import type { PracticeSession } from "./practice-session"
 /** Practised seconds by local date. A date without a session has no entry. */
 export type DayTotals = ReadonlyMap<string, number>
 
-export interface LogFigures {
+interface LogFigures {
   streakDayCount: number
-  todayDurationSec: number
   weekDurationSec: number
   monthDurationSec: number
 }
@@ -68,7 +67,6 @@ export function calculateLogFigures(
   const sumDays = (days: Date[]): number => sumBy(days, (day) => getDayTotal(dayTotals, day))
   return {
     streakDayCount: countStreakDays(dayTotals, today),
-    todayDurationSec: getDayTotal(dayTotals, today),
     weekDurationSec: sumDays(listWeekDays(today, firstWeekday)),
     monthDurationSec: sumDays(listMonthDays(today)),
   }

@@ -1,0 +1,1 @@
+export { LogScreen as default } from "@/modules/practice-log/ui/log-screen"
