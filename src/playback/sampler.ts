@@ -26,6 +26,8 @@ export interface Sampler {
   retimeVoices: (timeSec: number, factor: number) => void
   /** Fades every voice out at once. */
   stopVoices: () => void
+  /** Stops without a fade, which a context that is being suspended would play on its next resume. */
+  cancelVoices: () => void
 }
 
 interface Voice extends VoiceOptions {
@@ -82,7 +84,7 @@ export function createSampler(context: AudioGraphContext): Sampler {
   }
 
   // Sources are stopped and never disconnected: the phone leaks a disconnected, unfinished source.
-  function cancelPendingVoices(timeSec: number): void {
+  function cancelVoicesAfter(timeSec: number): void {
     for (const voice of voices) {
       if (voice.startTimeSec > timeSec) voice.source.stop(0)
     }
@@ -97,7 +99,7 @@ export function createSampler(context: AudioGraphContext): Sampler {
       return voices.length
     },
     retimeVoices: (timeSec, factor) => {
-      cancelPendingVoices(timeSec)
+      cancelVoicesAfter(timeSec)
       for (const voice of voices.filter(({ endTimeSec }) => endTimeSec > timeSec)) {
         voice.endTimeSec = timeSec + (voice.endTimeSec - timeSec) * factor
         voice.amplifier.gain.cancelScheduledValues(timeSec)
@@ -106,12 +108,13 @@ export function createSampler(context: AudioGraphContext): Sampler {
     },
     stopVoices: () => {
       const { currentTime } = context
-      cancelPendingVoices(currentTime)
+      cancelVoicesAfter(currentTime)
       for (const voice of voices) {
         voice.amplifier.gain.cancelScheduledValues(currentTime)
         scheduleRelease({ ...voice, endTimeSec: currentTime, releaseSec: STOP_FADE_SEC })
       }
       voices = []
     },
+    cancelVoices: () => cancelVoicesAfter(-Infinity),
   }
 }

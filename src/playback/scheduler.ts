@@ -10,7 +10,7 @@ import {
 } from "./playhead"
 import type { SampleCache } from "./sample-cache"
 import { calculatePlaybackRate } from "./sample-selection"
-import { createSampler } from "./sampler"
+import { createSampler, type Sampler } from "./sampler"
 
 interface SchedulerOptions {
   context: AudioGraphContext
@@ -21,12 +21,11 @@ interface SchedulerOptions {
   onLoadError: () => void
 }
 
-export interface Scheduler {
+export interface Scheduler extends Pick<Sampler, "stopVoices" | "cancelVoices"> {
   /** Hands the audio engine the notes within the look-ahead. Call it every TICK_INTERVAL_MS. */
   scheduleNotes: () => void
   setTempo: (bpm: number) => void
   getPlayhead: () => Playhead
-  stopVoices: () => void
 }
 
 export const TICK_INTERVAL_MS = 50
@@ -137,5 +136,6 @@ export function createScheduler(options: SchedulerOptions): Scheduler {
     },
     getPlayhead: () => playhead,
     stopVoices: sampler.stopVoices,
+    cancelVoices: sampler.cancelVoices,
   }
 }

@@ -23,7 +23,8 @@ export function startSharedSound(
   }
 
   function abortSound(): void {
-    stopSound()
+    sampler?.cancelVoices()
+    lease.release()
     onAbort?.()
   }
 

@@ -50,6 +50,7 @@ export function createTransport(services: Services, options: TransportOptions): 
   }
 
   function stop(reason: TransportStopReason): void {
+    if (reason === "interrupted" || reason === "backgrounded") run?.scheduler.cancelVoices()
     pause()
     onStop(reason)
   }

@@ -82,6 +82,14 @@ it.each<[string, (services: FakeServices) => unknown]>([
   expect(getPlayer().status).toBe("paused")
 })
 
+it("leaves no fade to sound when rendering resumes after a call", async () => {
+  const { services } = await startPlayer()
+
+  services.audioOutput.emitInterruption()
+
+  expect(services.audioOutput.getActiveSources()).toEqual([])
+})
+
 it("keeps playing when headphones are connected", async () => {
   const { services, getPlayer } = await startPlayer()
 
