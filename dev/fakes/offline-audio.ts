@@ -10,7 +10,7 @@ import { createFakeClock, type FakeClock } from "./clock"
 import { createClockedContext } from "./offline-audio-context"
 
 /** Pass `clock` and `audioOutput` to `createFakeServices`. */
-export interface OfflineAudio {
+interface OfflineAudio {
   clock: FakeClock
   audioOutput: AudioOutput
   /** Advances `clock`, letting sample decoding finish on the way. */

@@ -5,7 +5,7 @@ import { PitchDetector } from "pitchy"
 
 import { SAMPLE_RATE_HZ } from "./signal"
 
-export interface ExpectedPitch {
+interface ExpectedPitch {
   frequencyHz: number
   /** How many of the lowest partials are harmonic enough to define the pitch. */
   partialCount: number

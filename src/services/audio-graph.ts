@@ -16,7 +16,7 @@ export interface AudioGraphParam {
   cancelScheduledValues(startTimeSec: number): unknown
 }
 
-export interface AudioGraphNode {
+interface AudioGraphNode {
   connect(destination: AudioGraphNode): unknown
   disconnect(): void
 }

@@ -1,5 +1,6 @@
-import { Mutex } from "es-toolkit/promise"
 import { AudioManager, type SessionOptions } from "react-native-audio-api"
+
+import { createSerialQueue } from "@/lib/serial-queue"
 
 type SessionUsage = "playback" | "capture"
 
@@ -27,17 +28,8 @@ const CAPTURE_OPTIONS: SessionOptions = {
 
 export function createAudioSession(): AudioSession {
   const openUsages = new Set<SessionUsage>()
-  const mutex = new Mutex()
-
   // The library starts and stops its drivers on a thread pool, in no guaranteed order.
-  async function runExclusively(task: () => Promise<void>): Promise<void> {
-    await mutex.acquire()
-    try {
-      await task()
-    } finally {
-      mutex.release()
-    }
-  }
+  const enqueueTask = createSerialQueue()
 
   function applyOptions(): void {
     AudioManager.setAudioSessionOptions(
@@ -53,7 +45,7 @@ export function createAudioSession(): AudioSession {
 
   return {
     open: (usage, startDriver) =>
-      runExclusively(async () => {
+      enqueueTask(async () => {
         openUsages.add(usage)
         applyOptions()
         try {
@@ -64,7 +56,7 @@ export function createAudioSession(): AudioSession {
         }
       }),
     close: (usage, stopDriver) =>
-      runExclusively(async () => {
+      enqueueTask(async () => {
         await stopDriver()
         await removeUsage(usage)
       }),
