@@ -1,4 +1,5 @@
 import "react-native-gesture-handler/jestSetup"
+import { TextDecoder } from "node:util"
 
 // expo-router's test library installs Reanimated's mock, which lacks useReducedMotion.
 jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native-reanimated"))
@@ -23,3 +24,7 @@ jest.mock("uniwind", () => ({
   useCSSVariable: (names: string | string[]) =>
     Array.isArray(names) ? names.map(() => "#000000") : "#000000",
 }))
+
+// Where Buffer exists, which it does not on a phone, @exodus/bytes takes the global TextDecoder
+// for Node's. Expo replaces that with one that decodes only UTF-8.
+Object.assign(globalThis, { TextDecoder })
