@@ -37,3 +37,8 @@ div:has(> div > .dialog__content) {
 input[autocomplete="one-time-code"] {
   opacity: 0 !important;
 }
+
+/* HeroUI's Button parses this colour in JavaScript, and a browser leaves its color-mix() unresolved. */
+:root {
+  --color-default-hover: var(--border);
+}
