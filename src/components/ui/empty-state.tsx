@@ -20,7 +20,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
       <View className="mb-3 size-[88px] items-center justify-center rounded-[26px] border border-border bg-default">
         <Icon icon={icon} size={44} color="muted" />
       </View>
-      <Text role="heading" variant="title" className="max-w-[280px] text-center">
+      <Text role="heading" variant="title" className="max-w-[256px] text-center">
         {title}
       </Text>
       <Text className="max-w-[300px] text-center text-[14px] leading-[22px] text-muted">

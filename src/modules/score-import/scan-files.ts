@@ -9,7 +9,7 @@ import type { Services } from "@/services/services"
 import { findExistingScore, removeCopies } from "./duplicates"
 
 export interface ImportFailure {
-  /** Absent when no file arrived. */
+  /** Absent when the system did not hand the file over. */
   fileName?: string
   /** Each has a title and a message under the translation key `import.errors.<code>`. */
   code: ImportErrorCode | "unreadable_file"

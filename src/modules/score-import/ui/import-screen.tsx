@@ -2,6 +2,7 @@ import { useLocalSearchParams } from "expo-router"
 import { type ReactNode, useEffect, useEffectEvent, useState } from "react"
 
 import { Screen } from "@/components/ui/screen"
+import { useGoBack } from "@/components/ui/use-go-back"
 import { useLongTask } from "@/modules/scores/use-long-task"
 import type { FoundScore } from "@/music/musicxml/find-scores"
 import { useServices } from "@/services/context"
@@ -15,7 +16,11 @@ import { ImportQueue } from "./import-queue"
 import { ScanProgress } from "./scan-progress"
 import { ScoreChooser } from "./score-chooser"
 
-const NO_FILES: ScanResult = { newScores: [], existingScores: [], failures: [] }
+const FAILED_SCAN: ScanResult = {
+  newScores: [],
+  existingScores: [],
+  failures: [{ code: "unreadable_file" }],
+}
 
 function countFiles({ newScores, existingScores, failures }: ScanResult): number {
   return newScores.length + existingScores.length + failures.length
@@ -31,20 +36,29 @@ function ScanOutcome({ scanResult, onChoose }: ScanOutcomeProps): ReactNode {
   if (countFiles(scanResult) > 1)
     return <ScoreChooser scanResult={scanResult} onChoose={onChoose} />
   if (existingScores.length > 0) return <ExistingScoreState score={existingScores[0]} />
-  return <FailureState failure={failures.at(0) ?? { code: "unreadable_file" }} />
+  return failures.length > 0 && <FailureState failure={failures[0]} />
 }
 
 function ImportFlow({ url }: { url: string }): ReactNode {
   const services = useServices()
+  const goBack = useGoBack("/scores")
   const scanTask = useLongTask<ScanResult>()
   const [chosenScores, setChosenScores] = useState<FoundScore[]>()
 
   const startScan = useEffectEvent(() =>
-    scanTask.start(async (options) => scanFiles(services, await openFiles(services, url), options))
+    scanTask.start(
+      async (options) => scanFiles(services, await openFiles(services, url), options),
+      {
+        // Android repeats a share's URL after a reload, when its files have been delivered already.
+        onSuccess: (result) => {
+          if (countFiles(result) === 0) goBack()
+        },
+      }
+    )
   )
   useEffect(() => startScan(), [])
 
-  const scanResult = scanTask.error === null ? scanTask.result : NO_FILES
+  const scanResult = scanTask.error === null ? scanTask.result : FAILED_SCAN
   const isSingleNewScore = scanResult?.newScores.length === 1 && countFiles(scanResult) === 1
   const queuedScores = isSingleNewScore ? scanResult.newScores : chosenScores
   if (queuedScores !== undefined) return <ImportQueue foundScores={queuedScores} />
