@@ -10,6 +10,7 @@ import type {
   ContinuousLayoutOptions,
   ScoreSource,
 } from "@/music/engraving/types"
+import { toNumber } from "@/music/notation/fraction"
 
 import { getBoxStyle } from "./box-style"
 import { createMeasureTracks, joinTracks } from "./cursor-track"
@@ -17,7 +18,7 @@ import { listMountedTileIndexes } from "./mounted-tiles"
 import { type EventProps, StaffTile } from "./staff-tile"
 import { StaffViewport, type ViewportSize } from "./staff-viewport"
 import { SystemView } from "./system-view"
-import { useIntervalIndex, usePlayedMeasureIndex } from "./use-interval-index"
+import { useIntervalIndex } from "./use-interval-index"
 import { useLineScroll } from "./use-line-scroll"
 
 /** The share of the width right of the clef that shows notes already played. */
@@ -70,9 +71,13 @@ function StaffLine({
     [timeline, layout]
   )
   const tileStarts = useMemo(() => layout.tiles.map((tile) => tile.x), [layout])
+  const measureStarts = useMemo(
+    () => timeline.measures.map((measure) => toNumber(measure.startBeats)),
+    [timeline]
+  )
   const lineWidth = layout.width
   const { scrollX, pan } = useLineScroll({ position, track, lineWidth, isScrollEnabled })
-  const playedIndex = usePlayedMeasureIndex(position, timeline) ?? 0
+  const playedIndex = useIntervalIndex(position, measureStarts) ?? 0
   const cursorTileIndex = useIntervalIndex(scrollX, tileStarts) ?? 0
 
   const { measureIndex } = timeline.measures[playedIndex]

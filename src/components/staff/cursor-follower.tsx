@@ -8,8 +8,8 @@ import type { PlayedMeasure } from "@/music/timeline/types"
 
 import { type Extent, getFollowOffset } from "./follow-scroll"
 import type { StaffCursor } from "./system-cursor"
-import { usePlayedMeasureIndex } from "./use-interval-index"
 import type { SystemListState } from "./use-reveal-measure"
+import { useUpcomingMeasures } from "./use-upcoming-measures"
 
 interface CursorFollowerProps extends StaffCursor, SystemListState {
   focusPartId: string | undefined
@@ -29,25 +29,21 @@ function findFollowedRows(
   return { rowIndex: layout.findRowIndex(played.measureIndex), nextRowIndex }
 }
 
-/** Scrolls the list at each barline, if the cursor's system or the next one is out of view. */
+/** Scrolls the list before each barline, if the cursor's system or the next one is out of view. */
 export function CursorFollower({
   listRef,
   layout,
   rows,
   focusPartId,
-  timeline,
-  position,
+  ...cursor
 }: CursorFollowerProps): ReactNode {
-  const playedIndex = usePlayedMeasureIndex(position, timeline)
+  const upcomingMeasures = useUpcomingMeasures(cursor)
   const isMotionReduced = useReducedMotion()
 
   useEffect(() => {
     const list = listRef.current
-    if (list === null || playedIndex === undefined) return
-    const { rowIndex, nextRowIndex } = findFollowedRows(
-      layout,
-      timeline.measures.slice(playedIndex)
-    )
+    if (list === null || upcomingMeasures.length === 0) return
+    const { rowIndex, nextRowIndex } = findFollowedRows(layout, upcomingMeasures)
     // The effect runs again once the list has the rows that were just resolved.
     if (layout.getRows() !== rows) return
 
@@ -66,7 +62,7 @@ export function CursorFollower({
     })
     if (viewOffset === undefined) return
     void list.scrollToIndex({ index: rowIndex, viewOffset, animated: !isMotionReduced })
-  }, [listRef, layout, rows, focusPartId, timeline, playedIndex, isMotionReduced])
+  }, [listRef, layout, rows, focusPartId, upcomingMeasures, isMotionReduced])
 
   return null
 }

@@ -22,9 +22,16 @@ interface RowProps {
   row: SystemRow
 }
 
+interface PendingRowProps extends RowProps {
+  /** False during the list's initial scroll, whose target index a resolved row would shift. */
+  isListReady: boolean
+}
+
 /** Stands for a section of the score, and computes its line breaks when it comes near the screen. */
-export function PendingRow({ layout, row }: RowProps): ReactNode {
-  useEffect(() => layout.resolveRow(row), [layout, row])
+export function PendingRow({ layout, row, isListReady }: PendingRowProps): ReactNode {
+  useEffect(() => {
+    if (isListReady) layout.resolveRow(row)
+  }, [layout, row, isListReady])
   return <View style={{ height: row.estimatedHeight }} />
 }
 

@@ -1,10 +1,8 @@
-import { useMemo, useState } from "react"
+import { useState } from "react"
 import { type SharedValue, useAnimatedReaction } from "react-native-reanimated"
 import { scheduleOnRN } from "react-native-worklets"
 
-import { toNumber } from "@/music/notation/fraction"
 import { findIntervalIndex } from "@/music/timeline/interval-search"
-import type { Timeline } from "@/music/timeline/types"
 
 function findStartIndex(starts: readonly number[], value: number): number {
   "worklet"
@@ -28,13 +26,4 @@ export function useIntervalIndex(
   )
   // The state lags one frame behind a change of `starts`.
   return intervalIndex === undefined ? undefined : Math.min(intervalIndex, starts.length - 1)
-}
-
-/** Returns the index in `timeline.measures` of the measure at `position`. */
-export function usePlayedMeasureIndex(
-  position: SharedValue<number>,
-  { measures }: Timeline
-): number | undefined {
-  const starts = useMemo(() => measures.map((measure) => toNumber(measure.startBeats)), [measures])
-  return useIntervalIndex(position, starts)
 }

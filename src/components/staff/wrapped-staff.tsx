@@ -1,5 +1,5 @@
 import { LegendList, type LegendListRef } from "@legendapp/list/react-native"
-import { type ReactNode, useEffect, useRef, useState, useSyncExternalStore } from "react"
+import { type ReactNode, useRef, useState, useSyncExternalStore } from "react"
 
 import { containsMeasure } from "@/music/engraving/positions"
 import type { SystemRow } from "@/music/engraving/types"
@@ -52,7 +52,7 @@ function SystemList({
       <LegendList
         ref={listRef}
         data={rows}
-        extraData={rowOptions}
+        extraData={{ ...rowOptions, isReady }}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.kind}
         getFixedItemSize={(row) => (row.kind === "pending" ? row.estimatedHeight : undefined)}
@@ -68,7 +68,7 @@ function SystemList({
         }}
         renderItem={({ item }) =>
           item.kind === "pending" ? (
-            <PendingRow layout={layout} row={item} />
+            <PendingRow layout={layout} row={item} isListReady={isReady} />
           ) : (
             <EngravedRow layout={layout} row={item} {...rowOptions} />
           )

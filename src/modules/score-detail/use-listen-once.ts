@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from "react"
+import { useEffect, useEffectEvent, useMemo } from "react"
 import { useTranslation } from "react-i18next"
 
 import type { StaffCursor } from "@/components/staff/system-cursor"
@@ -8,10 +8,11 @@ import { getEffectiveTempo } from "@/modules/scores/score"
 import type { OpenedScore } from "@/modules/scores/ui/score-gate"
 import { useCursorDelayMs } from "@/modules/settings/cursor-delay"
 import { getTunerSettingsStore } from "@/modules/settings/tuner-settings"
+import type { Fraction } from "@/music/notation/fraction"
 import { findPlayedSpan } from "@/music/timeline/played-span"
 import { findPlayedMeasure } from "@/music/timeline/timeline"
 import type { PlayerStatus } from "@/playback/score-player"
-import type { PlaybackFailure, PlaybackRequest } from "@/playback/transport-types"
+import type { PlaybackFailure } from "@/playback/transport-types"
 import { useScorePlayer } from "@/playback/use-score-player"
 import { useServices } from "@/services/context"
 
@@ -21,16 +22,17 @@ export interface ListenOnce {
   status: PlayerStatus
   /** Defined from the start of playback until it is stopped or ends. */
   cursor: StaffCursor | undefined
-  play: (selection: MeasureSelection) => void
+  play: () => void
   pause: () => void
   resume: () => void
   stop: () => void
-  /** Moves running playback to a changed selection, and ends paused playback. */
-  applySelection: (selection: MeasureSelection) => void
 }
 
-/** Plays every kept part at the score's effective tempo, which can change meanwhile. */
-export function useListenOnce({ score, music }: OpenedScore): ListenOnce {
+/** Plays the selection in every kept part. It and the score's tempo can change during playback. */
+export function useListenOnce(
+  { score, music }: OpenedScore,
+  { startMeasureIndex, endMeasureIndex }: MeasureSelection
+): ListenOnce {
   const { t } = useTranslation()
   const services = useServices()
   const showNotice = useNotice()
@@ -53,34 +55,33 @@ export function useListenOnce({ score, music }: OpenedScore): ListenOnce {
     if (failure !== undefined) reportFailure(failure)
   }, [failure])
 
-  function createRequest({
-    startMeasureIndex,
-    endMeasureIndex,
-  }: MeasureSelection): PlaybackRequest {
-    return {
-      timeline,
-      bpm,
-      parts: music.notation.parts.map((part) => music.getPlaybackPart(part.id)),
-      a4Hz: getTunerSettingsStore(services).getState().a4Hz,
-      span: findPlayedSpan(timeline, startMeasureIndex ?? 0, endMeasureIndex),
-      isLooping: endMeasureIndex !== undefined,
-    }
+  const isLooping = endMeasureIndex !== undefined
+  const span = useMemo(
+    () => findPlayedSpan(timeline, startMeasureIndex ?? 0, endMeasureIndex),
+    [timeline, startMeasureIndex, endMeasureIndex]
+  )
+
+  function startPlayback(startBeats?: Fraction): void {
+    const parts = music.notation.parts.map((part) => music.getPlaybackPart(part.id))
+    const { a4Hz } = getTunerSettingsStore(services).getState()
+    void player.play({ timeline, parts, bpm, a4Hz, span, isLooping }, startBeats)
   }
 
-  function applySelection(selection: MeasureSelection): void {
+  // Running playback moves to a new selection, or stays in its measure when it is cleared.
+  const applySelection = useEffectEvent(() => {
     if (status !== "playing" && status !== "loading") return player.stop()
     const currentMeasure = findPlayedMeasure(timeline, player.getPositionBeats() ?? 0)
-    const isCleared = selection.startMeasureIndex === undefined
-    void player.play(createRequest(selection), isCleared ? currentMeasure.startBeats : undefined)
-  }
+    startPlayback(startMeasureIndex === undefined ? currentMeasure.startBeats : undefined)
+  })
+  useEffect(() => applySelection(), [startMeasureIndex, endMeasureIndex])
 
+  const hasCursor = status !== "idle" && status !== "failed"
   return {
     status,
-    cursor: status === "idle" || status === "failed" ? undefined : { timeline, position },
-    play: (selection) => void player.play(createRequest(selection)),
+    cursor: hasCursor ? { timeline, position, loop: isLooping ? span : undefined } : undefined,
+    play: () => startPlayback(),
     pause: player.pause,
     resume: () => void player.resume(),
     stop: player.stop,
-    applySelection,
   }
 }

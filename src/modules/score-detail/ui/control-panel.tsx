@@ -6,7 +6,7 @@ const MIN_BOTTOM_PADDING = 8
 
 interface ControlPanelProps extends PropsWithChildren {
   /** Stays in view when large text makes the rest scroll. */
-  footer: ReactNode
+  footer?: ReactNode
 }
 
 /** The controls below the staff. They take space from the music rather than cover it. */
@@ -20,11 +20,13 @@ export function ControlPanel({ footer, children }: ControlPanelProps): ReactNode
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="w-full max-w-[760px] self-center px-4 pt-1.5"
+        contentContainerClassName="w-full max-w-[760px] gap-0.5 self-center px-4 pt-1.5"
       >
         {children}
       </ScrollView>
-      <View className="w-full max-w-[760px] self-center px-4 pt-1">{footer}</View>
+      {footer !== undefined && (
+        <View className="w-full max-w-[760px] self-center px-4 pt-2">{footer}</View>
+      )}
     </View>
   )
 }

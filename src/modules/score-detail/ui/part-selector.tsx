@@ -79,7 +79,7 @@ export function PartSelector(props: PartSelectorProps): ReactNode {
   )
   const label = t("scoreDetail.allParts")
   return (
-    <View className="flex-row items-center justify-between gap-3 px-4">
+    <View className="flex-row items-center justify-between gap-3 px-4 pb-1">
       {chipsWidth <= width * MAX_CHIPS_WIDTH_RATIO ? (
         <PartChips {...props} />
       ) : (

@@ -24,7 +24,7 @@ export function PracticeSettings({
   const services = useServices()
   const { isChordal } = activePart
   return (
-    <View className="flex-row flex-wrap items-center gap-x-8">
+    <View className="flex-row flex-wrap items-center gap-x-10 gap-y-1.5">
       <View className="grow basis-[288px]">
         <TempoField
           originalBpm={score.originalTempo}
@@ -41,7 +41,7 @@ export function PracticeSettings({
           isOn={score.rhythmOnly || isChordal}
           isDisabled={isChordal}
           onChange={(rhythmOnly) => void updateScore(services, score.id, { rhythmOnly })}
-          className="min-h-12 grow basis-[260px] px-0 py-1"
+          className="min-h-11 grow basis-[260px] p-0"
         />
       )}
     </View>

@@ -7,6 +7,7 @@ import type { TFunction } from "i18next"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
+import { cn } from "tailwind-variants"
 
 import { Button } from "@/components/ui/button"
 import { Icon, type IconData } from "@/components/ui/icon"
@@ -32,10 +33,14 @@ interface ScoreActionsProps {
   onListen: () => void
 }
 
-function getPlayLabel(t: TFunction, { selection, measures }: ScoreActionsProps): string {
+/** Returns undefined for a whole run, which is the only kind that is scored. */
+function getPracticeLabel(
+  t: TFunction,
+  { selection, measures }: ScoreActionsProps
+): string | undefined {
   const numbers = getPlayedMeasureNumbers(selection, measures)
   const isWholeRun = selection.startMeasureIndex === 0 && selection.endMeasureIndex === undefined
-  if (numbers === undefined || isWholeRun) return t("scoreDetail.play")
+  if (numbers === undefined || isWholeRun) return undefined
   const isSingleMeasure = numbers.first === numbers.last
   return t(isSingleMeasure ? "scoreDetail.practiseBar" : "scoreDetail.practiseBars", numbers)
 }
@@ -76,6 +81,7 @@ export function ScoreActions(props: ScoreActionsProps): ReactNode {
     },
   ]
   const ActionButton = isCompact ? IconButton : CaptionedAction
+  const practiceLabel = getPracticeLabel(t, props)
 
   function openGame(): void {
     const params = { scoreId, startMeasureIndex, endMeasureIndex }
@@ -84,17 +90,17 @@ export function ScoreActions(props: ScoreActionsProps): ReactNode {
 
   return (
     <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
-      <View className="max-w-full grow flex-row gap-2">
+      <View className={cn("max-w-full flex-row", isCompact ? "gap-1" : "grow gap-2")}>
         {actions.map((action) => (
           <ActionButton key={action.label} {...action} />
         ))}
       </View>
       <Button
-        label={getPlayLabel(t, props)}
-        icon={PlayIcon}
+        label={practiceLabel ?? t("scoreDetail.play")}
+        icon={practiceLabel === undefined ? PlayIcon : undefined}
         isIconFilled
         onPress={openGame}
-        className={isCompact ? "min-h-11 max-w-[220px]" : "max-w-full min-w-[104px] grow"}
+        className={isCompact ? "min-h-11 max-w-[220px]" : "grow-2 basis-[104px] px-2 py-1"}
       />
     </View>
   )

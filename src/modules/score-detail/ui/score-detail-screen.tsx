@@ -14,12 +14,7 @@ import { type OpenedScore, ScoreGate } from "@/modules/scores/ui/score-gate"
 import { useSetting } from "@/modules/settings/store"
 import { useServices } from "@/services/context"
 
-import {
-  getSelectedRange,
-  isSelectionActive,
-  type MeasureSelection,
-  selectMeasures,
-} from "../selection"
+import { getSelectedRange, isSelectionActive, selectMeasures } from "../selection"
 import { useControlsLayout } from "../use-controls-layout"
 import { useListenOnce } from "../use-listen-once"
 import { useSelection } from "../use-selection"
@@ -40,16 +35,11 @@ function ScoreDetail(openedScore: OpenedScore): ReactNode {
   const [isFullScoreShown] = useSetting("isFullScoreShown")
   const [selection, setSelection] = useSelection(measures.length)
   const { isCompact, isExpanded, toggleExpanded } = useControlsLayout()
-  const listenOnce = useListenOnce(openedScore)
+  const listenOnce = useListenOnce(openedScore, selection)
   const isListening = listenOnce.cursor !== undefined
 
   // A musician who plays from the page does not touch the screen.
   useFocusEffect(services.device.keepScreenAwake)
-
-  function changeSelection(nextSelection: MeasureSelection): void {
-    setSelection(nextSelection)
-    listenOnce.applySelection(nextSelection)
-  }
 
   const actions = isListening ? (
     <TransportButtons listenOnce={listenOnce} isCompact={isCompact} />
@@ -59,7 +49,7 @@ function ScoreDetail(openedScore: OpenedScore): ReactNode {
       measures={measures}
       selection={selection}
       isCompact={isCompact}
-      onListen={() => listenOnce.play(selection)}
+      onListen={listenOnce.play}
     />
   )
   const controlsToggle = (
@@ -97,12 +87,12 @@ function ScoreDetail(openedScore: OpenedScore): ReactNode {
           scale={staffScale}
           cursor={listenOnce.cursor}
           selection={getSelectedRange(selection)}
-          onMeasurePress={(range) => changeSelection(selectMeasures(selection, range))}
+          onMeasurePress={(range) => setSelection(selectMeasures(selection, range))}
         />
         {(!isCompact || isExpanded || isSelectionActive(selection)) && (
-          <ControlPanel footer={!isCompact && actions}>
+          <ControlPanel footer={isCompact ? undefined : actions}>
             <View className="flex-row items-center">
-              <SelectionBar selection={selection} measures={measures} onChange={changeSelection} />
+              <SelectionBar selection={selection} measures={measures} onChange={setSelection} />
               {!isCompact && <View className="-me-2.5">{controlsToggle}</View>}
             </View>
             {isExpanded && (
