@@ -20,7 +20,7 @@ const CANON = buildMxl({
 })
 const LIBRARY_FILES = {
   "canon.mxl": CANON,
-  "aloha.mxl": buildMxl(createSpec("Aloha ʻOe", 84, ["Ukulele"])),
+  "hawaii.mxl": buildMxl(createSpec("Hawaiʻi Aloha", 84, ["Ukulele"])),
   "greensleeves.mxl": buildMxl(createSpec("Greensleeves", 96, ["Guitar", "Flute"])),
   "suite.mxl": buildMxl(
     createSpec("Cello Suite No. 1 in G major, BWV 1007, Prélude", 66, ["Cello"])

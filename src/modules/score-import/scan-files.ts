@@ -35,7 +35,7 @@ async function scanFile(file: IncomingFile, options: TaskOptions): Promise<FileR
   return findScores({ fileName, bytes: read.value }, options)
 }
 
-/** Finds the scores in `files`. A file that cannot be imported does not stop the others. */
+/** Finds the scores in `files`, ordered by title. A bad file does not stop the others. */
 export async function scanFiles(
   services: Services,
   files: readonly IncomingFile[],
@@ -55,6 +55,10 @@ export async function scanFiles(
       else foundScores.push(files.length === 1 ? result : { ...result, document: undefined })
     }
   }
+
+  // A zip's entries are in no useful order. Numeric collation puts "No. 2" before "No. 10".
+  const collator = new Intl.Collator(undefined, { numeric: true })
+  foundScores.sort((left, right) => collator.compare(left.header.title, right.header.title))
 
   const checkpoint = createCheckpoint({ ...options, onProgress: undefined })
   const newScores: FoundScore[] = []

@@ -15,7 +15,11 @@ jest.useFakeTimers()
 const SHARE_URL = "content://chat/attachment%3A1"
 const DUET = buildMxl(DUET_SPEC)
 const SCALE = buildMxl({ title: "Scale", parts: [{ name: "", measures: ["C4:4"] }] })
-const MALFORMED_STUDY = buildMxl({ tempoBpm: 90, parts: [{ measures: ["C4:4", "<note><pitch>"] }] })
+const MALFORMED_GIGUE = buildMxl({
+  title: "Gigue",
+  tempoBpm: 90,
+  parts: [{ measures: ["C4:4", "<note><pitch>"] }],
+})
 
 async function launchWithFile(content: Uint8Array | string, services = createFakeServices()) {
   services.incomingFiles.setReceivedFiles(SHARE_URL, [createFakeIncomingFile("shared", content)])
@@ -152,7 +156,7 @@ it("names a bad file beside the scores of a zip", async () => {
 
 it("imports the other scores of a zip after one fails to parse", async () => {
   const { getPathname } = await launchWithFile(
-    zipSync({ "1.mxl": DUET, "2.mxl": MALFORMED_STUDY, "3.mxl": SCALE })
+    zipSync({ "1.mxl": DUET, "2.mxl": MALFORMED_GIGUE, "3.mxl": SCALE })
   )
   await pressButton("Select all")
   await pressButton("Next")
@@ -164,7 +168,7 @@ it("imports the other scores of a zip after one fails to parse", async () => {
   await pressButton("Save 1 part")
 
   expect(getPathname()).toBe("/scores")
-  expect(screen.getAllByText(/^(Duet|Study|Scale)$/)).toHaveLength(2)
+  expect(screen.getAllByText(/^(Duet|Gigue|Scale)$/)).toHaveLength(2)
 })
 
 it("starts again when another file is shared", async () => {

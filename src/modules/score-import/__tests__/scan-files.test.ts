@@ -77,3 +77,13 @@ it("lists identical entries of a zip once", async () => {
 
   expect(newScores.map(({ fileName }) => fileName)).toEqual(["duet.mxl"])
 })
+
+it("orders scores by title, with numbers by value", async () => {
+  const files = ["Study 10", "Air", "Study 2"].map((title) =>
+    createFakeIncomingFile("score.xml", buildMusicXml({ ...DUET_SPEC, title }))
+  )
+
+  const { newScores } = await runScan(files)
+
+  expect(newScores.map(({ header }) => header.title)).toEqual(["Air", "Study 2", "Study 10"])
+})

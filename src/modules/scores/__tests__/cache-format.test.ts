@@ -1,3 +1,5 @@
+import { readFileSync } from "node:fs"
+
 import { buildNotation } from "@dev/fixtures/musicxml"
 
 import { decodeOutline, decodePart, encodeOutline, encodePart } from "../cache-format"
@@ -55,4 +57,12 @@ it("reports a damaged line and reads it as empty measures", async () => {
 
   expect(measure?.voices).toEqual([])
   expect(onDamage).toHaveBeenCalledTimes(1)
+})
+
+it("reads a part file of version 1", () => {
+  const text = readFileSync(`${__dirname}/fixtures/part-v1.jsonl`, "utf8")
+
+  const [chord] = decodePart(text)?.measures.at(0)?.voices[0].chords ?? []
+
+  expect(chord.durationBeats).toEqual({ num: 4, den: 1 })
 })

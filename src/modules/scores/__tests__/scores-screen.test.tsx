@@ -126,3 +126,14 @@ it("says that a score without its files cannot be opened", async () => {
 
   expect(screen.getByText("This score could not be opened")).toBeVisible()
 })
+
+it("offers a retry, not deletion, when reading a score's files fails", async () => {
+  const { services, score } = await createLibrary()
+  const readFile = () => Promise.reject(new Error("too many open files"))
+  Object.assign(services.fileStorage, { readBytes: readFile, readText: readFile })
+
+  await openScreen(`/score/${score.id}`, services)
+
+  expect(screen.getByRole("button", { name: "Retry" })).toBeVisible()
+  expect(screen.queryByRole("button", { name: "Delete" })).toBeNull()
+})

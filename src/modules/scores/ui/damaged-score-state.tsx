@@ -9,7 +9,7 @@ import { useGoBack } from "@/components/ui/use-go-back"
 import type { Score } from "../score"
 import { DeleteScoreDialog } from "./delete-score-dialog"
 
-/** Shown when neither the cache nor the original file of `score` can be read. */
+/** Shown when both the cache and the original file of `score` are missing or invalid. */
 export function DamagedScoreState({ score }: { score: Score }): ReactNode {
   const { t } = useTranslation()
   const goBack = useGoBack("/scores")

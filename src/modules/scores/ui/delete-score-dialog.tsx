@@ -1,3 +1,4 @@
+import truncate from "es-toolkit/compat/truncate"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
@@ -6,6 +7,9 @@ import { useServices } from "@/services/context"
 
 import { deleteScore } from "../repository"
 import type { Score } from "../score"
+
+/** A longer title would push the buttons off a small screen. */
+const MAX_TITLE_LENGTH = 48
 
 interface DeleteScoreDialogProps {
   score: Score
@@ -33,7 +37,9 @@ export function DeleteScoreDialog({
   return (
     <ConfirmDialog
       isOpen={isOpen}
-      title={t("scores.delete.title", { title: score.title })}
+      title={t("scores.delete.title", {
+        title: truncate(score.title, { length: MAX_TITLE_LENGTH, omission: "…" }),
+      })}
       message={t("scores.delete.message")}
       confirmLabel={t("common.delete")}
       isDestructive

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next"
 import { Button } from "@/components/ui/button"
 import { EmptyState } from "@/components/ui/empty-state"
 
-/** Shown when the storage that holds the records cannot be read at all. */
+/** Shown when a read from storage fails, which says nothing about the stored data. */
 export function LibraryErrorState({ onRetry }: { onRetry: () => void }): ReactNode {
   const { t } = useTranslation()
   return (

@@ -20,8 +20,9 @@ interface RenameScoreSheetProps {
 export function RenameScoreSheet({ score, isOpen, onClose }: RenameScoreSheetProps): ReactNode {
   const { t } = useTranslation()
   const services = useServices()
-  const [draft, setDraft] = useState<{ scoreId: string; text: string }>()
-  const text = draft?.scoreId === score.id ? draft.text : score.title
+  const [draft, setDraft] = useState<{ score: Score; text: string }>()
+  const isDraftCurrent = draft?.score.id === score.id && draft.score.title === score.title
+  const text = isDraftCurrent ? draft.text : score.title
   const title = titleSchema.safeParse(text).data
 
   function saveTitle(): void {
@@ -36,7 +37,7 @@ export function RenameScoreSheet({ score, isOpen, onClose }: RenameScoreSheetPro
         <TextField
           label={t("scores.rename.label")}
           value={text}
-          onChangeText={(typedText) => setDraft({ scoreId: score.id, text: typedText })}
+          onChangeText={(typedText) => setDraft({ score, text: typedText })}
           errorMessage={title === undefined ? t("scores.rename.required") : undefined}
           maxLength={MAX_NAME_LENGTH}
           returnKeyType="done"

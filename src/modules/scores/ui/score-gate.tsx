@@ -3,11 +3,13 @@ import { Fragment, type ReactNode } from "react"
 import { StackHeader } from "@/components/ui/header"
 import { LoadingState } from "@/components/ui/loading-state"
 import { Screen } from "@/components/ui/screen"
+import { ImportError } from "@/music/musicxml/import-error"
 
 import { getActivePart, getKeptParts, type Score, type ScorePart } from "../score"
 import type { ScoreMusic } from "../score-music"
 import { useScoreMusic } from "../use-score-music"
 import { DamagedScoreState } from "./damaged-score-state"
+import { LibraryErrorState } from "./library-error-state"
 import { ScoreRecordGate } from "./score-record-gate"
 
 export interface OpenedScore {
@@ -23,7 +25,7 @@ interface ScoreGateProps {
 }
 
 function MusicGate({ score, children }: ScoreGateProps & { score: Score }): ReactNode {
-  const { data: music, isError } = useScoreMusic(score)
+  const { data: music, error, refetch } = useScoreMusic(score)
 
   if (music !== undefined) {
     // The key discards screen state that refers to another score, or to a part that is not kept.
@@ -32,10 +34,13 @@ function MusicGate({ score, children }: ScoreGateProps & { score: Score }): Reac
     return <Fragment key={key}>{children({ score, activePart, music })}</Fragment>
   }
 
+  const isDamaged = error instanceof ImportError
   return (
     <Screen>
       <StackHeader title={score.title} />
-      {isError ? <DamagedScoreState score={score} /> : <LoadingState />}
+      {error === null && <LoadingState />}
+      {isDamaged && <DamagedScoreState score={score} />}
+      {error !== null && !isDamaged && <LibraryErrorState onRetry={() => void refetch()} />}
     </Screen>
   )
 }

@@ -1,6 +1,6 @@
 import Search01Icon from "@hugeicons/core-free-icons/Search01Icon"
-import { LegendList } from "@legendapp/list/react-native"
-import { type ReactNode, useState } from "react"
+import { LegendList, type LegendListRef } from "@legendapp/list/react-native"
+import { type ReactNode, useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { Keyboard, View } from "react-native"
 
@@ -23,10 +23,16 @@ interface OverlayState {
 
 export function ScoreList({ scores }: { scores: Score[] }): ReactNode {
   const { t } = useTranslation()
+  const listRef = useRef<LegendListRef>(null)
   const [searchText, setSearchText] = useState("")
   const [{ score, openOverlay }, setOverlayState] = useState<OverlayState>({ score: scores[0] })
   const matchingScores = searchScores(scores, searchText, t)
   const closeOverlay = (): void => setOverlayState({ score })
+
+  function changeSearchText(text: string): void {
+    setSearchText(text)
+    void listRef.current?.scrollToOffset({ offset: 0, animated: false })
+  }
 
   function showOverlay(state: OverlayState): void {
     Keyboard.dismiss()
@@ -40,17 +46,21 @@ export function ScoreList({ scores }: { scores: Score[] }): ReactNode {
           label={t("scores.search")}
           clearLabel={t("scores.clearSearch")}
           value={searchText}
-          onChange={setSearchText}
+          onChange={changeSearchText}
         />
       </View>
       {matchingScores.length === 0 ? (
-        <EmptyState
-          icon={Search01Icon}
-          title={t("scores.noMatch.title")}
-          message={t("scores.noMatch.message")}
-        />
+        // The limited height keeps the message above the keyboard.
+        <View className="max-h-[300px] flex-1">
+          <EmptyState
+            icon={Search01Icon}
+            title={t("scores.noMatch.title")}
+            message={t("scores.noMatch.message")}
+          />
+        </View>
       ) : (
         <LegendList
+          ref={listRef}
           data={matchingScores}
           keyExtractor={({ id }) => id}
           estimatedItemSize={ESTIMATED_ROW_HEIGHT}
