@@ -5,9 +5,11 @@ import { useStore } from "zustand"
 
 import type { MicrophoneCapture } from "@/components/microphone/capture-store"
 import { useMicrophone } from "@/components/microphone/use-microphone"
+import { useDeferredTriggers } from "@/modules/focus-mode/use-deferred-triggers"
 import { markScorePlayed } from "@/modules/scores/repository"
 import { useServices } from "@/services/context"
 
+import { useGameActivity } from "./game-activity"
 import type { RunChart } from "./run-chart"
 import type { Run } from "./run-state"
 import { type Game, getGameStore } from "./store"
@@ -28,6 +30,8 @@ export function useRun(chart: RunChart): { run: Run | undefined; capture: Microp
   const isListening = useIsFocused() && capture.status === "capturing"
   const phase = run?.phase
 
+  useGameActivity()
+  useDeferredTriggers()
   useEffect(() => openRun(chart), [openRun, chart])
 
   // The microphone also reopens on return from the audio test, which is when that run goes on.

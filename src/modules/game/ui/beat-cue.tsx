@@ -69,7 +69,7 @@ export function BeatCue({ chart, entryMeasureIndex, position }: BeatCueProps): R
   })
 
   return (
-    <View aria-hidden className="shrink flex-row items-center gap-2.5">
+    <View aria-hidden className="shrink flex-row items-center gap-2">
       <Animated.View style={iconStyle}>
         <Icon icon={MetronomeIcon} size={30} />
       </Animated.View>

@@ -120,7 +120,7 @@ function CurrentPrompt({ run, position }: RunPromptProps): ReactNode {
 /** What matters right now, clear of the music: the count-in, a rest or the latest judgment. */
 export function RunPrompt(props: RunPromptProps): ReactNode {
   return (
-    <View className="h-16 items-center justify-center">
+    <View className="h-16 shrink items-center justify-center">
       <CurrentPrompt {...props} />
     </View>
   )

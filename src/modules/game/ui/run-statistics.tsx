@@ -28,7 +28,12 @@ function Statistic({ label, value, className }: StatisticProps): ReactNode {
       >
         {label}
       </Text>
-      <Text variant="numeral" className="text-[38px] leading-[44px] tracking-[-1px]">
+      <Text
+        variant="numeral"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        className="text-[38px] leading-[44px] tracking-[-1px]"
+      >
         {value}
       </Text>
     </View>

@@ -71,11 +71,11 @@ export function RunView({ run, openedScore }: RunViewProps): ReactNode {
       {progress}
       <View className="px-5 pt-4">{statistics}</View>
       <View className="px-4">{prompt}</View>
-      <View className="flex-1">{stage}</View>
-      <View className="flex-row items-center gap-3 px-4 pt-4 pb-1">
+      <View className="flex-1 justify-center gap-6">{stage}</View>
+      <View className="flex-row items-center gap-2 px-4 pt-4 pb-1">
         <View className="flex-1">{beatCue}</View>
         <PauseButton size={68} />
-        <View className="flex-1 items-end">
+        <View className="min-w-[120px] flex-1 items-end">
           <ModeSwitch />
         </View>
       </View>

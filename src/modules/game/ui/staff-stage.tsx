@@ -1,5 +1,6 @@
 import type { ReactNode } from "react"
 import type { SharedValue } from "react-native-reanimated"
+import { cn } from "tailwind-variants"
 
 import { ContinuousStaff } from "@/components/staff/continuous-staff"
 import { useColor } from "@/components/ui/use-color"
@@ -18,6 +19,7 @@ interface StaffStageProps extends Pick<Run, "chart" | "judgments"> {
 
 export function StaffStage({ notation, chart, judgments, position }: StaffStageProps): ReactNode {
   const { partId, timeline, events } = chart.setup
+  const staffCount = notation.parts.find(({ id }) => id === partId)?.measures.at(0)?.staves.length
   const timelinePosition = useTimelinePosition(chart, position)
   const currentNoteIndex = useCurrentIndex(position, chart.notes)
   const currentColor = useColor("link")
@@ -44,7 +46,10 @@ export function StaffStage({ notation, chart, judgments, position }: StaffStageP
       scale={STAFF_SCALE}
       getEventColor={getEventColor}
       hasCursorLine
-      className="max-h-[260px] flex-1 border-y border-foreground/10 bg-foreground/5"
+      className={cn(
+        "flex-1 border-y border-foreground/10 bg-foreground/5",
+        staffCount === 1 && "max-h-[240px]"
+      )}
     />
   )
 }

@@ -82,7 +82,7 @@ export function MeasureChart({ result, onPractise }: MeasureChartProps): ReactNo
         <View
           aria-hidden
           className={cn(
-            "flex-row items-end",
+            "flex-row items-end justify-center",
             columns.length > MAX_SPACED_COLUMN_COUNT ? "gap-px" : "gap-[3px]"
           )}
           style={{ height: CHART_HEIGHT }}
@@ -90,7 +90,7 @@ export function MeasureChart({ result, onPractise }: MeasureChartProps): ReactNo
           {columns.map((accuracy, columnIndex) => (
             <View
               key={columnIndex}
-              className={cn("flex-1 rounded-[5px]", getColumnClassName(accuracy))}
+              className={cn("max-w-10 flex-1 rounded-[5px]", getColumnClassName(accuracy))}
               style={{
                 height: Math.max(MIN_COLUMN_HEIGHT, (CHART_HEIGHT * (accuracy ?? 0)) / 100),
               }}

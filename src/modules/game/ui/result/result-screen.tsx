@@ -13,6 +13,7 @@ import { useGoBack } from "@/components/ui/use-go-back"
 import { useResult } from "@/modules/results/queries"
 import { useServices } from "@/services/context"
 
+import { useGameActivity } from "../../game-activity"
 import { getOutcomeStore } from "../../outcome-store"
 import { ResultView } from "./result-view"
 
@@ -22,6 +23,7 @@ export function ResultScreen(): ReactNode {
   const { resultId } = useLocalSearchParams<{ resultId: string }>()
   const outcome = useStore(getOutcomeStore(useServices()), ({ outcomes }) => outcomes[resultId])
   const { data: storedResult, isPending } = useResult(resultId)
+  useGameActivity()
 
   if (outcome) return <ResultView {...outcome} />
   if (storedResult) return <ResultView result={storedResult} />

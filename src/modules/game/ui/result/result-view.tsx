@@ -107,7 +107,7 @@ export function ResultView({
             label={t("common.done")}
             variant="secondary"
             onPress={goBack}
-            className="flex-1"
+            className="shrink grow"
           />
         )}
         {isPlayable && (
@@ -115,7 +115,7 @@ export function ResultView({
             label={t("result.playAgain")}
             variant={unscoredReason === undefined ? "secondary" : "primary"}
             onPress={() => void playAgain()}
-            className="flex-1"
+            className="shrink grow"
           />
         )}
         {unscoredReason === undefined && (
@@ -124,7 +124,7 @@ export function ResultView({
             icon={Share03Icon}
             isDisabled={hasSaveFailed}
             onPress={() => router.navigate(`/result/${result.id}/share`)}
-            className="flex-1"
+            className="shrink grow"
           />
         )}
       </ScreenFooter>
