@@ -1,5 +1,5 @@
 import Calendar03Icon from "@hugeicons/core-free-icons/Calendar03Icon"
-import DashboardSpeed02Icon from "@hugeicons/core-free-icons/DashboardSpeed02Icon"
+import DashboardSpeed01Icon from "@hugeicons/core-free-icons/DashboardSpeed01Icon"
 import MetronomeIcon from "@hugeicons/core-free-icons/MetronomeIcon"
 import Moon02Icon from "@hugeicons/core-free-icons/Moon02Icon"
 import MusicNote03Icon from "@hugeicons/core-free-icons/MusicNote03Icon"
@@ -17,7 +17,7 @@ const TABS = [
   { routeName: "index", labelKey: "tabs.practice", icon: Moon02Icon },
   { routeName: "scores", labelKey: "tabs.scores", icon: MusicNote03Icon },
   { routeName: "metronome", labelKey: "tabs.metronome", icon: MetronomeIcon },
-  { routeName: "tuner", labelKey: "tabs.tuner", icon: DashboardSpeed02Icon },
+  { routeName: "tuner", labelKey: "tabs.tuner", icon: DashboardSpeed01Icon },
   { routeName: "log", labelKey: "tabs.log", icon: Calendar03Icon },
 ] as const
 
@@ -40,7 +40,7 @@ export function TabBar({ activeRouteName, onSelect }: TabBarProps): ReactNode {
               role="tab"
               aria-selected={isActive}
               onPress={() => onSelect(routeName)}
-              className="min-w-[16%] shrink grow items-center gap-0.5 px-0.5 pt-2 pb-1"
+              className="min-w-[18.5%] shrink grow items-center gap-0.5 px-0.5 pt-2 pb-1"
             >
               <Icon
                 icon={icon}
