@@ -46,7 +46,7 @@ export function createPreviewController(
       updateSwitches(store, changes)
       if ("microphone" in changes || "camera" in changes) services.appLifecycle.emitAppSwitch()
       // These are constant on a phone, so the app reads them once.
-      if ("platform" in changes || "ensembleUrl" in changes) location.reload()
+      if ("os" in changes || "ensembleUrl" in changes) location.reload()
     },
     shareFiles: (files) => router.navigate(getImportPath(services.incomingFiles.stageShare(files))),
     actions: PREVIEW_ACTIONS,

@@ -10,7 +10,8 @@ const switchesSchema = z.object({
   microphone: accessSchema,
   input: z.enum(["simulated", "accurate", "silence", "real"]).catch("simulated"),
   camera: accessSchema,
-  platform: z.enum(["ios", "android"]).catch("ios"),
+  /** The Expo development server reserves the URL parameter "platform". */
+  os: z.enum(["ios", "android"]).catch("ios"),
   focusTrigger: z.enum(["succeeds", "fails"]).catch("succeeds"),
   orientation: z.enum(["portrait", "landscape"]).catch("portrait"),
   panel: z.enum(["auto", "off"]).catch("auto"),

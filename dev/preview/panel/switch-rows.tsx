@@ -25,7 +25,7 @@ export const SOUND_SWITCHES: SwitchDefinition[] = [
 ]
 
 export const FOCUS_SWITCHES: SwitchDefinition[] = [
-  { name: "platform", title: "Platform", labels: { ios: "iOS", android: "Android" } },
+  { name: "os", title: "Platform", labels: { ios: "iOS", android: "Android" } },
   { name: "focusTrigger", title: "Trigger", labels: { succeeds: "Succeeds", fails: "Fails" } },
 ]
 

@@ -23,8 +23,8 @@ export function createPreviewFocusMode(store: PreviewStore): FocusMode {
   }
 
   async function fireTrigger(endEpochMs: number): Promise<FocusTriggerOutcome> {
-    const { focusTrigger, platform } = store.getState().switches
-    if (focusTrigger === "fails") return FAILURE_OUTCOMES[platform]
+    const { focusTrigger, os } = store.getState().switches
+    if (focusTrigger === "fails") return FAILURE_OUTCOMES[os]
     setEndTime(endEpochMs)
     return "succeeded"
   }
@@ -32,7 +32,7 @@ export function createPreviewFocusMode(store: PreviewStore): FocusMode {
   setEndTime(Number(sessionStorage.getItem(END_TIME_KEY)))
 
   return {
-    platform: store.getState().switches.platform,
+    platform: store.getState().switches.os,
     fireStartTrigger: (durationMin) => fireTrigger(Date.now() + durationMin * MS_PER_MINUTE),
     fireStopTrigger: () => fireTrigger(0),
     openSystemScreen: async (screen) => store.setState({ lastSystemScreen: screen }),
