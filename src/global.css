@@ -16,6 +16,8 @@
   --color-star: var(--star);
   --color-track: var(--track);
   --color-tint: var(--tint);
+  --color-bezel: var(--bezel);
+  --color-display: var(--display);
   --color-streak: var(--streak);
   --color-heat-1: var(--heat-1);
   --color-heat-2: var(--heat-2);
@@ -51,6 +53,8 @@
       --danger-foreground: #ffffff;
       --star: #f59e0b;
       --tint: #dbeafe;
+      --bezel: #18181b;
+      --display: #f4f4f5;
       --streak: #ea580c;
       --heat-1: #dbeafe;
       --heat-2: #93c5fd;
@@ -82,6 +86,8 @@
       --danger-foreground: #09090b;
       --star: #fbbf24;
       --tint: #172554;
+      --bezel: #52525b;
+      --display: #09090b;
       --streak: #fb923c;
       --heat-1: #1b2d66;
       --heat-2: #1e40af;

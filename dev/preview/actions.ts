@@ -1,5 +1,7 @@
 import type { Services } from "@/services/services"
 
+import { loadDemoHistory } from "./demo-history"
+
 export interface PreviewAction {
   /** The URL parameter that runs the action before the app starts. */
   name: string
@@ -12,4 +14,11 @@ export interface PreviewAction {
 }
 
 /** Each entry is a panel button, a URL parameter and a name for `window.preview.runAction`. */
-export const PREVIEW_ACTIONS: PreviewAction[] = []
+export const PREVIEW_ACTIONS: PreviewAction[] = [
+  {
+    name: "demoHistory",
+    label: "Load demo history",
+    isRestartRequired: true,
+    run: loadDemoHistory,
+  },
+]

@@ -20,6 +20,8 @@ interface FocusState {
   requestSilence: (getRemainingMin: () => number) => Unsubscribe
   /** Defers every automatic trigger until the returned function is called. Calls can overlap. */
   deferTriggers: () => Unsubscribe
+  /** Runs a `task` that fires triggers itself, then restores the silence of a current request. */
+  runExclusively: (task: () => Promise<void>) => Promise<void>
   /** Marks setup as done, and tries again to serve a current request. */
   completeSetup: () => void
   /** Carries out a stop that an earlier process still owed, without waiting for its outcome. */
@@ -81,10 +83,14 @@ function createFocusStore(services: Services): StoreApi<FocusState> {
         void enqueueTask(fireDueTrigger)
       }
     },
+    runExclusively: async (task) => {
+      await enqueueTask(task)
+      if (request !== undefined) scheduleAttempt()
+    },
     completeSetup: () => {
       settingsStore.updateValues({ focusSetupDone: true })
       set({ startFailure: undefined })
-      scheduleAttempt()
+      if (!triggers.statusStore.getState().isSilenced) scheduleAttempt()
     },
     restoreState: async () => {
       await triggers.loadOwedStop()

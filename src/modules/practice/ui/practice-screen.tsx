@@ -44,10 +44,10 @@ export function PracticeScreen(): ReactNode {
       <TabHeader title={t("tabs.practice")} />
       <ScreenContent>
         <FocusStatus isPractising={isRunning} />
-        <View className="grow items-center justify-center">
+        <View className="grow items-center justify-evenly gap-3">
           {isRunning ? <RunningDial size={dialSize} /> : <IdleDial size={dialSize} />}
+          {hasWeekStrip && <WeekStrip />}
         </View>
-        {hasWeekStrip && <WeekStrip />}
         <Button
           label={t(isRunning ? "common.stop" : "common.start")}
           icon={isRunning ? StopIcon : PlayIcon}

@@ -1,0 +1,1 @@
+export { FocusSetupScreen as default } from "@/modules/focus-mode/ui/focus-setup-screen"
