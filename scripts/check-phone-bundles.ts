@@ -1,24 +1,7 @@
-import { readdirSync, readFileSync } from "node:fs"
-import { join } from "node:path"
+import { PLATFORMS, readBundleSources } from "./phone-bundle-sources"
 
-import { z } from "zod"
-
-const EXPORT_DIRECTORY = "build/phone"
-const PLATFORMS = ["android", "ios"]
-
-/** Source maps name each file by its path from the repository root. */
 const DEVELOPMENT_SOURCE_PATTERN = /^\/dev\//
 const ENTRY_SOURCE = "/index.tsx"
-
-const sourceMapSchema = z.object({ sources: z.array(z.string()) })
-
-function readBundleSources(platform: string): string[] {
-  const directory = join(EXPORT_DIRECTORY, "_expo/static/js", platform)
-  return readdirSync(directory)
-    .filter((fileName) => fileName.endsWith(".map"))
-    .map((fileName) => readFileSync(join(directory, fileName), "utf8"))
-    .flatMap((json) => sourceMapSchema.parse(JSON.parse(json)).sources)
-}
 
 function checkBundle(platform: string): void {
   const sources = readBundleSources(platform)
