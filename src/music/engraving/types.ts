@@ -50,13 +50,13 @@ export interface TextItem extends Box {
 }
 
 /** From the top line to the bottom line of one staff. */
-export interface StaffBox extends Box {
+interface StaffBox extends Box {
   partId: string
   staffIndex: number
 }
 
 /** The centre of the noteheads that start at `offsetBeats`. */
-export interface TimeAnchor {
+interface TimeAnchor {
   offsetBeats: number
   x: number
 }

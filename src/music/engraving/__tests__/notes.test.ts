@@ -97,6 +97,24 @@ describe("beams and voices", () => {
     expect(plan.beams.map((beam) => beam.length)).toEqual([3, 2])
   })
 
+  it("keeps a written beam whose states are out of order", async () => {
+    const notesXml = ["begin", "end", "continue", "begin", "end"].map((state) =>
+      buildNoteXml("C5", 0.5, `<beam number="1">${state}</beam>`)
+    )
+
+    const plan = await planFirstMeasure(notesXml.join(""))
+
+    expect(plan.beams.map((beam) => beam.length)).toEqual([3, 2])
+  })
+
+  it("keeps a melody with down stems above a bass of whole notes", async () => {
+    const melodyXml = buildNoteXml("E5", 2, "<stem>down</stem>").repeat(2)
+
+    const { voices } = await planFirstMeasure(`${melodyXml} backup:4 E3:4`)
+
+    expect(voices.map(([chord]) => chord.voiceSide)).toEqual([-1, 1])
+  })
+
   it("points stems towards the middle line", async () => {
     const { staves } = await planFirstMeasure("A4:2 B4:2")
 

@@ -106,7 +106,7 @@ function drawFingerings({ plan, canvas, centreX }: DrawnChord): void {
     const run = /^\d+$/.test(text) ? createNumeralRun("fingering", text) : undefined
     const width = run?.width ?? measureText(text, TEXT_STYLES.annotation)
     const left = Math.max(0, Math.min(centreX - width / 2, canvas.width - width))
-    const nearY = canvas.getOuterEdge(side, left, left + width) + side * 3
+    const nearY = canvas.getOuterEdge(side, left - 2, left + width + 2) + side * 3
     const baselineY = getOuterY(BELOW, nearY, nearY + side * FINGERING_HEIGHT)
     if (run) canvas.drawGlyphRun(run, left, baselineY)
     else canvas.drawText(text, TEXT_STYLES.annotation, left, baselineY, "center")

@@ -15,7 +15,10 @@ function isBeamable(plan: ChordPlan): boolean {
   return plan.hasStem && !plan.chord.isHidden && getFlagCount(plan.chord) > 0
 }
 
-/** A rest under a beam belongs to its group, so that the beam clears it. */
+/**
+ * A group lasts until the next "begin" or unbeamed note, as some exporters confuse "continue" and
+ * "end". A rest under a beam belongs to its group, so that the beam clears it.
+ */
 function groupWrittenBeams(chords: readonly ChordPlan[]): ChordPlan[][] {
   const groups: ChordPlan[][] = []
   let group: ChordPlan[] | undefined
@@ -30,7 +33,6 @@ function groupWrittenBeams(chords: readonly ChordPlan[]): ChordPlan[][] {
       if (getFlagCount(chord) > 0 && !chord.isHidden && !plan.staff.isTab) group?.push(plan)
     } else if (state === undefined) group = undefined
     else if (isBeamable(plan)) group?.push(plan)
-    if (state === "end") group = undefined
   }
   return groups.map((members) => dropRightWhile(dropWhile(members, isRest), isRest))
 }

@@ -14,7 +14,7 @@ const MAX_SPACED_BEATS = 8
 const MULTI_MEASURE_REST_WIDTH = 120
 const MEASURE_START_PADDING = 11
 const ACCIDENTAL_START_PADDING = 5
-const MEASURE_END_PADDING = 5
+const MEASURE_END_PADDING = 6.5
 const ITEM_PADDING = 3.5
 
 /** The tightest spacing at which durations still read as proportional. */

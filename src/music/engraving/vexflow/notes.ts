@@ -12,7 +12,7 @@ import { groupSimultaneousChords } from "../plan/voice-collisions"
 import { MIDDLE_LINE_Y } from "../units"
 import { formatModifiers, hideNotehead, PositionedNote, PositionedSmallNote } from "./workarounds"
 
-export interface FormattedNote {
+interface FormattedNote {
   note: StaveNote
   accidentalWidth: number
 }
