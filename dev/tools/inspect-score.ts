@@ -13,7 +13,7 @@ async function inspectResult(
 ): Promise<ScoreSummary | { error: ImportErrorCode }> {
   if (result.kind === "error") return { error: result.code }
   try {
-    return summarizeScore(await parseScore(result, UNINTERRUPTED_TASK))
+    return await summarizeScore(await parseScore(result, UNINTERRUPTED_TASK))
   } catch (error) {
     if (error instanceof ImportError) return { error: error.code }
     throw error

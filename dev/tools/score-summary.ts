@@ -1,8 +1,8 @@
 import { toNumber } from "@/music/notation/fraction"
 import type { Instrument } from "@/music/notation/instrument"
 import type { Notation } from "@/music/notation/notation"
-import { isChordalPart } from "@/music/timeline/chordal"
 import { deriveNoteEvents } from "@/music/timeline/note-events"
+import { calculatePartStatistics } from "@/music/timeline/part-statistics"
 import { buildTimeline } from "@/music/timeline/timeline"
 
 export type PitchedAttack = [onsetBeats: number, midiPitch: number]
@@ -13,18 +13,15 @@ export interface ScoreSummary {
   parts: { name: string; instrument: Instrument; isChordal: boolean; notes: PitchedAttack[] }[]
 }
 
-export function summarizeScore(notation: Notation): ScoreSummary {
+export async function summarizeScore(notation: Notation): Promise<ScoreSummary> {
   const timeline = buildTimeline(notation)
-  return {
-    title: notation.title,
-    tempoBpm: timeline.tempoMap.originalBpm,
-    parts: notation.parts.map((part) => ({
-      name: part.name,
-      instrument: part.instrument,
-      isChordal: isChordalPart(timeline, part),
-      notes: deriveNoteEvents(timeline, part).flatMap(({ onsetBeats, pitches }) =>
-        pitches.map((midiPitch): PitchedAttack => [toNumber(onsetBeats), midiPitch])
-      ),
-    })),
+  const parts: ScoreSummary["parts"] = []
+  for (const part of notation.parts) {
+    const { isChordal } = await calculatePartStatistics(timeline, part)
+    const notes = deriveNoteEvents(timeline, part).flatMap(({ onsetBeats, pitches }) =>
+      pitches.map((midiPitch): PitchedAttack => [toNumber(onsetBeats), midiPitch])
+    )
+    parts.push({ name: part.name, instrument: part.instrument, isChordal, notes })
   }
+  return { title: notation.title, tempoBpm: timeline.tempoMap.originalBpm, parts }
 }

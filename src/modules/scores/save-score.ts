@@ -5,8 +5,7 @@ import type { InputFile } from "@/music/musicxml/document/score-document"
 import type { FoundScore } from "@/music/musicxml/find-scores"
 import { parseScore } from "@/music/musicxml/parse-score"
 import type { Notation } from "@/music/notation/notation"
-import { isChordalPart } from "@/music/timeline/chordal"
-import { deriveNoteEvents } from "@/music/timeline/note-events"
+import { calculatePartStatistics } from "@/music/timeline/part-statistics"
 import { buildTimeline } from "@/music/timeline/timeline"
 import type { Services } from "@/services/services"
 
@@ -31,12 +30,17 @@ function truncateName(name: string): string {
 
 /** Returns the parts of `foundScore`, all kept. */
 export function listDefaultChoices(foundScore: FoundScore): PartChoice[] {
-  return foundScore.header.parts.map(({ id, name, isUnnamed, instrument }) => ({
-    id,
-    name: isUnnamed ? "" : truncateName(name),
-    instrument,
-    selected: true,
-  }))
+  const { parts } = foundScore.header
+  return parts.map((part) => {
+    const sameNameParts = parts.filter(({ name }) => name === part.name)
+    return {
+      id: part.id,
+      name: part.isUnnamed ? "" : truncateName(part.name),
+      ordinal: sameNameParts.length > 1 ? sameNameParts.indexOf(part) + 1 : undefined,
+      instrument: part.instrument,
+      selected: true,
+    }
+  })
 }
 
 async function measureParts(notation: Notation, options: TaskOptions): Promise<PartStatistics> {
@@ -45,9 +49,7 @@ async function measureParts(notation: Notation, options: TaskOptions): Promise<P
   const statistics: PartStatistics = new Map()
   for (const [partIndex, part] of notation.parts.entries()) {
     await checkpoint(partIndex / notation.parts.length)
-    const isChordal = isChordalPart(timeline, part)
-    await checkpoint()
-    statistics.set(part.id, { isChordal, noteCount: deriveNoteEvents(timeline, part).length })
+    statistics.set(part.id, await calculatePartStatistics(timeline, part, checkpoint))
   }
   return statistics
 }

@@ -8,7 +8,7 @@ import { type InputFile, openScoreDocument, type ScoreDocument } from "./documen
 import { ImportError } from "./import-error"
 import { applyEndings, type EndingMarks } from "./measures/endings"
 import { readMeasure } from "./measures/measure"
-import { createPartState, type MeasureMarks, type PartState } from "./measures/reader-state"
+import { createPartStates, type MeasureMarks, type PartState } from "./measures/reader-state"
 import { createScoreMeasure, mergeMeasureMarks } from "./measures/score-measure"
 import { canAffectScore, canSetTempo } from "./measures/skim"
 import { applySpans } from "./measures/spans"
@@ -31,7 +31,7 @@ export async function parseScore(
   if (document === undefined)
     throw new ImportError("invalid_musicxml", `${file.fileName} is not a score`)
 
-  const states = document.parts.map(createPartState)
+  const states = createPartStates(document.parts)
   const [keptStates, omittedStates] = partition(
     states,
     ({ part }) => options.partIds?.includes(part.info.id) ?? true
@@ -65,7 +65,7 @@ export async function readOriginalTempo(
   document: ScoreDocument,
   checkpoint: Checkpoint
 ): Promise<number> {
-  const states = document.parts.map(createPartState)
+  const states = createPartStates(document.parts)
   for (const measureIndex of document.measureNumbers.keys()) {
     const partMarks: MeasureMarks[] = []
     for (const state of states) {

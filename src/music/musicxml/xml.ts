@@ -15,8 +15,8 @@ type OrderedNode = Record<string, OrderedNode[]> & {
   "#text"?: string
 }
 
-const FRAGMENT_LENGTH = 8192
-/** Indentation and page coordinates are never read, and are a third of the parser's work. */
+const MAX_CACHED_FRAGMENT_COUNT = 4096
+/** Indentation and page coordinates are never read, and make equal notes differ as text. */
 const INDENTATION_PATTERN = />\s+</g
 const LAYOUT_ATTRIBUTE_PATTERN =
   / (?:(?:default|relative|bezier)-[xy]|color)="[^"<>]*"(?=[^<>]{0,500}>)/g
@@ -30,13 +30,15 @@ const PARSER_OPTIONS = {
   jPath: false,
 }
 
-// `htmlEntities` decodes "&#233;", but rebuilds its tables on each call: a third of a measure's cost.
+// `htmlEntities` decodes "&#233;", but rebuilds its tables on each call, which is slow.
 const entityParser = new XMLParser({ ...PARSER_OPTIONS, htmlEntities: true })
 const plainParser = new XMLParser({ ...PARSER_OPTIONS, processEntities: false })
 
+/** The elements that it returns are shared between calls, and must not be mutated. */
+export type CachingParser = (xml: string) => readonly XmlElement[]
+
 /** Validates and parses a run of sibling elements. */
-export function parseElements(sourceXml: string): XmlElement[] {
-  const xml = sourceXml.replace(INDENTATION_PATTERN, "><").replace(LAYOUT_ATTRIBUTE_PATTERN, "")
+export function parseElements(xml: string): XmlElement[] {
   const validation = XMLValidator.validate(`<fragment>${xml}</fragment>`)
   if (validation !== true) throw new ImportError("invalid_musicxml", validation.err.msg)
   const parser = xml.includes("&") ? entityParser : plainParser
@@ -44,12 +46,27 @@ export function parseElements(sourceXml: string): XmlElement[] {
   return convertNode({ fragment: nodes }).children
 }
 
-/** Cuts a long run of sibling elements after `endTag`, so that each piece parses in one short task. */
+/** Most notes of a score repeat an earlier one, so remembering them halves the parsing. */
+export function createCachingParser(): CachingParser {
+  const cache = new Map<string, XmlElement[]>()
+  return (sourceXml) => {
+    const xml = sourceXml
+      .trim()
+      .replace(INDENTATION_PATTERN, "><")
+      .replace(LAYOUT_ATTRIBUTE_PATTERN, "")
+    const elements = cache.get(xml) ?? parseElements(xml)
+    if (cache.size === MAX_CACHED_FRAGMENT_COUNT) cache.clear()
+    cache.set(xml, elements)
+    return elements
+  }
+}
+
+/** Cuts a run of sibling elements after each `endTag`, so that no piece takes long to parse. */
 export function splitFragments(xml: string, endTag: string): string[] {
   const fragments: string[] = []
   let startIndex = 0
   while (startIndex < xml.length) {
-    const tagIndex = xml.indexOf(endTag, startIndex + FRAGMENT_LENGTH)
+    const tagIndex = xml.indexOf(endTag, startIndex)
     const endIndex = tagIndex === -1 ? xml.length : tagIndex + endTag.length
     fragments.push(xml.slice(startIndex, endIndex))
     startIndex = endIndex

@@ -1,3 +1,5 @@
+import { partition } from "es-toolkit/array"
+
 import type { Chord } from "../notation/chord"
 import { addFractions, compareFractions, type Fraction, toNumber } from "../notation/fraction"
 import type { Part } from "../notation/notation"
@@ -31,28 +33,31 @@ interface TieState {
   tieEndBeats: Map<number, number>
 }
 
-/** Returns the onsets of `part` in playback order. Ties match by pitch and time, across voices. */
-export function listOnsets(timeline: Timeline, part: Part): Onset[] {
-  const onsets: Onset[] = []
+/**
+ * Yields the onsets of `part` in playback order. Ties match by pitch and time, across voices, so an
+ * attack's `endBeats` is final only once its last tied note has been reached.
+ */
+export function* generateOnsets(timeline: Timeline, part: Part): Generator<Onset> {
   const tieState: TieState = { latestAttacks: new Map(), tieEndBeats: new Map() }
-  const groupsByMeasure = part.measures.map(listSimultaneousNotes)
+  const groupsByMeasure: MeasureNote[][][] = []
   for (const { measureIndex, startBeats } of timeline.measures) {
+    groupsByMeasure[measureIndex] ??= listSimultaneousNotes(part.measures[measureIndex])
     for (const group of groupsByMeasure[measureIndex]) {
       const onsetBeats = addFractions(startBeats, group[0].chord.offsetBeats)
-      const attacks = mergeTies(
-        group.filter(({ chord }) => !chord.grace),
-        onsetBeats,
-        tieState
-      )
-      onsets.push({
+      const [graceNotes, mainNotes] = partition(group, ({ chord }) => chord.grace !== undefined)
+      yield {
         onsetBeats,
         measureIndex,
-        attacks,
-        graceNotes: group.filter(({ chord }) => chord.grace),
-      })
+        attacks: mergeTies(mainNotes, onsetBeats, tieState),
+        graceNotes,
+      }
     }
   }
-  return onsets
+}
+
+/** Returns every onset of `part`, with final durations. */
+export function listOnsets(timeline: Timeline, part: Part): Onset[] {
+  return [...generateOnsets(timeline, part)]
 }
 
 /** Extends the earlier attacks that `notes` are tied from, and returns the new attacks. */

@@ -10,7 +10,8 @@ import { parseScore } from "../parse-score"
 const NOTE = "<note><pitch><step>C</step><octave>4</octave></pitch><duration>4</duration></note>"
 
 async function listNotes(xml: string) {
-  return summarizeScore(await parseMusicXml(xml)).parts.map((part) => part.notes)
+  const summary = await summarizeScore(await parseMusicXml(xml))
+  return summary.parts.map((part) => part.notes)
 }
 
 it("reads a timewise score in which a measure omits a part", async () => {
@@ -34,6 +35,16 @@ it("keeps the time of a note whose pitch is unreadable", async () => {
   const xml = buildMusicXml({ parts: [{ measures: ["C4:1 D4:3"] }] }).replace("<step>C", "<step>?")
 
   expect(await listNotes(xml)).toEqual([[[1, 62]]])
+})
+
+it("applies <divisions> to the notes before it", async () => {
+  const xml = `<score-partwise><part id="A"><measure number="1">
+    ${NOTE}${NOTE}<attributes><divisions>8</divisions></attributes>
+  </measure></part></score-partwise>`
+
+  const { measures } = await parseMusicXml(xml)
+
+  expect(measures[0].durationBeats).toEqual({ num: 1, den: 1 })
 })
 
 it("rejects mismatched tags inside a measure", async () => {

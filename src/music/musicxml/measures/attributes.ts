@@ -3,6 +3,7 @@ import { clamp, range } from "es-toolkit/math"
 import type { Clef, KeySignature, Staff } from "../../notation/notation"
 import { STEPS } from "../../notation/pitch"
 import { findChildren, getChildText, parseEnum, parseInteger, type XmlElement } from "../xml"
+import { parseDivisions } from "./duration"
 import { parseAlter, readPitch } from "./note"
 import type { MeasureState } from "./reader-state"
 import { readTimeSignature } from "./time-signature"
@@ -46,11 +47,6 @@ function readAttribute(element: XmlElement, state: MeasureState): void {
         transposeSemitones: readTransposition(element),
       })
   }
-}
-
-function parseDivisions(text: string): number | undefined {
-  const divisions = Number(text)
-  return divisions >= 0.001 && divisions <= 2 ** 31 ? divisions : undefined
 }
 
 function readStaffNumber(element: XmlElement): number | undefined {

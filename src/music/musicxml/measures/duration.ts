@@ -21,6 +21,7 @@ import {
 export const MAX_DOT_COUNT = 4
 export const MAX_TUPLET_NUMBER = 10_000
 
+const MAX_DIVISIONS = 2 ** 31
 const MAX_DURATION_BEATS = 1024
 /** <duration> and <divisions> can be decimals. */
 const DECIMAL_SCALE = 1000
@@ -36,6 +37,11 @@ interface NoteDuration extends WrittenValue {
   exactBeats: Fraction
   statedBeats: Fraction
   tupletRatio?: TupletRatio
+}
+
+export function parseDivisions(text: string): number | undefined {
+  const divisions = Number(text)
+  return divisions >= 1 / DECIMAL_SCALE && divisions <= MAX_DIVISIONS ? divisions : undefined
 }
 
 /** Reads a child that counts divisions. Returns undefined when it is missing or absurd. */

@@ -8,7 +8,7 @@ import {
 import type { PartMeasure, Voice } from "../../notation/notation"
 import { getFullMeasureBeats } from "../../notation/time-signature"
 import type { Checkpoint } from "../checkpoint"
-import { parseElements, splitFragments, type XmlElement } from "../xml"
+import { splitFragments, type XmlElement } from "../xml"
 import { readAttributes } from "./attributes"
 import { readBarline } from "./barline"
 import { readNoteElement } from "./chord"
@@ -41,7 +41,7 @@ export async function readMeasure(
     partState.part.measureXmls[measureIndex] ?? "",
     "</note>"
   )) {
-    for (const element of parseElements(fragment)) readMeasureChild(element, state)
+    for (const element of partState.parseFragment(fragment)) readMeasureChild(element, state)
     await checkpoint()
   }
   state.marks.durationBeats = getContentBeats(state)

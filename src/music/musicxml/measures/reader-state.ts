@@ -12,8 +12,10 @@ import type {
   Voice,
 } from "../../notation/notation"
 import type { DocumentPart } from "../document/part-list"
-import type { XmlElement } from "../xml"
+import { findElementContent } from "../document/xml-text"
+import { type CachingParser, createCachingParser, type XmlElement } from "../xml"
 import type { Cursor } from "./cursor"
+import { parseDivisions } from "./duration"
 import type { EndingMarks } from "./endings"
 
 export const DEFAULT_TIME_SIGNATURE: TimeSignature = {
@@ -33,6 +35,7 @@ const DEFAULT_STAFF: Staff = {
 export interface PartState {
   part: DocumentPart
   partIndex: number
+  parseFragment: CachingParser
   divisions: number
   /** Replaced, never mutated, because measures share it. */
   staves: Staff[]
@@ -85,15 +88,23 @@ export interface MeasureState {
   tupletElements: Map<Chord, XmlElement[]>
 }
 
-export function createPartState(part: DocumentPart, partIndex: number): PartState {
-  return {
+export function createPartStates(parts: readonly DocumentPart[]): PartState[] {
+  const parseFragment = createCachingParser()
+  return parts.map((part, partIndex) => ({
     part,
     partIndex,
-    divisions: 1,
+    parseFragment,
+    divisions: findInitialDivisions(part),
     staves: [DEFAULT_STAFF],
     timeSignature: DEFAULT_TIME_SIGNATURE,
     measures: [],
     slurEndpoints: [],
     lineEndpoints: [],
-  }
+  }))
+}
+
+/** Some exporters state <divisions> only after the first notes that count in them. */
+function findInitialDivisions({ measureXmls }: DocumentPart): number {
+  const measureXml = measureXmls.find((xml) => xml?.includes("<divisions")) ?? ""
+  return parseDivisions(findElementContent(measureXml, "divisions")) ?? 1
 }

@@ -1,8 +1,8 @@
 import { buildNotation, buildNoteXml } from "@dev/fixtures/musicxml"
 
 import { toNumber } from "../../notation/fraction"
-import { isChordalPart } from "../chordal"
 import { deriveNoteEvents } from "../note-events"
+import { calculatePartStatistics } from "../part-statistics"
 import { buildTimeline } from "../timeline"
 
 const TIE_START = buildNoteXml("C4", 1, '<tie type="start"/>')
@@ -93,5 +93,7 @@ it.each([
 ])("classifies %s as chordal: %s", async (_, expected, measure) => {
   const notation = await buildNotation({ parts: [{ measures: [measure] }] })
 
-  expect(isChordalPart(buildTimeline(notation), notation.parts[0])).toBe(expected)
+  const statistics = await calculatePartStatistics(buildTimeline(notation), notation.parts[0])
+
+  expect(statistics.isChordal).toBe(expected)
 })
