@@ -82,3 +82,16 @@ test("deletes a score after a swipe and a confirmation", async ({ page }) => {
 
   await expect(page.getByRole("heading", { name: "Import a MusicXML or zip file" })).toBeVisible()
 })
+
+test("shows a new title in the list", async ({ page }) => {
+  await page.goto("/scores")
+  await importScoreFile(page, "duet.mxl", DUET)
+  await page.getByRole("button", { name: "Back" }).click()
+
+  await page.getByRole("button", { name: "Options for Duet" }).click()
+  await page.getByRole("button", { name: "Rename" }).click()
+  await page.getByRole("textbox", { name: "Title" }).fill("Recital piece")
+  await page.getByRole("button", { name: "Save" }).click()
+
+  await expect(getScoreRow(page, "Recital piece")).toBeVisible()
+})

@@ -42,3 +42,8 @@ input[autocomplete="one-time-code"] {
 :root {
   --color-default-hover: var(--border);
 }
+
+/* Swipeable places its actions by I18nManager.isRTL, which is always false in a browser. */
+:dir(rtl):has(> .bg-danger-fill[aria-hidden="true"]) {
+  direction: ltr;
+}

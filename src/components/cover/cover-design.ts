@@ -7,7 +7,7 @@ const COVER_COLORS = [
   "#0b8378",
   "#7c4fe8",
   "#d62474",
-  "#c2570c",
+  "#bf550b",
   "#1a8443",
   "#0879b5",
 ] as const

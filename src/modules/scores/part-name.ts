@@ -1,8 +1,10 @@
 import type { TFunction } from "i18next"
 
-import type { ScorePart } from "./score"
+import type { PartChoice } from "./score"
 
-/** An unnamed part takes the translated name of its instrument. */
-export function getPartName(part: Pick<ScorePart, "name" | "instrument">, t: TFunction): string {
-  return part.name === "" ? t(`instruments.${part.instrument}`) : part.name
+/** An unnamed part takes the translated name of its instrument. Equal names are numbered. */
+export function getPartName(part: PartChoice, t: TFunction): string {
+  const { instrument, ordinal } = part
+  const name = part.name === "" ? t(`instruments.${instrument}`) : part.name
+  return ordinal === undefined ? name : t("scores.numberedPart", { name, number: ordinal })
 }

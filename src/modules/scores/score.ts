@@ -14,6 +14,8 @@ const partSchema = z.object({
   scoreId: z.string(),
   /** Empty when the file gives none. Screens show `getPartName`. */
   name: z.string(),
+  /** One-based. Present when several parts of the file have this name. */
+  ordinal: z.int().positive().optional(),
   instrument: z.enum(INSTRUMENTS),
   /** Whether the user keeps this part. */
   selected: z.boolean(),
@@ -47,7 +49,7 @@ export type Score = z.infer<typeof scoreSchema>
 export type ScorePart = z.infer<typeof partSchema>
 
 /** What the user sees and decides about a part, on import and later. */
-export type PartChoice = Pick<ScorePart, "id" | "name" | "instrument" | "selected">
+export type PartChoice = Pick<ScorePart, "id" | "name" | "ordinal" | "instrument" | "selected">
 
 export function getEffectiveTempo(score: Score): number {
   return score.tempoOverride ?? score.originalTempo

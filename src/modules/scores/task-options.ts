@@ -1,7 +1,7 @@
 import type { TaskOptions } from "@/music/musicxml/checkpoint"
 import type { Clock } from "@/services/clock"
 
-export type TaskControls = Omit<TaskOptions, "yieldToEventLoop">
+type TaskControls = Omit<TaskOptions, "yieldToEventLoop">
 
 export function createTaskOptions(clock: Clock, controls?: TaskControls): TaskOptions {
   return {

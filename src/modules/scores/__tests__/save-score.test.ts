@@ -87,6 +87,14 @@ describe("addScore", () => {
     expect(score.parts[0].name).toBe("")
   })
 
+  it("numbers the parts that share a name", async () => {
+    const parts = ["Horn", "Tuba", "Horn"].map((name) => ({ name, measures: ["C4:4"] }))
+
+    const score = await addScoreFixture(createFakeServices(), { parts })
+
+    expect(score.parts.map((part) => part.ordinal)).toEqual([1, undefined, 2])
+  })
+
   it("truncates a title to 200 characters", async () => {
     const score = await addScoreFixture(createFakeServices(), {
       ...DUET_SPEC,

@@ -45,6 +45,8 @@ it.each([
 it.each<[string, Partial<ScorePart>[]]>([
   ["Violin", [{}, { name: "Cello", selected: false }]],
   ["Violin, Double bass", [{}, { name: "", instrument: "double-bass" }]],
+  ["Violin (1), Violin (2)", [{ ordinal: 1 }, { ordinal: 2 }]],
+  ["$t(tabs.log), {{names}} +1", [{ name: "$t(tabs.log)" }, { name: "{{names}}" }, {}]],
   ["Violin, Viola +2", [{}, { name: "Viola" }, {}, {}]],
 ])("summarises parts as %j", (expectedText, parts) => {
   expect(formatKeptParts(createParts(...parts), t)).toBe(expectedText)
