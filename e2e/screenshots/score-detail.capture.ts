@@ -38,7 +38,7 @@ test("score menu", async ({ page }) => {
   await pressButtons(page, "More options")
   await captureScreen(page, "score-detail-menu")
 
-  await pressButtons(page, "Staff size", "Increase Staff size", "Increase Staff size")
+  await pressButtons(page, "Staff size")
   await captureScreen(page, "score-detail-staff-size")
 
   await pressButtons(page, "Close", "More options", "Past results")
@@ -72,4 +72,15 @@ test("score with 30 parts", async ({ page }) => {
 
   await pressButtons(page, "Violin 1")
   await captureScreen(page, "score-detail-part-sheet")
+})
+
+test("past results", async ({ page }) => {
+  const parts = [{ measures: ["G4:1 A4:1 B4:1 C5:1"] }]
+  const scoreId = await importScoreFile(page, "study.musicxml", buildMusicXml({ parts }))
+  await pressButtons(page, "Play")
+  await page.getByRole("button", { name: "Share card" }).waitFor()
+
+  await page.goto(`/score/${scoreId}/results`)
+  await page.getByText("120 BPM").waitFor()
+  await captureScreen(page, "past-results")
 })

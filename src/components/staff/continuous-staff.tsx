@@ -14,6 +14,7 @@ import { toNumber } from "@/music/notation/fraction"
 
 import { getBoxStyle } from "./box-style"
 import { createMeasureTracks, joinTracks } from "./cursor-track"
+import { LeadingStaffLines } from "./leading-staff-lines"
 import { listMountedTileIndexes } from "./mounted-tiles"
 import { type EventProps, StaffTile } from "./staff-tile"
 import { StaffViewport, type ViewportSize } from "./staff-viewport"
@@ -35,7 +36,7 @@ interface ContinuousStaffProps extends EventProps {
   hasCursorLine?: boolean
   /** Set while not playing: the line can be dragged, and it glides to each new `position`. */
   isScrollEnabled?: boolean
-  /** Must give the view a height. The staff is centred in it. */
+  /** Must give the view a height, and no vertical padding. The staff is centred in it. */
   className?: string
 }
 
@@ -86,7 +87,7 @@ function StaffLine({
   const header = useMemo(() => layout.getHeader(measureIndex), [layout, measureIndex])
   const cursorX = (width - header.width) * CURSOR_OFFSET_RATIO
   const lineStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: cursorX - scrollX.get() }],
+    transform: [{ translateX: Math.min(cursorX - scrollX.get(), width) }],
   }))
 
   return (
@@ -95,6 +96,7 @@ function StaffLine({
       <GestureDetector gesture={pan}>
         <View collapsable={false} className="flex-1 overflow-hidden">
           <Animated.View style={[{ width: lineWidth, height: layout.height }, lineStyle]}>
+            <LeadingStaffLines header={header} width={width} />
             {tileIndexes.map((tileIndex) => (
               <StaffTile
                 key={tileIndex}

@@ -17,7 +17,12 @@ export function DrawingView({ drawing, color }: DrawingViewProps): ReactNode {
   const { staffLines, symbols } = drawing.paths
   return (
     <View style={[getBoxStyle(drawing), { pointerEvents: "none" }]}>
-      <Svg width={drawing.width} height={drawing.height} viewBox={drawing.viewBox}>
+      <Svg
+        width={drawing.width}
+        height={drawing.height}
+        viewBox={drawing.viewBox}
+        preserveAspectRatio="none"
+      >
         {staffLines !== "" && <Path d={staffLines} fill={color} fillOpacity={STAFF_LINE_OPACITY} />}
         {symbols !== "" && <Path d={symbols} fill={color} />}
       </Svg>

@@ -24,7 +24,7 @@ export function PracticeSettings({
   const services = useServices()
   const { isChordal } = activePart
   return (
-    <View className="flex-row flex-wrap items-center gap-x-10 gap-y-1.5">
+    <View className="flex-row flex-wrap items-center gap-x-10 gap-y-2 pt-2 pb-0.5">
       <View className="grow basis-[288px]">
         <TempoField
           originalBpm={score.originalTempo}

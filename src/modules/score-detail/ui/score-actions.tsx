@@ -100,7 +100,7 @@ export function ScoreActions(props: ScoreActionsProps): ReactNode {
         icon={practiceLabel === undefined ? PlayIcon : undefined}
         isIconFilled
         onPress={openGame}
-        className={isCompact ? "min-h-11 max-w-[220px]" : "grow-2 basis-[104px] px-2 py-1"}
+        className={isCompact ? "min-h-11 max-w-[220px]" : "grow-2 basis-[92px] px-2 py-1"}
       />
     </View>
   )

@@ -91,13 +91,13 @@ function ScoreDetail(openedScore: OpenedScore): ReactNode {
         />
         {(!isCompact || isExpanded || isSelectionActive(selection)) && (
           <ControlPanel footer={isCompact ? undefined : actions}>
-            <View className="flex-row items-center">
-              <SelectionBar selection={selection} measures={measures} onChange={setSelection} />
-              {!isCompact && <View className="-me-2.5">{controlsToggle}</View>}
-            </View>
             {isExpanded && (
               <PracticeSettings score={score} activePart={activePart} isListening={isListening} />
             )}
+            <View className="flex-row items-center">
+              <SelectionBar selection={selection} measures={measures} onChange={setSelection} />
+              {!isCompact && <View className="-me-2">{controlsToggle}</View>}
+            </View>
           </ControlPanel>
         )}
       </KeyboardAvoidingView>

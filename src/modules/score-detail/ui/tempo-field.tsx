@@ -1,4 +1,5 @@
 import RefreshIcon from "@hugeicons/core-free-icons/RefreshIcon"
+import { clamp } from "es-toolkit/math"
 import { type ReactNode, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { TextInput, useWindowDimensions, View } from "react-native"
@@ -17,8 +18,7 @@ import { QuarterNote } from "./quarter-note"
 
 const TEMPO_RANGE_BPM = { min: MIN_TEMPO_BPM, max: MAX_TEMPO_BPM }
 const MAX_FONT_SCALE = 1.4
-const MARK_WIDTH = 44
-const DIGITS_WIDTH = 50
+const INPUT_WIDTH = 44
 
 interface TempoFieldProps {
   originalBpm: number
@@ -68,10 +68,21 @@ export function TempoField({ originalBpm, overrideBpm, onChange }: TempoFieldPro
           label={t("scoreDetail.tempo")}
           value={bpm}
           onChange={replaceTempo}
-          className="gap-2"
+          className="gap-1.5"
         >
           <LayoutDirection rtl={false}>
-            <View className="justify-center">
+            <View
+              className={cn(
+                "flex-row items-center rounded-full border bg-default px-3",
+                hasError ? "border-danger" : "border-default"
+              )}
+            >
+              <View aria-hidden className="flex-row items-center gap-1 px-0.5">
+                <QuarterNote />
+                <Text maxFontSizeMultiplier={1} className="font-medium text-muted">
+                  =
+                </Text>
+              </View>
               <TextInput
                 aria-label={t("scoreDetail.tempo")}
                 value={draft?.text ?? formatNumber(bpm)}
@@ -82,34 +93,23 @@ export function TempoField({ originalBpm, overrideBpm, onChange }: TempoFieldPro
                 selectTextOnFocus
                 disableFullscreenUI
                 maxFontSizeMultiplier={MAX_FONT_SCALE}
-                className={cn(
-                  "min-h-11 rounded-full border bg-default py-0 font-semibold text-[18px] text-foreground tabular-nums",
-                  hasError ? "border-danger" : "border-default focus:border-link"
-                )}
-                style={{
-                  paddingStart: MARK_WIDTH,
-                  width: MARK_WIDTH + DIGITS_WIDTH * Math.min(fontScale, MAX_FONT_SCALE),
-                }}
+                className="-my-px min-h-11 rounded-xl p-0 text-center font-semibold text-[18px] text-foreground"
+                style={{ width: INPUT_WIDTH * clamp(fontScale, 1, MAX_FONT_SCALE) }}
               />
-              <View
-                aria-hidden
-                className="pointer-events-none absolute flex-row items-center gap-1 ps-4"
-              >
-                <QuarterNote />
-                <Text maxFontSizeMultiplier={1} className="font-medium text-muted">
-                  =
-                </Text>
-              </View>
             </View>
           </LayoutDirection>
         </Stepper>
         <Touchable
           isDisabled={(overrideBpm ?? originalBpm) === originalBpm && !hasError}
           onPress={() => replaceTempo(undefined)}
-          className="min-h-11 max-w-full flex-row items-center gap-1.5"
+          className="min-h-11 grow basis-[80px] flex-row items-center justify-end gap-1.5"
         >
           <Icon icon={RefreshIcon} size={16} color="link" />
-          <Text variant="label" className="shrink text-[13px] text-link">
+          <Text
+            variant="label"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            className="shrink text-[13px] text-link"
+          >
             {t("scoreDetail.restoreOriginal")}
           </Text>
         </Touchable>
