@@ -1,38 +1,30 @@
 import type { InputBuffer } from "./audio-input"
-import { createSignalHistory, SAMPLES_PER_MS } from "./signal-history"
-import { calculateSpectrum } from "./spectrum"
+import { createInputAnalyzer } from "./input-analyzer"
+
+/** An onset this soon after an attack is its echo. */
+const MIN_ATTACK_INTERVAL_MS = 100
 
 export interface OnsetDetector {
   /**
    * Returns the times of the attacks, such as claps, that `buffer` confirms. `startTimeMs` is the
-   * time of its first sample on any clock, and the results are on that clock, about 100 ms old.
+   * time of its first sample on any clock, and the results are on that clock, about 140 ms old.
    */
   processBuffer: (buffer: InputBuffer, startTimeMs: number) => number[]
 }
 
+/** Creates a detector that times attacks exactly as the judge does, and needs no score. */
 export function createOnsetDetector(): OnsetDetector {
-  const history = createSignalHistory(128, 2)
-  const spectra: Float32Array[] = []
-  let previousOnsetMs = -Infinity
+  const analyzer = createInputAnalyzer()
+  let previousTimeMs = -Infinity
+
   return {
     processBuffer(buffer, startTimeMs) {
-      const originMs = startTimeMs - history.getSampleCount() / SAMPLES_PER_MS
       const onsetTimesMs: number[] = []
-      history.appendBuffer(buffer, (sampleCount) => {
-        const spectrum = calculateSpectrum(history.getSamples(sampleCount - 512, sampleCount))
-        spectra.push(spectrum)
-        if (spectra.length > 4) spectra.shift()
-        if (sampleCount < 1024) return
-        let rise = 0
-        let total = 1e-4
-        for (let bin = 0; bin < spectrum.length; bin++) {
-          rise += Math.max(0, spectrum[bin] - Math.max(spectra[0][bin], spectra[1][bin]))
-          total += spectrum[bin]
-        }
-        const timeMs = originMs + (sampleCount - 150) / SAMPLES_PER_MS
-        if (rise < 0.35 * total || timeMs - previousOnsetMs < 70) return
-        previousOnsetMs = timeMs
-        onsetTimesMs.push(timeMs)
+      analyzer.appendBuffer(buffer, startTimeMs, (onset) => {
+        if (onset?.confidence !== "certain") return
+        if (onset.timeMs - previousTimeMs < MIN_ATTACK_INTERVAL_MS) return
+        previousTimeMs = onset.timeMs
+        onsetTimesMs.push(onset.timeMs)
       })
       return onsetTimesMs
     },

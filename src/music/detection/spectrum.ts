@@ -1,6 +1,9 @@
 import { memoize } from "es-toolkit/function"
 import FFT from "fft.js"
 
+/** Lengths are rounded down to a multiple of this, which bounds the number of cached windows. */
+const LENGTH_STEP = 32
+
 const getTransform = memoize((size: number) => ({
   fft: new FFT(size),
   input: new Float64Array(size),
@@ -17,7 +20,7 @@ const getWindow = memoize((length: number) =>
 
 /** Returns the magnitudes of evenly spaced frequency bins from 0 to half the sample rate. */
 export function calculateSpectrum(samples: Float32Array): Float32Array {
-  const sampleCount = samples.length
+  const sampleCount = samples.length - (samples.length % LENGTH_STEP)
   const size = 2 ** Math.ceil(Math.log2(sampleCount))
   const { fft, input, output } = getTransform(size)
   const window = getWindow(sampleCount)

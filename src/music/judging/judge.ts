@@ -1,16 +1,17 @@
-import { getBufferDurationMs, type InputBuffer } from "../detection/audio-input"
-import { convertHzToPitch } from "../detection/frequency"
-import { createOnsetDetector } from "../detection/onset-detector"
-import { createPitchTracker } from "../detection/pitch-tracker"
+import type { InputBuffer } from "../detection/audio-input"
+import { createInputAnalyzer } from "../detection/input-analyzer"
 import type { ExpectedNote } from "./expected-note"
-import { GOOD_WINDOW_MS, judgeTiming, type Judgment } from "./scoring"
+import { createLivePitchReader } from "./live-pitch"
+import { findAttackTimeMs } from "./note-attack"
+import { createNoteTarget, type PitchOptions } from "./note-target"
+import { judgeTiming, type Judgment } from "./scoring"
 
-const DECISION_DELAY_MS = 300
+/** By then the analyzer has listed an onset at the end of the note's window. */
+const DECISION_DELAY_MS = 280
+/** Decisions are made once per frame, so one can be up to a frame later than DECISION_DELAY_MS. */
+const MAX_DECISION_DELAY_MS = 300
 
-export interface JudgeOptions {
-  /** Judges onsets only: Rhythm practice is on, or the part is chordal or unpitched. */
-  isRhythmOnly: boolean
-  a4Hz: number
+export interface JudgeOptions extends PitchOptions {
   /** Subtracted from input times. */
   audioLatencyMs: number
 }
@@ -43,64 +44,42 @@ export interface Judge {
 }
 
 /**
- * Creates a judge for one uninterrupted pass over `notes`, which are sorted by `onsetMs`.
- *
- * Notes cannot be appended. After a pause, create a judge for the remaining notes. A looped run
- * creates one per pass and gives buffers to both from 500 ms before the next pass until the
- * previous judge's `endTimeMs`.
+ * Creates a judge for one uninterrupted run over `notes`, which are sorted by `onsetMs`. Notes cannot
+ * be appended: write out the passes of a loop, and create a new judge after a pause.
  */
 export function createJudge(notes: readonly ExpectedNote[], options: JudgeOptions): Judge {
-  const onsetDetector = createOnsetDetector()
-  const pitchTracker = createPitchTracker()
-  let onsetTimesMs: number[] = []
-  let readings: { timeMs: number; pitch: number | null }[] = []
-  let inputDurationMs = 0
-  let noteIndex = 0
+  const analyzer = createInputAnalyzer()
+  let nextNoteIndex = 0
+  let usedOnsetMs = -Infinity
 
-  function hasExpectedPitch({ pitches }: ExpectedNote, onsetMs: number): boolean {
-    if (options.isRhythmOnly || pitches.length !== 1) return true
-    return readings.some(
-      ({ timeMs, pitch }) =>
-        timeMs > onsetMs + 80 && pitch !== null && Math.abs(pitch - pitches[0]) <= 0.5
-    )
+  function judgeNote(noteIndex: number): NoteJudgment {
+    const target = createNoteTarget(notes, noteIndex, options)
+    const attackTimeMs = findAttackTimeMs(analyzer, target, usedOnsetMs)
+    if (attackTimeMs === undefined) return { noteIndex, judgment: "miss", timingErrorMs: null }
+    usedOnsetMs = attackTimeMs
+    const timingErrorMs = attackTimeMs - target.onsetMs
+    return { noteIndex, judgment: judgeTiming(timingErrorMs), timingErrorMs }
   }
 
   function flushJudgments(untilMs = Infinity): NoteJudgment[] {
     const judgments: NoteJudgment[] = []
-    for (; noteIndex < notes.length && notes[noteIndex].onsetMs < untilMs; noteIndex++) {
-      const note = notes[noteIndex]
-      const onsetMs = onsetTimesMs.find(
-        (timeMs) =>
-          Math.abs(timeMs - note.onsetMs) <= GOOD_WINDOW_MS && hasExpectedPitch(note, timeMs)
-      )
-      if (onsetMs === undefined) {
-        judgments.push({ noteIndex, judgment: "miss", timingErrorMs: null })
-        continue
-      }
-      onsetTimesMs = onsetTimesMs.filter((timeMs) => timeMs > onsetMs)
-      const timingErrorMs = onsetMs - note.onsetMs
-      judgments.push({ noteIndex, judgment: judgeTiming(timingErrorMs), timingErrorMs })
+    while (nextNoteIndex < notes.length && notes[nextNoteIndex].onsetMs < untilMs) {
+      judgments.push(judgeNote(nextNoteIndex))
+      nextNoteIndex++
     }
     return judgments
   }
 
   return {
-    endTimeMs: (notes.at(-1)?.onsetMs ?? 0) + DECISION_DELAY_MS + 1 + options.audioLatencyMs,
+    endTimeMs: (notes.at(-1)?.onsetMs ?? 0) + MAX_DECISION_DELAY_MS + options.audioLatencyMs,
     processBuffer(buffer, startTimeMs) {
-      const correctedStartMs = startTimeMs - options.audioLatencyMs
-      onsetTimesMs = [
-        ...onsetTimesMs.slice(-20),
-        ...onsetDetector.processBuffer(buffer, correctedStartMs),
-      ]
-      const newReadings = pitchTracker.processBuffer(buffer).map(({ timeMs, frequencyHz }) => ({
-        timeMs: correctedStartMs + timeMs - inputDurationMs,
-        pitch: frequencyHz === null ? null : convertHzToPitch(frequencyHz, options.a4Hz),
-      }))
-      readings = [...readings.slice(-20), ...newReadings]
-      inputDurationMs += getBufferDurationMs(buffer)
-      return flushJudgments(correctedStartMs + getBufferDurationMs(buffer) - DECISION_DELAY_MS)
+      const judgments: NoteJudgment[] = []
+      analyzer.appendBuffer(buffer, startTimeMs - options.audioLatencyMs, () => {
+        judgments.push(...flushJudgments(analyzer.getEndTimeMs() - DECISION_DELAY_MS))
+      })
+      return judgments
     },
     flushJudgments,
-    getLivePitch: () => readings.at(-1)?.pitch ?? null,
+    getLivePitch: createLivePitchReader(analyzer, notes, options.a4Hz),
   }
 }

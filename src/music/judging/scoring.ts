@@ -1,7 +1,7 @@
 export type Judgment = "perfect" | "good" | "miss"
 export type JudgmentCounts = Record<Judgment, number>
 
-const PERFECT_WINDOW_MS = 50
+export const PERFECT_WINDOW_MS = 50
 export const GOOD_WINDOW_MS = 120
 
 /** The accuracy that each star after the first needs. */
