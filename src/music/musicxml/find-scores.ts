@@ -16,7 +16,7 @@ const METADATA_PATH_PATTERN = /(^|\/)(__MACOSX\/|\._)/
 const SCORE_EXTENSION_PATTERN = /\.(musicxml|mxl)$/i
 const CANDIDATE_EXTENSION_PATTERN = /\.(musicxml|mxl|xml|zip)$/i
 
-export interface ScoreHeader {
+interface ScoreHeader {
   title: string
   composer?: string
   measureCount: number

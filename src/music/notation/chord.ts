@@ -39,7 +39,7 @@ export interface Chord {
 }
 
 export const BEAM_STATES = ["begin", "continue", "end", "forward hook", "backward hook"] as const
-export type BeamState = (typeof BEAM_STATES)[number]
+type BeamState = (typeof BEAM_STATES)[number]
 
 export const ACCIDENTALS = [
   "sharp",

@@ -22,7 +22,7 @@ export type LineContent =
   | { kind: "octave-shift"; octaveCount: number }
   | { kind: "pedal" }
 
-export type PointContent =
+type PointContent =
   /** `text` holds only the letters p, m, f, r, s, z and n. */
   | { kind: "dynamic"; text: string }
   | { kind: "words"; text: string; isItalic?: boolean; isBold?: boolean }

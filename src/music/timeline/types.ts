@@ -38,7 +38,7 @@ export interface PlayedSpan {
 }
 
 /** A position in the written score. */
-export interface WrittenPosition {
+interface WrittenPosition {
   measureIndex: number
   offsetBeats: Fraction
 }
@@ -58,7 +58,7 @@ export interface NoteEvent extends WrittenPosition {
   isTrill?: boolean
 }
 
-export interface WrittenNote extends FingeringMarks {
+interface WrittenNote extends FingeringMarks {
   pitch: Pitch
 }
 

@@ -1,4 +1,4 @@
-import { buildNotation, buildPitchXml } from "@dev/fixtures/musicxml"
+import { buildNotation, buildNoteXml, buildPitchXml } from "@dev/fixtures/musicxml"
 
 const DIVISIONS = "<attributes><divisions>480</divisions></attributes>"
 
@@ -43,6 +43,12 @@ it.each([483, 480])(
 
 it("clamps a backup past the start of the measure", async () => {
   const voices = await readVoices("C4:1 backup:4 E4:1")
+
+  expect(voices[1][0].offsetBeats).toEqual({ num: 0, den: 1 })
+})
+
+it("starts a second voice at the barline when its <backup> is missing", async () => {
+  const voices = await readVoices(`C5:4 ${buildNoteXml("C3", 4, "<voice>2</voice>")}`)
 
   expect(voices[1][0].offsetBeats).toEqual({ num: 0, den: 1 })
 })

@@ -1,11 +1,12 @@
 import type { Chord, Note } from "../../notation/chord"
-import { addFractions, compareFractions } from "../../notation/fraction"
+import { addFractions, compareFractions, subtractFractions, ZERO } from "../../notation/fraction"
 import type { Voice } from "../../notation/notation"
+import { getFullMeasureBeats } from "../../notation/time-signature"
 import { ImportError } from "../import-error"
 import { findChild, findChildren, getChildText, type XmlElement } from "../xml"
 import { readChordChild, readChordNotation } from "./chord-marks"
 import { isPrinted, readStaffIndex } from "./common-attributes"
-import { advanceCursor } from "./cursor"
+import { advanceCursor, moveCursor } from "./cursor"
 import { readNoteDuration } from "./duration"
 import { readNote, readPitch } from "./note"
 import type { MeasureState } from "./reader-state"
@@ -26,6 +27,9 @@ export function readNoteElement(element: XmlElement, state: MeasureState): void 
 }
 
 function startChord(element: XmlElement, staffIndex: number, state: MeasureState): Chord {
+  const voiceId = getChildText(element, "voice") || "1"
+  if (isBackupMissing(voiceId, state))
+    moveCursor(state.cursor, subtractFractions(ZERO, state.cursor.exactBeats))
   const grace = findChild(element, "grace")
   const duration = readNoteDuration(element, state.partState.divisions, grace !== undefined)
   const chord: Chord = {
@@ -43,10 +47,24 @@ function startChord(element: XmlElement, staffIndex: number, state: MeasureState
   if (findChild(element, "cue")) chord.isCue = true
 
   const isEmptyRest = chord.grace !== undefined && findChild(element, "rest") !== undefined
-  if (!isEmptyRest) appendToVoice(state.voices, getChildText(element, "voice") || "1", chord)
+  if (!isEmptyRest) appendToVoice(state.voices, voiceId, chord)
   advanceCursor(state.cursor, duration.exactBeats, duration.statedBeats)
   state.lastChord = chord
   return chord
+}
+
+/** Whether a new voice directly follows a note that has filled the measure. */
+function isBackupMissing(
+  voiceId: string,
+  { voices, lastChord, cursor, partState }: MeasureState
+): boolean {
+  if (lastChord === undefined || voices.some(({ id }) => id === voiceId)) return false
+  const lastEndBeats = addFractions(lastChord.offsetBeats, lastChord.durationBeats)
+  return (
+    partState.timeSignature.symbol !== "hidden" &&
+    compareFractions(lastEndBeats, cursor.exactBeats) === 0 &&
+    compareFractions(lastEndBeats, getFullMeasureBeats(partState.timeSignature)) === 0
+  )
 }
 
 /** Files that omit or reuse <voice> overlap their chords; those move to a voice of their own. */
