@@ -88,6 +88,17 @@ describe("ties and slurs", () => {
     expect(systems.map((system) => findCurves(system).length)).toEqual([1, 1, 1])
   })
 
+  it("ends a slur between a note and its accent", async () => {
+    const accentXml =
+      '<notations><slur type="start"/><articulations><accent/></articulations></notations>'
+
+    const system = await engraveMeasures(
+      buildNoteXml("F5", 2, accentXml) + buildSlurredNoteXml("F5", 2, "stop")
+    )
+
+    expect(listGlyphYs(system, "articAccentAbove")[0]).toBeLessThan(findCurves(system)[0].y)
+  })
+
   it("puts a slur below notes whose stems point up", async () => {
     const system = await engraveMeasures(
       buildSlurredNoteXml("E4", 2, "start") + buildSlurredNoteXml("F4", 2, "stop")

@@ -27,8 +27,10 @@ const ARTICULATIONS: MarkGlyphNames = {
   "detached-legato": ["articTenutoStaccatoAbove", "articTenutoStaccatoBelow"],
   staccatissimo: ["articStaccatissimoAbove", "articStaccatissimoBelow"],
   spiccato: ["articStaccatissimoAbove", "articStaccatissimoBelow"],
-  accent: ["articAccentAbove", "articAccentBelow"],
 }
+
+/** Inside a slur that passes over it, and outside one that ends on its note. */
+const ACCENTS: MarkGlyphNames = { accent: ["articAccentAbove", "articAccentBelow"] }
 
 /** Outside slurs, and above the staff unless they belong to a lower voice. */
 const OUTER_MARKS: MarkGlyphNames = {
@@ -75,10 +77,21 @@ function drawMarkOutsideStaff(chord: DrawnChord, glyph: Glyph, x: number, side: 
   return drawMark(chord, glyph, x, edgeY + side * MARK_GAP, side)
 }
 
+function getArticulationSide({ plan }: DrawnChord): Side {
+  return plan.voiceSide ?? getOppositeSide(plan.stemSide)
+}
+
+function drawAccent(chord: DrawnChord): void {
+  const side = getArticulationSide(chord)
+  for (const glyph of listMarkGlyphs(chord, ACCENTS, side)) {
+    drawMarkOutsideStaff(chord, glyph, chord.centreX, side)
+  }
+}
+
 export function drawArticulations(chord: DrawnChord): void {
   const { plan, canvas, centreX, markEdges } = chord
   if (plan.chord.marks === undefined || !plan.staff.hasRhythm) return
-  const side = plan.voiceSide ?? getOppositeSide(plan.stemSide)
+  const side = getArticulationSide(chord)
   const isAtStem = plan.hasStem && side === plan.stemSide
   const headEdge = plan.staff.isTab
     ? canvas.getOuterEdge(side, centreX, centreX)
@@ -97,6 +110,7 @@ export function drawArticulations(chord: DrawnChord): void {
   for (const glyph of listMarkGlyphs(chord, ARTICULATIONS, side)) {
     markEdges[side] = drawMarkOutsideStaff(chord, glyph, centreX, side)
   }
+  if (plan.chord.slurs === undefined) drawAccent(chord)
 }
 
 function drawFingerings({ plan, canvas, centreX }: DrawnChord): void {
@@ -116,6 +130,7 @@ function drawFingerings({ plan, canvas, centreX }: DrawnChord): void {
 export function drawOuterMarks(chord: DrawnChord): void {
   const { plan, centreX, right } = chord
   if (!plan.staff.hasRhythm) return
+  if (plan.chord.slurs !== undefined) drawAccent(chord)
   if (plan.heads.some((head) => head.note.fingering)) drawFingerings(chord)
   if (plan.chord.marks === undefined) return
   const fermata = plan.chord.marks.find((mark) => mark.kind === "fermata")

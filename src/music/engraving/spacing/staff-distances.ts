@@ -14,10 +14,10 @@ const HEAD_REACH = 10
 const MARK_ROW_HEIGHT = 24
 
 /** Clear space above and below a system, and the least distance from its edge to a staff. */
-const SYSTEM_PADDING = 10
-const MIN_SYSTEM_MARGIN = 31
+const SYSTEM_PADDING = 12
+const MIN_SYSTEM_MARGIN = 32
 /** Systems of several staves stand further apart than the staves within them. */
-const MULTI_STAFF_PADDING = 6
+const MULTI_STAFF_PADDING = 5
 
 export interface VerticalLayout {
   staffTops: number[]
