@@ -14,7 +14,7 @@ const RHYTHM_ROW_HEIGHT = 120
 const RHYTHM_NOTE_HEIGHT = 56
 const NOTE_GAP = 4
 const MIN_NOTE_WIDTH = 4
-const MIN_LABELLED_NOTE_WIDTH = 24
+const MIN_LABELLED_NOTE_WIDTH = 20
 /** The lanes scroll fast enough to give the part's short notes this width, within two limits. */
 const SHORT_NOTE_WIDTH = 40
 const SHORT_NOTE_PERCENTILE = 0.2

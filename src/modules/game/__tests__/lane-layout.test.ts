@@ -1,8 +1,10 @@
+import type { RunSetupSpec } from "@dev/fixtures/run-setup"
+
 import { createLaneLayout, listMountedIndexes, listNoteShapes } from "../lane-layout"
 import { buildChart } from "./game-harness"
 
-async function listShapes(options: Parameters<typeof buildChart>[0], height = 400) {
-  const chart = await buildChart(options)
+async function listShapes(spec: RunSetupSpec, height = 400) {
+  const chart = await buildChart(spec)
   const layout = createLaneLayout(chart, 390, height)
   return chart.notes.flatMap((_, noteIndex) => listNoteShapes(layout, chart, noteIndex))
 }

@@ -1,4 +1,4 @@
-import { countRestMeasures, listRunCountIn } from "../run-chart"
+import { countRestMeasures, findEventNoteIndex, listRunCountIn } from "../run-chart"
 import { createRun } from "../run-state"
 import { buildChart } from "./game-harness"
 
@@ -24,6 +24,14 @@ it("writes a loop out pass after pass", async () => {
     { eventIndex: 5, startBeats: 6, onsetMs: 1000 },
     { eventIndex: 4, startBeats: 8, onsetMs: 2000 },
   ])
+})
+
+it("finds the notes of the current loop pass, and none for an event outside the loop", async () => {
+  const chart = await buildChart({ selection: { startMeasureIndex: 1, endMeasureIndex: 1 } })
+
+  const noteIndexes = [3, 4, 5].map((eventIndex) => findEventNoteIndex(chart, eventIndex, 2))
+
+  expect(noteIndexes).toEqual([undefined, 2, 3])
 })
 
 it.each([

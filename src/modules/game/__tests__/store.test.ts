@@ -4,6 +4,7 @@ import { readResults } from "@/modules/results/repository"
 import { getSettingsStore } from "@/modules/settings/store"
 import { getBufferDurationMs } from "@/music/detection/audio-input"
 import type { FakeServices } from "@dev/fakes/services"
+import type { RunSetupSpec } from "@dev/fixtures/run-setup"
 import { synthesizeBuffer } from "@dev/fixtures/synthesis"
 
 import { openGame } from "./game-harness"
@@ -153,8 +154,8 @@ describe("without headphones", () => {
 })
 
 describe("on uncalibrated Bluetooth", () => {
-  async function startOnBluetooth(options?: Parameters<typeof openGame>[0]) {
-    const harness = await openGame(options)
+  async function startOnBluetooth(spec?: RunSetupSpec) {
+    const harness = await openGame(spec)
     harness.services.audioRoute.setOutputType("bluetooth")
     harness.game.play()
     await harness.clock.advanceTime(100)

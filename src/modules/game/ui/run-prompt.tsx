@@ -14,7 +14,7 @@ import Animated, {
 import { IconButton } from "@/components/ui/icon-button"
 import { Text } from "@/components/ui/text"
 import { useFormatters } from "@/localization/formatters"
-import type { Judgment } from "@/music/judging/scoring"
+import type { NoteJudgment } from "@/music/judging/judge"
 
 import { countRestMeasures, listRunCountIn, type RunChart } from "../run-chart"
 import type { Run } from "../run-state"
@@ -70,15 +70,16 @@ function RestPrompt({
   )
 }
 
-function JudgmentLabel({ judgment }: { judgment: Judgment }): ReactNode {
+function JudgmentLabel({ noteJudgment }: { noteJudgment: NoteJudgment }): ReactNode {
+  const { judgment } = noteJudgment
   const { t } = useTranslation()
   const opacity = useSharedValue(1)
   const style = useAnimatedStyle(() => ({ opacity: opacity.get() }))
-  // Reduce Motion would otherwise drop the delay too, and hide the label at once.
-  useEffect(
-    () => opacity.set(withDelay(JUDGMENT_HOLD_MS, withTiming(0), ReduceMotion.Never)),
-    [opacity]
-  )
+  useEffect(() => {
+    opacity.set(1)
+    // Reduce Motion would otherwise drop the delay too, and hide the label at once.
+    opacity.set(withDelay(JUDGMENT_HOLD_MS, withTiming(0), ReduceMotion.Never))
+  }, [opacity, noteJudgment])
   return (
     <Animated.View style={style}>
       <Text
@@ -114,7 +115,7 @@ function CurrentPrompt({ run, position }: RunPromptProps): ReactNode {
     )
   }
   const latest = judgments.at(-1)
-  return latest && <JudgmentLabel key={latest.noteIndex} judgment={latest.judgment} />
+  return latest && <JudgmentLabel noteJudgment={latest} />
 }
 
 /** What matters right now, clear of the music: the count-in, a rest or the latest judgment. */

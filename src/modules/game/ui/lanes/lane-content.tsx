@@ -26,6 +26,7 @@ import { JUDGMENT_FILL_CLASS_NAMES } from "../judgment-colors"
 export const MEASURE_NUMBER_HEIGHT = 20
 const MEASURE_NUMBER_WIDTH = 48
 const MAX_LABEL_WIDTH = 36
+const NARROW_NOTE_WIDTH = 28
 
 /** A missed note is hollow, so that colour is not the only signal. */
 const NOTE_CLASS_NAMES = {
@@ -82,7 +83,11 @@ function LaneNote({ chart, layout, index }: LaneItemProps): ReactNode {
           numberOfLines={1}
           ellipsizeMode="clip"
           maxFontSizeMultiplier={1}
-          className={cn("text-center", judgment === "miss" ? "text-danger" : "text-background")}
+          className={cn(
+            "text-center",
+            box.width < NARROW_NOTE_WIDTH && "text-[12px]",
+            judgment === "miss" ? "text-danger" : "text-background"
+          )}
           style={{ maxWidth: MAX_LABEL_WIDTH }}
         >
           {label}

@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect } from "react"
 import { View } from "react-native"
 import Animated, {
+  Easing,
   interpolate,
   useAnimatedStyle,
   useSharedValue,
@@ -12,7 +13,8 @@ import { useGameActions } from "../../use-run"
 
 const MARKER_SIZE = 40
 const FADE_DURATION_MS = 150
-const GLIDE_DURATION_MS = 60
+/** Linear, because each pitch reading restarts the glide and an ease-in would make it lag. */
+const GLIDE = { duration: 40, easing: Easing.linear }
 /** A pitch this far outside the part's range is drawn at the edge of the rows. */
 const EDGE_SEMITONES = 1
 
@@ -36,7 +38,7 @@ export function PitchMarker({ layout }: { layout: LaneLayout }): ReactNode {
       opacity.set(pitch === null ? withTiming(0, { duration: FADE_DURATION_MS }) : 1)
       if (pitch !== null) {
         const y = interpolate(pitch, pitches, ys, "clamp")
-        centerY.set(previousPitch === null ? y : withTiming(y, { duration: GLIDE_DURATION_MS }))
+        centerY.set(previousPitch === null ? y : withTiming(y, GLIDE))
       }
       previousPitch = pitch
     })

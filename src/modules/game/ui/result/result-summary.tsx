@@ -40,6 +40,7 @@ function PersonalBest({ result }: ResultProps): ReactNode {
   if (results === undefined) return null
   // A result that has just been played is not stored yet.
   const best = findPersonalBest([result, ...results], result)
+  if (best.accuracy === 0) return null
   const label =
     best.id === result.id
       ? t("result.newBest")
