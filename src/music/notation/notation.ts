@@ -22,7 +22,7 @@ export interface PartInfo {
   /** Unique in the score, and the same on every parse of the same file. */
   id: string
   name: string
-  /** The file gives no name, so `name` is the English name of the instrument. */
+  /** `name` is only an exporter's placeholder, or the English name of the instrument. */
   isUnnamed?: boolean
   abbreviation?: string
   instrument: Instrument

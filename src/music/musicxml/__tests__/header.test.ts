@@ -94,6 +94,10 @@ describe("instrument", () => {
     ])
   })
 
+  it("treats Finale's placeholder as no name", async () => {
+    expect(await readParts({ name: "MusicXML Part" })).toMatchObject([{ isUnnamed: true }])
+  })
+
   it("names an unnamed part after its one-based MIDI program", async () => {
     expect(await readParts({ name: "", scorePartXml: buildProgram(44) })).toMatchObject([
       { name: "Double Bass", isUnnamed: true },

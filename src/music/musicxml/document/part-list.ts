@@ -13,6 +13,8 @@ import {
 import type { PartSource } from "./document-index"
 import { identifyInstruments } from "./identify-instrument"
 
+const FINALE_PLACEHOLDER_NAME = "MusicXML Part"
+
 export interface DocumentPart {
   info: PartInfo
   measureXmls: PartSource["measureXmls"]
@@ -73,7 +75,7 @@ function readPartInfo(
     // Ids in files can be missing or repeated, so a part is known by its position.
     id: `P${partIndex + 1}`,
     name: name || startCase(instrument),
-    isUnnamed: name === "" || undefined,
+    isUnnamed: name === "" || name === FINALE_PLACEHOLDER_NAME || undefined,
     abbreviation: collapseWhitespace(getChildText(scorePart, "part-abbreviation")) || undefined,
     instrument,
   }
