@@ -13,7 +13,7 @@ import { saveSession } from "./repository"
 const MIN_UNCONFIRMED_DURATION_SEC = 60
 
 /** The two ways to log a session whose timer was running in the background when the app died. */
-export interface InterruptedSession {
+interface InterruptedSession {
   untilHeartbeat: PracticeSession
   /** Ends at the planned end, or at the next launch if that came first. */
   untilPlannedEnd: PracticeSession
@@ -30,6 +30,7 @@ interface RecoveryState {
 function createRecoveryStore(services: Services): StoreApi<RecoveryState> {
   const { readCheckpoints, writeCheckpoint, commitSession } = getCheckpoints(services)
   const { reportWriteFailure } = getStorageFaultStore(services).getState()
+  let hasRecovered = false
 
   async function recoverSession(checkpoint: Checkpoint): Promise<InterruptedSession | undefined> {
     const { session, unconfirmedDurationSec = 0 } = checkpoint
@@ -50,7 +51,10 @@ function createRecoveryStore(services: Services): StoreApi<RecoveryState> {
   return createStore<RecoveryState>()((set, get) => ({
     interruptedSessions: [],
     recoverSessions: async () => {
+      // Android can mount the app again in a live process, whose open session must stay open.
+      if (hasRecovered) return
       const outcomes = await Promise.all((await readCheckpoints()).map(recoverSession))
+      hasRecovered = true
       set({ interruptedSessions: outcomes.filter((outcome) => outcome !== undefined) })
     },
     confirmSession: (session) => {
