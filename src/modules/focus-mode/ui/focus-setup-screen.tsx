@@ -50,7 +50,11 @@ export function FocusSetupScreen(): ReactNode {
             <Text variant="label" className="text-[13px] text-link">
               {t("focusSetup.step", { position: stepIndex + 1, total: steps.length })}
             </Text>
-            <Text role="heading" variant="headline">
+            <Text
+              role="heading"
+              variant="headline"
+              className="text-[22px] leading-[32px] min-[360px]:text-[26px]"
+            >
               {t(`focusSetup.${step.textKey}.title`)}
             </Text>
           </View>

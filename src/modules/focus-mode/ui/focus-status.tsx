@@ -75,7 +75,7 @@ function GuideBanner({ title, message, isWarning = false }: GuideBannerProps): R
     >
       <View
         className={cn(
-          "size-11 items-center justify-center rounded-xl",
+          "hidden size-11 items-center justify-center rounded-xl min-[360px]:flex",
           isWarning ? "bg-warning/15" : "bg-tint"
         )}
       >

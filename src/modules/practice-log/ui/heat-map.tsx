@@ -35,7 +35,11 @@ export function HeatMap({ dayTotals, selectedDay, onSelect }: HeatMapProps): Rea
   const todayEpochMs = useToday()
   const weeks = listMonthWeeks(selectedDay, useServices().device.getFirstWeekday())
   return (
-    <View className="-mx-2.5 min-[360px]:-mx-1">
+    <View
+      role="radiogroup"
+      aria-label={formatDate(selectedDay, "monthAndYear")}
+      className="-mx-2.5 min-[360px]:-mx-[3px]"
+    >
       <View aria-hidden className="flex-row pb-0.5">
         {weeks[0].map((day) => (
           <Text key={day.getDay()} variant="detail" className="flex-1 text-center">

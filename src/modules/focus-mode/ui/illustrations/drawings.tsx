@@ -84,7 +84,7 @@ export function BadgeDrawing({ icon, size }: { icon: IconData; size: number }): 
         <Circle r={28} />
       </Svg>
       <View className="absolute">
-        <Icon icon={icon} size={size * 0.28} color="accent-foreground" fillOpacity={1} />
+        <Icon icon={icon} size={size * 0.28} color="accent-foreground" />
       </View>
     </View>
   )
