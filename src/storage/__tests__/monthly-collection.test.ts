@@ -31,6 +31,14 @@ it("reads all months in calendar order", async () => {
   expect(await collection.readAllItems()).toEqual([DECEMBER_ITEM, JANUARY_ITEM])
 })
 
+it("reads only the requested fields of all months", async () => {
+  const collection = await createFilledCollection()
+
+  const fields = await collection.readAllFields(z.object({ count: z.int() }))
+
+  expect(fields).toEqual([{ count: 1 }, { count: 2 }])
+})
+
 it("replaces an item that is saved twice", async () => {
   const collection = await createFilledCollection()
 

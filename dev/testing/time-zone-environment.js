@@ -1,0 +1,22 @@
+const { TestEnvironment } = require("jest-environment-node")
+
+/**
+ * A Node environment with a global `setTimeZone(name)`. A test cannot set the zone itself, because
+ * Jest gives it a copy of `process.env`.
+ */
+module.exports = class TimeZoneEnvironment extends TestEnvironment {
+  originalTimeZone = process.env.TZ
+
+  async setup() {
+    await super.setup()
+    this.global.setTimeZone = (name) => {
+      process.env.TZ = name
+    }
+  }
+
+  async teardown() {
+    if (this.originalTimeZone === undefined) delete process.env.TZ
+    else process.env.TZ = this.originalTimeZone
+    await super.teardown()
+  }
+}
