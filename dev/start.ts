@@ -16,6 +16,12 @@ const PROCESSES = [
     env: EXPO_ENVIRONMENT,
   },
   { name: "phone", command: `expo start --dev-client --port ${METRO_PORT}`, env: EXPO_ENVIRONMENT },
+  // Like Metro, it listens on every interface, so that a phone on the same network reaches it.
+  {
+    name: "server",
+    command: "npm run --silent server",
+    env: { HOST: process.env.HOST ?? "0.0.0.0" },
+  },
 ]
 
 async function printAddressWhenReady(): Promise<void> {
