@@ -6,7 +6,11 @@ import { createFakeAudioOutput, type FakeAudioOutput } from "./audio-output"
 import { createFakeAudioRoute, type FakeAudioRoute } from "./audio-route"
 import { createFakeCardSharing, type FakeCardSharing } from "./card-sharing"
 import { createFakeDevice, type FakeDevice } from "./device"
-import { createFakeEnsembleSocket, type FakeEnsembleSocket } from "./ensemble-socket"
+import {
+  createFakeEnsembleServer,
+  createFakeEnsembleSocket,
+  type FakeEnsembleSocket,
+} from "./ensemble-socket"
 import { createFakeFileStorage, type FakeFileStorage } from "./file-storage"
 import { createFakeFocusMode, type FakeFocusMode } from "./focus-mode"
 import { createFakeIncomingFiles, type FakeIncomingFiles } from "./incoming-files"
@@ -50,7 +54,7 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     cardSharing: createFakeCardSharing(),
     clock,
     device: createFakeDevice(),
-    ensembleSocket: createFakeEnsembleSocket(),
+    ensembleSocket: createFakeEnsembleSocket(createFakeEnsembleServer(clock)),
     fileStorage: createFakeFileStorage(),
     focusMode: createFakeFocusMode(),
     incomingFiles: createFakeIncomingFiles(),

@@ -17,7 +17,7 @@ export interface PreviewController {
   /** Delivers `files` as another app's share does. */
   shareFiles: (files: File[]) => void
   actions: readonly PreviewAction[]
-  runAction: (name: string, value?: string) => Promise<void>
+  runAction: (name: string, value?: string) => Promise<string | void>
   /** Takes the audio session away from the app, as an incoming call does. */
   interruptAudio: () => void
   restartApp: () => void
@@ -53,8 +53,9 @@ export function createPreviewController(
     runAction: async (name, value) => {
       const action = PREVIEW_ACTIONS.find((candidate) => candidate.name === name)
       if (action === undefined) throw new RangeError(`No preview action has the name "${name}"`)
-      await action.run(services, value)
+      const resultText = await action.run(services, value)
       if (action.isRestartRequired) location.reload()
+      return resultText
     },
     interruptAudio: services.audioOutput.emitInterruption,
     restartApp,

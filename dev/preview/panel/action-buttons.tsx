@@ -5,6 +5,7 @@ import { openFileDialog } from "../file-dialog"
 
 export function ActionButtons({ controller }: { controller: PreviewController }): ReactElement {
   const [errorMessage, setErrorMessage] = useState<string>()
+  const [resultText, setResultText] = useState<string>()
 
   async function shareFile(): Promise<void> {
     const files = await openFileDialog()
@@ -15,10 +16,11 @@ export function ActionButtons({ controller }: { controller: PreviewController })
     if (confirm("Erase this preview’s scores, log and settings?")) await controller.reinstallApp()
   }
 
-  async function runCommand(command: () => Promise<void> | void): Promise<void> {
+  async function runCommand(command: () => unknown): Promise<void> {
     setErrorMessage(undefined)
     try {
-      await command()
+      const result = await command()
+      if (typeof result === "string") setResultText(result)
     } catch (error) {
       setErrorMessage(String(error))
     }
@@ -42,6 +44,7 @@ export function ActionButtons({ controller }: { controller: PreviewController })
           {label}
         </button>
       ))}
+      {resultText !== undefined && <output>{resultText}</output>}
       {errorMessage !== undefined && <p role="alert">{errorMessage}</p>}
     </div>
   )

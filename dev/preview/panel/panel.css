@@ -173,3 +173,8 @@
   width: 100%;
   color: var(--preview-danger);
 }
+
+.preview-buttons output {
+  width: 100%;
+  font-weight: 600;
+}

@@ -1,0 +1,1 @@
+export { EnsembleScreen as default } from "@/modules/ensemble/ui/ensemble-screen"

@@ -1,0 +1,58 @@
+import { range } from "es-toolkit/math"
+import { InputOTP } from "heroui-native/input-otp"
+import type { ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+import { LayoutDirection } from "uniwind"
+
+import { Field } from "@/components/ui/text-field"
+import { normalizeDigits } from "@/localization/digits"
+import { ROOM_CODE_LENGTH } from "@protocol/fields"
+
+interface RoomCodeFieldProps {
+  code: string
+  isUnknown: boolean
+  onChange: (code: string) => void
+}
+
+function extractDigits(text: string): string {
+  return normalizeDigits(text).replace(/\D/g, "")
+}
+
+export function RoomCodeField({ code, isUnknown, onChange }: RoomCodeFieldProps): ReactNode {
+  const { t } = useTranslation()
+  const label = t("ensemble.roomCode")
+  return (
+    <Field label={label} errorMessage={isUnknown ? t("ensemble.unknownCode") : undefined}>
+      <LayoutDirection rtl={false}>
+        <InputOTP
+          value={code}
+          maxLength={ROOM_CODE_LENGTH}
+          isInvalid={isUnknown}
+          onChange={(text) => onChange(extractDigits(text))}
+          pasteTransformer={extractDigits}
+          textInputProps={{
+            // The defaults are untranslated texts about passcodes.
+            accessibilityLabel: label,
+            accessibilityHint: undefined,
+            accessibilityRole: undefined,
+            accessibilityValue: undefined,
+          }}
+        >
+          {range(ROOM_CODE_LENGTH).map((index) => (
+            <InputOTP.Slot
+              key={index}
+              index={index}
+              className="h-[60px] flex-1 rounded-2xl border border-border shadow-none"
+            >
+              <InputOTP.SlotValue
+                maxFontSizeMultiplier={1.4}
+                className="text-[26px] leading-[32px]"
+              />
+              <InputOTP.SlotCaret />
+            </InputOTP.Slot>
+          ))}
+        </InputOTP>
+      </LayoutDirection>
+    </Field>
+  )
+}
