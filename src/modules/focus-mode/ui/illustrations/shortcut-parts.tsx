@@ -57,7 +57,7 @@ export function ShortcutAction({
       {segments.map(({ text, isParameter }, segmentIndex) => (
         <View
           key={segmentIndex}
-          className={cn("max-w-full", isParameter && "rounded-md bg-link/10 px-1 py-0.5")}
+          className={cn("max-w-full", isParameter && "rounded-md bg-link/8 px-1 py-0.5")}
         >
           <Label className={cn("text-[12px]", isParameter && "text-link")}>{text}</Label>
         </View>
