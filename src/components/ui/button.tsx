@@ -18,6 +18,7 @@ const VARIANTS = {
 interface ButtonProps {
   label: string
   onPress: () => void
+  onPressIn?: () => void
   variant?: keyof typeof VARIANTS
   icon?: IconData
   isIconFilled?: boolean
@@ -30,6 +31,7 @@ interface ButtonProps {
 export function Button({
   label,
   onPress,
+  onPressIn,
   variant = "primary",
   icon,
   isIconFilled = false,
@@ -47,6 +49,7 @@ export function Button({
       aria-busy={isLoading}
       isDisabled={isDisabled || isLoading}
       onPress={handlePress}
+      onPressIn={onPressIn}
       className={cn("h-auto min-h-[54px] gap-2 rounded-full px-4 py-1.5", className)}
     >
       {isLoading && <ActivityIndicator aria-hidden color={color} />}

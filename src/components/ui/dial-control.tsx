@@ -1,15 +1,14 @@
-import type { ReactNode } from "react"
+import { type ReactNode, useEffect } from "react"
 import { type AccessibilityActionEvent, View } from "react-native"
 import { Gesture, GestureDetector } from "react-native-gesture-handler"
-import { clamp, useSharedValue } from "react-native-reanimated"
+import { clamp, type SharedValue, useSharedValue } from "react-native-reanimated"
 import { scheduleOnRN } from "react-native-worklets"
 
 import { useServices } from "@/services/context"
 
 import { getRotationTurns } from "./dial-geometry"
 
-/** A touch nearer to the centre than this share of the radius is left to buttons and scrolling. */
-const MIN_GRIP_RADIUS_RATIO = 0.62
+const DEFAULT_MIN_GRIP_RADIUS_RATIO = 0.62
 const MAX_GRIP_RADIUS_RATIO = 1.1
 
 const ACCESSIBILITY_ACTIONS = [{ name: "increment" }, { name: "decrement" }]
@@ -27,6 +26,10 @@ interface DialControlProps {
   onChange: (value: number) => void
   /** Diameter in points. */
   size: number
+  /** A touch nearer to the centre than this share of the radius is left to buttons and scrolling. */
+  minGripRadiusRatio?: number
+  /** Receives the unrounded value on the UI thread during a drag, and undefined after it. */
+  dragValue?: SharedValue<number | undefined>
   /** The drawing. Buttons go beside this control, not inside it. */
   children: ReactNode
 }
@@ -42,12 +45,17 @@ export function DialControl({
   valuePerTurn,
   onChange,
   size,
+  minGripRadiusRatio = DEFAULT_MIN_GRIP_RADIUS_RATIO,
+  dragValue,
   children,
 }: DialControlProps): ReactNode {
   const { device } = useServices()
   const radius = size / 2
   const touchPoint = useSharedValue({ x: 0, y: 0 })
   const unroundedValue = useSharedValue(value)
+  // A worklet that captured `value` would be sent to the UI thread again at every step of a drag.
+  const sharedValue = useSharedValue(value)
+  useEffect(() => sharedValue.set(value), [sharedValue, value])
 
   function changeValue(nextValue: number): void {
     device.triggerHaptic("step")
@@ -63,13 +71,13 @@ export function DialControl({
     .maxPointers(1)
     .onTouchesDown(({ changedTouches: [{ x, y }] }, stateManager) => {
       const radiusRatio = Math.hypot(x - radius, y - radius) / radius
-      if (radiusRatio < MIN_GRIP_RADIUS_RATIO || radiusRatio > MAX_GRIP_RADIUS_RATIO) {
+      if (radiusRatio < minGripRadiusRatio || radiusRatio > MAX_GRIP_RADIUS_RATIO) {
         stateManager.fail()
       }
     })
     .onBegin(({ x, y }) => {
       touchPoint.set({ x: x - radius, y: y - radius })
-      unroundedValue.set(value)
+      unroundedValue.set(sharedValue.get())
     })
     .onUpdate(({ x, y }) => {
       const point = { x: x - radius, y: y - radius }
@@ -78,11 +86,13 @@ export function DialControl({
       const nextValue = clamp(previousValue + valueChange, min, max)
       touchPoint.set(point)
       unroundedValue.set(nextValue)
+      dragValue?.set(nextValue)
 
       const stepCount = Math.round(nextValue / step)
       if (stepCount !== Math.round(previousValue / step))
         scheduleOnRN(changeValue, stepCount * step)
     })
+    .onFinalize(() => dragValue?.set(undefined))
 
   return (
     <GestureDetector gesture={dragGesture}>

@@ -31,6 +31,8 @@ interface StatusPillProps {
   label: string
   tone?: keyof typeof TONES
   isIconFilled?: boolean
+  /** For a status that is read from a distance. */
+  isLarge?: boolean
 }
 
 export function StatusPill({
@@ -38,17 +40,27 @@ export function StatusPill({
   label,
   tone = "neutral",
   isIconFilled = false,
+  isLarge = false,
 }: StatusPillProps): ReactNode {
   const { background, text, iconColor } = TONES[tone]
   return (
     <View
       className={cn(
         "min-h-9 max-w-full flex-row items-center gap-1.5 self-center rounded-[18px] px-3.5 py-1",
+        isLarge && "min-h-10 rounded-[20px] px-4",
         background
       )}
     >
-      <Icon icon={icon} size={16} color={iconColor} fillOpacity={isIconFilled ? 1 : 0} />
-      <Text variant="label" className={cn("shrink", text)}>
+      <Icon
+        icon={icon}
+        size={isLarge ? 22 : 16}
+        color={iconColor}
+        fillOpacity={isIconFilled ? 1 : 0}
+      />
+      <Text
+        variant="label"
+        className={cn("shrink", isLarge && "text-[18px] leading-[24px] tabular-nums", text)}
+      >
         {label}
       </Text>
     </View>
