@@ -54,10 +54,7 @@ const TIMBRES: Record<ClickSound, ClickTimbre> = {
   },
 }
 
-/**
- * Renders one click as mono PCM whose attack is at frame 0. The cowbell lasts 180 ms, longer than
- * the shortest metronome interval, so clicks must be mixed into a measure by addition.
- */
+/** Renders one click as mono PCM whose attack is at frame 0. */
 export function renderClick(
   sound: ClickSound,
   isAccented: boolean,

@@ -6,6 +6,8 @@ import type {
 } from "@/services/audio-graph"
 import type { SampleLoop } from "@/services/sample-manifest"
 
+import { alignToFrame } from "./frame-alignment"
+
 export interface VoiceOptions {
   buffer: PcmBuffer
   loop?: SampleLoop
@@ -57,11 +59,6 @@ function scheduleRelease({ source, amplifier, endTimeSec, releaseSec }: Voice): 
 export function createSampler(context: AudioGraphContext): Sampler {
   let voices: Voice[] = []
 
-  /** The phone's engine truncates loop points to frames; the offset absorbs rounding error. */
-  function alignToFrame(timeSec: number): number {
-    return (Math.round(timeSec * context.sampleRate) + 0.001) / context.sampleRate
-  }
-
   function startVoice(options: VoiceOptions): void {
     if (voices.length >= MAX_VOICE_COUNT) return
     const source = context.createBufferSource()
@@ -69,8 +66,8 @@ export function createSampler(context: AudioGraphContext): Sampler {
     source.buffer = options.buffer
     if (options.loop !== undefined) {
       source.loop = true
-      source.loopStart = alignToFrame(options.loop.startSec)
-      source.loopEnd = alignToFrame(options.loop.endSec)
+      source.loopStart = alignToFrame(options.loop.startSec, context.sampleRate)
+      source.loopEnd = alignToFrame(options.loop.endSec, context.sampleRate)
     }
     source.playbackRate.value = options.playbackRate
     const amplifier = context.createGain()

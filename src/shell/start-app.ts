@@ -1,6 +1,7 @@
 import { Uniwind } from "uniwind"
 
 import { getFocusStore } from "@/modules/focus-mode/store"
+import { getMetronomeStore } from "@/modules/metronome/store"
 import { getRecoveryStore } from "@/modules/practice-log/recovery-store"
 import { deleteOrphanFiles } from "@/modules/scores/repository"
 import { getSettingsStore } from "@/modules/settings/store"
@@ -20,6 +21,7 @@ export async function startApp(services: Services): Promise<void> {
   await Promise.all([
     getSettingsStore(services).loadValues(),
     getTunerSettingsStore(services).loadValues(),
+    getMetronomeStore(services).getState().loadPreset(),
     getRecoveryStore(services).getState().recoverSessions(),
   ])
   await getFocusStore(services).getState().restoreState()
