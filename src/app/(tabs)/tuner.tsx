@@ -1,0 +1,1 @@
+export { TunerScreen as default } from "@/modules/tuner/ui/tuner-screen"

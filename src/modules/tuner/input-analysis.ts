@@ -1,0 +1,63 @@
+import type { TunerSettings } from "@/modules/settings/tuner-settings"
+import type { InputBuffer } from "@/music/detection/audio-input"
+import { createPitchTracker, type PitchReading } from "@/music/detection/pitch-tracker"
+import { convertMidiToFrequency } from "@/music/notation/pitch"
+
+import { createNoteFollower, type DetectedNote } from "./note-follower"
+import { findTarget, type Target } from "./target"
+
+const QUIET_LEVEL_DB = -55
+/** Longer than the pause between two strings. */
+const QUIET_TIMEOUT_MS = 4000
+
+export interface Measurement extends Pick<DetectedNote, "consistency" | "durationMs"> {
+  target: Target
+  /** Rounded; negative when flat. */
+  cents: number
+  frequencyHz: number
+}
+
+export interface InputAnalysis {
+  /** Undefined while no note sounds. */
+  measurement: Measurement | undefined
+  isTooQuiet: boolean
+}
+
+/** Returns undefined when `buffer` completes no reading. */
+type BufferAnalyzer = (buffer: InputBuffer, lockedStringIndex?: number) => InputAnalysis | undefined
+
+function measureNote(
+  note: DetectedNote,
+  settings: TunerSettings,
+  lockedStringIndex?: number
+): Measurement {
+  const target = findTarget(settings, note.midiPitch, lockedStringIndex)
+  return {
+    target,
+    cents: Math.round(100 * note.smoothedPitch) - 100 * target.midiPitch,
+    frequencyHz: convertMidiToFrequency(note.smoothedPitch, settings.a4Hz),
+    consistency: note.consistency,
+    durationMs: note.durationMs,
+  }
+}
+
+export function createBufferAnalyzer(settings: TunerSettings): BufferAnalyzer {
+  const tracker = createPitchTracker()
+  const followNote = createNoteFollower(settings.a4Hz)
+  let lastSoundTimeMs = 0
+
+  function analyzeReading(reading: PitchReading, lockedStringIndex?: number): InputAnalysis {
+    const note = followNote(reading)
+    if (note !== undefined || reading.levelDb > QUIET_LEVEL_DB) lastSoundTimeMs = reading.timeMs
+    return {
+      measurement: note && measureNote(note, settings, lockedStringIndex),
+      isTooQuiet: reading.timeMs - lastSoundTimeMs > QUIET_TIMEOUT_MS,
+    }
+  }
+
+  return (buffer, lockedStringIndex) =>
+    tracker
+      .processBuffer(buffer)
+      .map((reading) => analyzeReading(reading, lockedStringIndex))
+      .at(-1)
+}

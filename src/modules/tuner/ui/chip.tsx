@@ -1,0 +1,36 @@
+import type { ComponentProps, ReactNode } from "react"
+import { cn } from "tailwind-variants"
+
+import { Icon, type IconData } from "@/components/ui/icon"
+import { Text } from "@/components/ui/text"
+import { Touchable } from "@/components/ui/touchable"
+
+interface ChipProps extends Pick<ComponentProps<typeof Touchable>, "onPress" | "aria-label"> {
+  role: "switch" | "radio"
+  label: string
+  icon?: IconData
+  isChecked: boolean
+}
+
+export function Chip({ label, icon, isChecked, ...touchableProps }: ChipProps): ReactNode {
+  return (
+    <Touchable
+      {...touchableProps}
+      aria-checked={isChecked}
+      className={cn(
+        "min-h-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-full border px-3.5",
+        isChecked ? "border-link" : "border-default bg-default"
+      )}
+    >
+      {icon && <Icon icon={icon} size={18} color={isChecked ? "link" : "foreground"} />}
+      <Text
+        variant="label"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        className={cn("shrink", isChecked && "text-link")}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  )
+}
