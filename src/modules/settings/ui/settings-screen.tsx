@@ -1,6 +1,8 @@
 import MetronomeIcon from "@hugeicons/core-free-icons/MetronomeIcon"
 import Moon02Icon from "@hugeicons/core-free-icons/Moon02Icon"
+import NoteIcon from "@hugeicons/core-free-icons/NoteIcon"
 import PaintBoardIcon from "@hugeicons/core-free-icons/PaintBoardIcon"
+import SecurityCheckIcon from "@hugeicons/core-free-icons/SecurityCheckIcon"
 import { router } from "expo-router"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
@@ -25,6 +27,7 @@ export function SettingsScreen(): ReactNode {
       <ScreenContent hasBottomInset>
         <PracticeSection />
         <GeneralSection />
+        <AboutSection />
         <Text variant="detail" className="py-2 text-center">
           {t("settings.version", { version: device.appVersion })}
         </Text>
@@ -72,6 +75,24 @@ function GeneralSection(): ReactNode {
         options={APPEARANCES.map((value) => ({ value, label: t(`settings.appearances.${value}`) }))}
         value={appearance}
         onChange={setAppearance}
+      />
+    </ListSection>
+  )
+}
+
+function AboutSection(): ReactNode {
+  const { t } = useTranslation()
+  return (
+    <ListSection title={t("settings.about")}>
+      <ListRow
+        icon={SecurityCheckIcon}
+        title={t("privacy.title")}
+        onPress={() => router.navigate("/settings/privacy")}
+      />
+      <ListRow
+        icon={NoteIcon}
+        title={t("settings.licences.title")}
+        onPress={() => router.navigate("/settings/licences")}
       />
     </ListSection>
   )
