@@ -1,0 +1,1 @@
+export { AudioLatencyScreen as default } from "@/modules/calibration/ui/audio-latency-screen"

@@ -1,0 +1,1 @@
+export { VisualLatencyScreen as default } from "@/modules/calibration/ui/visual-latency-screen"

@@ -1,0 +1,93 @@
+import { clamp } from "es-toolkit/math"
+import { type ReactNode, useState } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import Svg, { Circle, Line, Rect } from "react-native-svg"
+import { LayoutDirection } from "uniwind"
+
+import { Card } from "@/components/ui/card"
+import { Text } from "@/components/ui/text"
+import { useColor } from "@/components/ui/use-color"
+
+import {
+  BEAT_INTERVAL_MS,
+  calculateLatencyMs,
+  isOutlier,
+  LATENCY_RANGE_MS,
+  MAX_DEVIATION_MS,
+  type Tap,
+} from "../tap-offsets"
+
+const HEIGHT = 40
+const DOT_RADIUS = 4
+/** Spreads taps with equal offsets, so that each stays visible. */
+const DOT_Y_POSITIONS = [20, 13, 27, 17, 23, 9, 31]
+
+function OffsetPlot({ taps, width }: { taps: readonly Tap[]; width: number }): ReactNode {
+  const accentColor = useColor("link")
+  const mutedColor = useColor("muted")
+  const trackColor = useColor("track")
+  const latencyMs = taps.length > 0 ? calculateLatencyMs(taps) : 0
+  const getX = (offsetMs: number): number =>
+    clamp(
+      ((offsetMs - LATENCY_RANGE_MS.min) / BEAT_INTERVAL_MS) * width,
+      DOT_RADIUS,
+      width - DOT_RADIUS
+    )
+  const bandX = getX(latencyMs - MAX_DEVIATION_MS)
+  const bandWidth = getX(latencyMs + MAX_DEVIATION_MS) - bandX
+  return (
+    <Svg width={width} height={HEIGHT}>
+      <Line x2={width} y1={HEIGHT / 2} y2={HEIGHT / 2} stroke={trackColor} strokeWidth={2} />
+      <Line x1={getX(0)} x2={getX(0)} y1={6} y2={HEIGHT - 6} stroke={mutedColor} strokeWidth={2} />
+      {taps.length > 0 && (
+        <Rect
+          x={bandX}
+          width={bandWidth}
+          height={HEIGHT}
+          rx={10}
+          fill={accentColor}
+          opacity={0.14}
+        />
+      )}
+      {taps.map((tap, tapIndex) => (
+        <Circle
+          key={tap.beatIndex}
+          cx={getX(tap.offsetMs)}
+          cy={DOT_Y_POSITIONS[tapIndex % DOT_Y_POSITIONS.length]}
+          r={DOT_RADIUS}
+          fill={isOutlier(tap, latencyMs) ? mutedColor : accentColor}
+          opacity={0.75}
+        />
+      ))}
+    </Svg>
+  )
+}
+
+/** Plots each tap against its beat, and names their median. */
+export function OffsetChart({ taps }: { taps: readonly Tap[] }): ReactNode {
+  const { t } = useTranslation()
+  const [width, setWidth] = useState(0)
+  return (
+    <Card className="py-3">
+      <LayoutDirection rtl={false}>
+        <View
+          aria-hidden
+          style={{ height: HEIGHT }}
+          onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+        >
+          {width > 0 && <OffsetPlot taps={taps} width={width} />}
+        </View>
+        <View className="mt-1 flex-row flex-wrap justify-between gap-x-2">
+          <Text variant="detail">{t("calibration.early")}</Text>
+          {taps.length > 0 && (
+            <Text variant="detail" className="font-semibold text-link tabular-nums">
+              {t("units.milliseconds", { milliseconds: calculateLatencyMs(taps) })}
+            </Text>
+          )}
+          <Text variant="detail">{t("calibration.late")}</Text>
+        </View>
+      </LayoutDirection>
+    </Card>
+  )
+}

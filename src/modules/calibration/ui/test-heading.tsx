@@ -1,0 +1,55 @@
+import Alert02Icon from "@hugeicons/core-free-icons/Alert02Icon"
+import CheckmarkCircle02Icon from "@hugeicons/core-free-icons/CheckmarkCircle02Icon"
+import type { ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import { cn } from "tailwind-variants"
+
+import { Icon } from "@/components/ui/icon"
+import { Text } from "@/components/ui/text"
+
+import type { TestStatus } from "../store"
+
+export function TestHeading({ title, hint }: { title: string; hint: string }): ReactNode {
+  return (
+    <View className="items-center gap-1.5">
+      <Text
+        role="heading"
+        variant="headline"
+        maxFontSizeMultiplier={1.3}
+        className="max-w-[288px] text-center"
+      >
+        {title}
+      </Text>
+      <Text className="text-center text-muted">{hint}</Text>
+    </View>
+  )
+}
+
+export function TestOutcome({
+  status,
+}: {
+  status: Exclude<TestStatus, "idle" | "running">
+}): ReactNode {
+  const { t } = useTranslation()
+  const isSaved = status === "saved"
+  return (
+    <View role="alert" aria-live="polite" className="grow items-center justify-center gap-4">
+      <View className={cn("rounded-full p-5", isSaved ? "bg-success/12" : "bg-warning/15")}>
+        <Icon
+          icon={isSaved ? CheckmarkCircle02Icon : Alert02Icon}
+          size={48}
+          color={isSaved ? "success" : "warning"}
+        />
+      </View>
+      {status === "output_unavailable" ? (
+        <Text className="text-center">{t("playback.failure.output_unavailable")}</Text>
+      ) : (
+        <TestHeading
+          title={t(`calibration.${status}.title`)}
+          hint={t(`calibration.${status}.hint`)}
+        />
+      )}
+    </View>
+  )
+}

@@ -1,0 +1,15 @@
+import { useEffect } from "react"
+import { useStore } from "zustand"
+
+import { useServices } from "@/services/context"
+
+import type { LatencyTarget } from "./latency-settings"
+import { type Calibration, getCalibrationStore } from "./store"
+
+/** Returns the test of the calling screen. It is reset when `target` changes or the screen closes. */
+export function useCalibration(target: LatencyTarget): Calibration {
+  const calibration = useStore(getCalibrationStore(useServices()))
+  const { resetTest } = calibration
+  useEffect(() => () => resetTest(), [resetTest, target])
+  return calibration
+}
