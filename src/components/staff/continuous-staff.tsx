@@ -23,7 +23,7 @@ import { useIntervalIndex } from "./use-interval-index"
 import { useLineScroll } from "./use-line-scroll"
 
 /** The share of the width right of the clef that shows notes already played. */
-const CURSOR_OFFSET_RATIO = 0.2
+const CURSOR_OFFSET_RATIO = 0.3
 const CURSOR_LINE_WIDTH = 3
 
 interface ContinuousStaffProps extends EventProps {

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react"
+import { memo, type ReactNode } from "react"
 
 import { createNoteOverlay } from "@/music/engraving/positions"
 import type { EngravedNote, EngravedSystem } from "@/music/engraving/types"
@@ -12,7 +12,11 @@ interface NoteOverlayProps {
 }
 
 /** Paints `notes` over their system in an SVG of their own, as Android redraws a changed SVG whole. */
-export function NoteOverlay({ system, notes, color }: NoteOverlayProps): ReactNode {
+export const NoteOverlay = memo(function NoteOverlay({
+  system,
+  notes,
+  color,
+}: NoteOverlayProps): ReactNode {
   const drawing = createNoteOverlay(system, notes)
   return drawing && <DrawingView drawing={drawing} color={color} />
-}
+})

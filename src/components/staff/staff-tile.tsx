@@ -1,4 +1,4 @@
-import type { ReactNode } from "react"
+import { type ReactNode, useMemo } from "react"
 import { View } from "react-native"
 import { Gesture, GestureDetector } from "react-native-gesture-handler"
 
@@ -39,12 +39,17 @@ export function StaffTile({
   onEventPress,
 }: StaffTileProps): ReactNode {
   const tile = layout.tiles[tileIndex]
-  const system = layout.getTile(tileIndex)
-  const tileEvents = listVisibleEventIndexes(timeline, events, playedIndex, tile).map((index) => {
-    const { partId, measureIndex, offsetBeats } = events[index]
-    const position = { measureIndex, offsetBeats: toNumber(offsetBeats) }
-    return { index, notes: findNotesAtPosition(system, partId, position) }
-  })
+  // The game changes getEventColor for every note, which must redraw only that note's overlay.
+  const system = useMemo(() => layout.getTile(tileIndex), [layout, tileIndex])
+  const tileEvents = useMemo(
+    () =>
+      listVisibleEventIndexes(timeline, events, playedIndex, system).map((index) => {
+        const { partId, measureIndex, offsetBeats } = events[index]
+        const position = { measureIndex, offsetBeats: toNumber(offsetBeats) }
+        return { index, notes: findNotesAtPosition(system, partId, position) }
+      }),
+    [timeline, events, playedIndex, system]
+  )
 
   const tap = Gesture.Tap()
     .enabled(onEventPress !== undefined)

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react"
+import { memo, type ReactNode } from "react"
 import { Text, View } from "react-native"
 
 import { SERIF_FONT_FAMILIES } from "@/components/ui/fonts"
@@ -35,7 +35,11 @@ function EngravedText({ item, color }: { item: TextItem; color: string }): React
 }
 
 /** Draws one engraved system. It is not interactive and is hidden from screen readers. */
-export function SystemView({ system }: { system: EngravedSystem }): ReactNode {
+export const SystemView = memo(function SystemView({
+  system,
+}: {
+  system: EngravedSystem
+}): ReactNode {
   const color = useColor("foreground")
   return (
     <View aria-hidden style={{ width: system.width, height: system.height, pointerEvents: "none" }}>
@@ -47,4 +51,4 @@ export function SystemView({ system }: { system: EngravedSystem }): ReactNode {
       ))}
     </View>
   )
-}
+})
