@@ -81,6 +81,6 @@ test("past results", async ({ page }) => {
   await page.getByRole("button", { name: "Share card" }).waitFor()
 
   await page.goto(`/score/${scoreId}/results`)
-  await page.getByText("120 BPM").waitFor()
+  await page.getByRole("button", { name: "Violin · 120 BPM" }).waitFor()
   await captureScreen(page, "past-results")
 })

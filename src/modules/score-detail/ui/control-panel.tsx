@@ -30,7 +30,7 @@ export function ControlPanel({ footer, children }: ControlPanelProps): ReactNode
         {children}
       </ScrollView>
       {footer !== undefined && (
-        <View className="w-full max-w-[760px] self-center px-4 pt-1">{footer}</View>
+        <View className="w-full max-w-[760px] self-center px-4 pt-1.5">{footer}</View>
       )}
     </View>
   )

@@ -80,6 +80,7 @@ function ScoreDetail(openedScore: OpenedScore): ReactNode {
             onChange={(activePartId) => void updateScore(services, score.id, { activePartId })}
           />
         )}
+        <View className="h-px bg-border" />
         <WrappedStaff
           score={music.notation}
           partIds={isFullScoreShown ? parts.map((part) => part.id) : [activePart.id]}

@@ -40,6 +40,7 @@ export function TempoField({ originalBpm, overrideBpm, onChange }: TempoFieldPro
   const { formatNumber } = useFormatters()
   const { fontScale } = useWindowDimensions()
   const [draft, setDraft] = useState<Draft>()
+  const [isFocused, setIsFocused] = useState(false)
   const bpm = Math.round(overrideBpm ?? originalBpm)
   const hasError = draft?.hasError === true
 
@@ -51,6 +52,7 @@ export function TempoField({ originalBpm, overrideBpm, onChange }: TempoFieldPro
   }
 
   function endEditing(): void {
+    setIsFocused(false)
     const isInvalid = draft && parseTempoInput(draft.text).status !== "valid"
     setDraft(isInvalid ? { ...draft, hasError: true } : undefined)
   }
@@ -74,7 +76,8 @@ export function TempoField({ originalBpm, overrideBpm, onChange }: TempoFieldPro
             <View
               className={cn(
                 "flex-row items-center rounded-full border bg-default px-3",
-                hasError ? "border-danger" : "border-default"
+                isFocused ? "border-link" : "border-default",
+                hasError && "border-danger"
               )}
             >
               <View aria-hidden className="flex-row items-center gap-1 px-0.5">
@@ -87,13 +90,14 @@ export function TempoField({ originalBpm, overrideBpm, onChange }: TempoFieldPro
                 aria-label={t("scoreDetail.tempo")}
                 value={draft?.text ?? formatNumber(bpm)}
                 onChangeText={editText}
+                onFocus={() => setIsFocused(true)}
                 onBlur={endEditing}
                 inputMode="numeric"
                 enterKeyHint="done"
                 selectTextOnFocus
                 disableFullscreenUI
                 maxFontSizeMultiplier={MAX_FONT_SCALE}
-                className="-my-px min-h-11 rounded-xl p-0 text-center font-semibold text-[18px] text-foreground"
+                className="-my-px min-h-11 p-0 outline-0 outline-solid text-center font-semibold text-[18px] text-foreground"
                 style={{ width: INPUT_WIDTH * clamp(fontScale, 1, MAX_FONT_SCALE) }}
               />
             </View>
