@@ -29,6 +29,9 @@ const NEEDLE_CENTER_RADIUS = 162
 const MAX_CENTS = 50
 const CENTS_PER_TICK = 2.5
 const TURNS_PER_CENT = 0.128 / MAX_CENTS
+const TICK_CENTS = range((2 * MAX_CENTS) / CENTS_PER_TICK + 1).map(
+  (tickIndex) => tickIndex * CENTS_PER_TICK - MAX_CENTS
+)
 const LABELED_CENTS = [-50, -25, 0, 25, 50]
 /** Critically damped, so the needle never overshoots. */
 const NEEDLE_SPRING = { mass: 1, stiffness: 196, damping: 28 }
@@ -48,9 +51,9 @@ function getTickLength(cents: number): number {
   return Number.isInteger(cents) ? 16 : 10
 }
 
-const SCALE_PATH = buildScalePath(range(-MAX_CENTS, MAX_CENTS + 1, CENTS_PER_TICK))
+const SCALE_PATH = buildScalePath(TICK_CENTS)
 const LABELED_PATH = buildScalePath(LABELED_CENTS)
-const IN_TUNE_PATH = buildScalePath(range(-IN_TUNE_CENTS, IN_TUNE_CENTS + 1, CENTS_PER_TICK))
+const IN_TUNE_PATH = buildScalePath(TICK_CENTS.filter((cents) => getIntonation(cents) === "inTune"))
 const IN_TUNE_TURNS = IN_TUNE_CENTS * TURNS_PER_CENT
 const IN_TUNE_ZONE_PATH = buildArcPath(-IN_TUNE_TURNS, IN_TUNE_TURNS, SCALE_RADIUS - 13)
 
