@@ -19,7 +19,7 @@ const PROCESSES = [
   // Like Metro, it listens on every interface, so that a phone on the same network reaches it.
   {
     name: "server",
-    command: "npm run --silent server",
+    command: "node --import tsx server/main.ts",
     env: { HOST: process.env.HOST ?? "0.0.0.0" },
   },
 ]

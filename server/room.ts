@@ -5,8 +5,8 @@ import { type Member, type Message, serializeMessage, type ServerMessage } from 
 
 import { type Peer, sendMessage } from "./peer"
 
-/** Leaves at least 3 s after a slow delivery. */
-const COUNTDOWN_DURATION_MS = 4000
+/** Lets the leader pick up an instrument, and a phone that has just joined estimate its clock. */
+const COUNTDOWN_DURATION_MS = 5000
 const LEADER_TIMEOUT_MS = 60_000
 const EXPIRY_AFTER_END_MS = 10 * 60_000
 

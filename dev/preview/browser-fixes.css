@@ -47,3 +47,9 @@ input[autocomplete="one-time-code"] {
 :dir(rtl):has(> .bg-danger-fill[aria-hidden="true"]) {
   direction: ltr;
 }
+
+/* An outline is solid by default on a phone, and absent by default in a browser. */
+.input-otp__slot--is-active,
+.input-otp__slot--is-invalid {
+  outline-style: solid;
+}

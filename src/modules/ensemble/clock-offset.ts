@@ -1,6 +1,6 @@
-const MAX_SAMPLE_COUNT = 60
+const MAX_SAMPLE_COUNT = 120
 /** Covers rounding, and the drift of two clocks over MAX_SAMPLE_COUNT seconds. */
-const DRIFT_TOLERANCE_MS = 10
+const DRIFT_TOLERANCE_MS = 15
 
 /** Bounds on the server's time minus the phone's monotonic time. */
 export interface OffsetBounds {

@@ -13,8 +13,9 @@ export const CONNECT_TIMEOUT_MS = 8000
 /** Short enough to replace a half-open socket before the leader counts as lost. */
 const SILENCE_TIMEOUT_MS = 5000
 /** The samples that keep 60 phones within 25 ms of each other under 140 ms of jitter. */
-const BURST_PING_COUNT = 40
-const BURST_PING_INTERVAL_MS = 25
+const BURST_PING_COUNT = 80
+/** TCP delivers in order, so closer pings would queue behind a slow one and add no information. */
+const BURST_PING_INTERVAL_MS = 75
 const PING_INTERVAL_MS = 1000
 
 export type EntryRequest = Message<"host" | "join">

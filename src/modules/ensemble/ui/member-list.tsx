@@ -8,9 +8,13 @@ import { Text } from "@/components/ui/text"
 import { MAX_MEMBER_COUNT } from "@protocol/fields"
 import type { Member } from "@protocol/messages"
 
+function getInitial(nickname: string): string {
+  const [initial] = splitGraphemes(nickname)
+  return initial
+}
+
 function MemberRow({ nickname, part, isLeader }: Member & { isLeader: boolean }): ReactNode {
   const { t } = useTranslation()
-  const [initial] = splitGraphemes(nickname)
   return (
     <View role="listitem" className="min-h-14 flex-row items-center gap-3 py-1">
       <View
@@ -19,7 +23,7 @@ function MemberRow({ nickname, part, isLeader }: Member & { isLeader: boolean })
         style={{ backgroundColor: getCoverDesign(nickname).color }}
       >
         <Text variant="strong" maxFontSizeMultiplier={1.3} className="text-white uppercase">
-          {initial}
+          {getInitial(nickname)}
         </Text>
       </View>
       <View className="flex-1">

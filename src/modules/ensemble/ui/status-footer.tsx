@@ -29,15 +29,16 @@ export function WaitingFooter(): ReactNode {
   )
 }
 
+/** It sits in the footer, because over the staff it could hide the measure to start from. */
 function CountdownBadge({ countdownSec }: { countdownSec: number }): ReactNode {
   const { formatNumber } = useFormatters()
   return (
-    <View className="pointer-events-none absolute bottom-full mb-4 size-28 items-center justify-center self-center rounded-full bg-accent">
+    <View className="h-[54px] max-w-1/2 min-w-[54px] flex-1 items-center justify-center rounded-full bg-accent">
       <Text
         role="timer"
         aria-live="assertive"
         variant="numeral"
-        className="tracking-normal text-accent-foreground"
+        className="text-[40px] leading-[48px] tracking-normal text-accent-foreground"
       >
         {formatNumber(countdownSec)}
       </Text>
@@ -57,28 +58,26 @@ export function RunFooter({ run, role, status, measures }: RunFooterProps): Reac
   const endRun = useEnsemble((ensemble) => ensemble.endRun)
   const first = measures.at(run.startMeasureIndex)?.number ?? String(run.startMeasureIndex + 1)
   return (
-    <View>
+    <ScreenFooter>
+      <View className="min-h-[54px] flex-1 justify-center">
+        <Text variant="strong">
+          {status.isFinished
+            ? t("ensemble.finished")
+            : t("units.bpm", { bpm: Math.round(run.bpm) })}
+        </Text>
+        <Text variant="detail">{t("scoreDetail.selection.start", { first })}</Text>
+      </View>
       {status.countdownSec > 0 && <CountdownBadge countdownSec={status.countdownSec} />}
-      <ScreenFooter>
-        <View className="min-h-[54px] flex-1 justify-center">
-          <Text variant="strong">
-            {status.isFinished
-              ? t("ensemble.finished")
-              : t("units.bpm", { bpm: Math.round(run.bpm) })}
-          </Text>
-          <Text variant="detail">{t("scoreDetail.selection.start", { first })}</Text>
-        </View>
-        {role === "leader" && (
-          <Button
-            label={t("common.stop")}
-            icon={StopIcon}
-            isIconFilled
-            variant="secondary"
-            onPress={endRun}
-            className="flex-1"
-          />
-        )}
-      </ScreenFooter>
-    </View>
+      {role === "leader" && (
+        <Button
+          label={t("common.stop")}
+          icon={StopIcon}
+          isIconFilled
+          variant="secondary"
+          onPress={endRun}
+          className="max-w-2/5 min-w-28"
+        />
+      )}
+    </ScreenFooter>
   )
 }
