@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test"
 
 import { captureScreen } from "../support/capture-screen"
 import { startGame, waitForResult } from "../support/game"
+import { swipeScoreRow } from "../support/scores"
 import { test } from "../support/test"
 
 const PORTRAIT = { width: 390, height: 844 }
@@ -45,6 +46,16 @@ test("scored run", async ({ page }) => {
   await waitForResult(page)
   await page.waitForTimeout(1000)
   await captureEachSize(page, "result")
+
+  const resultUrl = page.url()
+  await page.goto("/scores")
+  await swipeScoreRow(page, "Minuet in G")
+  await page.getByText("Delete", { exact: true }).click()
+  await page.getByRole("button", { name: "Delete" }).click()
+  await page.getByText("Import a MusicXML or zip file").waitFor()
+  await page.goto(resultUrl)
+  await page.getByText("no longer in your library").waitFor()
+  await captureScreen(page, "result-deleted-score")
 })
 
 test("practice-only run", async ({ page }) => {

@@ -1,7 +1,7 @@
 import { getBufferDurationMs, type InputBuffer } from "@/music/detection/audio-input"
 
 /** How long a larger offset must hold, in steady delivery, before it counts as dropped input. */
-const CONFIRMATION_MS = 400
+const CONFIRMATION_MS = 1000
 
 export interface InputClock {
   /**

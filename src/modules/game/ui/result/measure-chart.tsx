@@ -21,7 +21,7 @@ const MAX_SPACED_COLUMN_COUNT = 36
 const STRONG_ACCURACY = 85
 const FAIR_ACCURACY = 50
 /** A smaller mean error is within the precision of onset detection. */
-const MIN_TENDENCY_MS = 10
+const MIN_TENDENCY_MS = 15
 
 function getColumnClassName(accuracy: number | null): string {
   if (accuracy === null) return "bg-track"
