@@ -1,0 +1,1 @@
+export { FingeringScreen as default } from "@/modules/fingering/ui/fingering-screen"

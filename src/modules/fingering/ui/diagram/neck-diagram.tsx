@@ -1,0 +1,158 @@
+import type { ReactNode } from "react"
+import { View } from "react-native"
+import Svg, { G } from "react-native-svg"
+import { cn } from "tailwind-variants"
+
+import { getBoxStyle } from "@/components/staff/box-style"
+import { StaffViewport, type ViewportSize } from "@/components/staff/staff-viewport"
+import { Text } from "@/components/ui/text"
+import { useColor } from "@/components/ui/use-color"
+import { formatPitchClass } from "@/music/notation/pitch"
+
+import { createDiagramGeometry, getNeckView, listGuides, type Point } from "../../diagram-geometry"
+import { DIAGRAM_STYLES } from "../../diagram-styles"
+import type { ChartInstrument } from "../../instruments"
+import type { Fingering, StringInstrument } from "../../types"
+import { ErhuNeck, getPegY } from "./erhu-neck"
+import { Fingerboard } from "./fingerboard"
+import { Markers } from "./markers"
+import { StringLine } from "./string-line"
+
+const LABEL_WIDTH = 32
+const LABEL_HEIGHT = 18
+const NUT_OVERLAP = 8
+/** A fingerboard is dark in both themes. */
+const PLAYED_STRING_COLOR = "#60a5fa"
+const SPACING = {
+  upright: { gutterWidth: 26, headLength: 42, erhuHeadLength: 92 },
+  horizontal: { gutterWidth: 18, headLength: 34, erhuHeadLength: 58 },
+}
+
+interface NeckDiagramProps {
+  chartInstrument: ChartInstrument
+  instrument: StringInstrument
+  fingering: Fingering
+  /** Puts the nut on the left and string 1 at the top, as in tablature. */
+  isHorizontal: boolean
+}
+
+function Label({ x, y, text, className }: Point & { text: string; className: string }): ReactNode {
+  const box = {
+    x: x - LABEL_WIDTH / 2,
+    y: y - LABEL_HEIGHT / 2,
+    width: LABEL_WIDTH,
+    height: LABEL_HEIGHT,
+  }
+  return (
+    <Text
+      variant="detail"
+      allowFontScaling={false}
+      className={cn("text-center", className)}
+      style={getBoxStyle(box)}
+    >
+      {text}
+    </Text>
+  )
+}
+
+function SizedDiagram({
+  chartInstrument,
+  instrument,
+  fingering,
+  isHorizontal,
+  width,
+  height,
+}: NeckDiagramProps & ViewportSize): ReactNode {
+  const linkColor = useColor("link")
+  const style = DIAGRAM_STYLES[chartInstrument]
+  const { fingerboard } = style
+  const { gutterWidth, headLength, erhuHeadLength } =
+    SPACING[isHorizontal ? "horizontal" : "upright"]
+  const view = getNeckView(style, fingering)
+  const geometry = createDiagramGeometry(style, instrument.isFretted, view, {
+    width: isHorizontal ? height : width,
+    length: isHorizontal ? width : height,
+    headLength: fingerboard || view.startSemitones > 0 ? headLength : erhuHeadLength,
+    gutterWidth,
+  })
+  const guides = listGuides(style, instrument, view, fingering.frame?.position ?? 1)
+  const playedColor = fingerboard ? PLAYED_STRING_COLOR : linkColor
+  const strings = instrument.strings.map((pitch, stringIndex) => ({
+    stringIndex,
+    name: formatPitchClass(pitch),
+    isPlayed: fingering.stops.some((stop) => stop.stringIndex === stringIndex),
+  }))
+  const orientPoint = ({ x, y }: Point): Point =>
+    isHorizontal ? { x: y, y: height - x } : { x, y }
+
+  return (
+    <View aria-hidden className="pointer-events-none absolute" style={{ width, height }}>
+      <Svg width={width} height={height}>
+        <G
+          transform={isHorizontal ? `matrix(0 -1 1 0 0 ${height})` : "matrix(1 0 0 1 0 0)"}
+          opacity={fingering.status === "playable" ? 1 : 0.45}
+        >
+          {fingerboard ? (
+            <Fingerboard
+              boardStyle={fingerboard}
+              instrument={instrument}
+              geometry={geometry}
+              guides={guides}
+            />
+          ) : (
+            <ErhuNeck geometry={geometry} guides={guides} />
+          )}
+          {strings.map(({ stringIndex, isPlayed }) => (
+            <StringLine
+              key={stringIndex}
+              geometry={geometry}
+              stringIndex={stringIndex}
+              startY={fingerboard ? headLength - NUT_OVERLAP : getPegY(geometry, stringIndex)}
+              color={isPlayed ? playedColor : style.strings[stringIndex].color}
+              width={style.strings[stringIndex].width}
+            />
+          ))}
+        </G>
+      </Svg>
+      {strings.map(({ stringIndex, name, isPlayed }) => (
+        <Label
+          key={stringIndex}
+          {...orientPoint({
+            x: geometry.getStringX(stringIndex, geometry.headLength),
+            y: LABEL_HEIGHT / 2,
+          })}
+          text={name}
+          className={isPlayed ? "font-bold text-link" : "font-semibold"}
+        />
+      ))}
+      {guides.map(({ semitones, label }) => (
+        <Label
+          key={semitones}
+          {...orientPoint({
+            x: gutterWidth / 2,
+            y: geometry.getStopPoint({ stringIndex: 0, semitones }).y,
+          })}
+          text={label}
+          className="text-[12px] leading-[18px]"
+        />
+      ))}
+      <Markers
+        stops={fingering.stops}
+        size={geometry.dotSize}
+        getPoint={(stop) => orientPoint(geometry.getStopPoint(stop))}
+      />
+    </View>
+  )
+}
+
+/** The strings with a marker for each note. `className` must give it a size. It is never mirrored. */
+export function NeckDiagram({
+  className,
+  ...props
+}: NeckDiagramProps & { className: string }): ReactNode {
+  return (
+    <StaffViewport className={className}>
+      {(size) => <SizedDiagram {...props} {...size} />}
+    </StaffViewport>
+  )
+}
