@@ -19,8 +19,7 @@ const HIGH_CANDIDATE_BIAS = 0.15
 /** A stiff string's higher harmonics are sharp, so they count less and less towards clarity. */
 const MAX_EXACT_HARMONIC = 8
 
-const LOW_HARMONICS = [2, 3, 4, 5, 6, 7, 8]
-const MIN_LOW_HARMONIC_COUNT = 4
+const LOW_HARMONICS = [2, 3, 4, 5, 6]
 
 /** Below this frequency, a bin is so many cents wide that a peak's frequency is less exact. */
 const FULL_PRECISION_HZ = 300
@@ -53,13 +52,16 @@ function sumHarmonicMagnitudes(peaks: readonly SpectralPeak[], fundamentalHz: nu
 
 /**
  * Tells a low note, whose fundamental a phone's microphone loses, from the common subharmonic of
- * two notes. That has few low harmonics or, for a fifth or a fourth, neither the 5th nor the 7th.
+ * two notes. That has no three adjacent low harmonics, except for a fifth (2, 3, 4, 6, 8, 9).
  */
 function isSingleNote(peaks: readonly SpectralPeak[], fundamentalHz: number): boolean {
   const harmonics = new Set(peaks.map((peak) => getHarmonicNumber(peak, fundamentalHz)))
   if (harmonics.has(1)) return true
-  const lowHarmonicCount = LOW_HARMONICS.filter((harmonic) => harmonics.has(harmonic)).length
-  return lowHarmonicCount >= MIN_LOW_HARMONIC_COUNT && (harmonics.has(5) || harmonics.has(7))
+  const hasThreeAdjacent = LOW_HARMONICS.some(
+    (first) => harmonics.has(first) && harmonics.has(first + 1) && harmonics.has(first + 2)
+  )
+  const isFifth = harmonics.has(6) && !harmonics.has(5) && !harmonics.has(7)
+  return hasThreeAdjacent && !isFifth
 }
 
 /** Averages the fundamentals that the harmonics imply, weighted by how exact each one is. */

@@ -9,11 +9,12 @@ import {
 import { createSignalHistory, SAMPLES_PER_MS } from "./signal-history"
 import { calculateSpectrum } from "./spectrum"
 
-/** The cheapest resampler: what it aliases is too weak to change a pitch, and helps to find claps. */
-const LOBE_COUNT = 1
+/** The cheapest resampler whose aliasing does not change the pitch of a bright tone. */
+const LOBE_COUNT = 1.5
 /** A buffer that starts this much later than the previous one ended follows a gap. */
 const MIN_GAP_MS = 30
-const MAX_SILENCE_MS = 500
+const MAX_GAP_SILENCE_MS = 500
+const END_SILENCE_MS = 150
 /** The start of input sounds like an attack, so onsets this near to it are dropped. */
 const INPUT_START_MARGIN_MS = 30
 const RETAINED_ONSET_COUNT = 16
@@ -40,6 +41,8 @@ type FrameListener = (onset: Onset | undefined) => void
 
 export interface InputAnalyzer extends RecentInput {
   appendBuffer: (buffer: InputBuffer, startTimeMs: number, onFrame: FrameListener) => void
+  /** Appends enough silence to reveal the onsets in the last of the input. */
+  endInput: () => void
 }
 
 /** Finds the onsets in timestamped buffers, and fills the gaps between buffers with silence. */
@@ -74,13 +77,13 @@ export function createInputAnalyzer(): InputAnalyzer {
       const gapMs = startTimeMs - getEndTimeMs()
       if (gapMs >= MIN_GAP_MS) {
         inputStartMs = startTimeMs
-        const silenceMs = history.getSampleCount() === 0 ? 0 : Math.min(gapMs, MAX_SILENCE_MS)
-        const silence = new Float32Array(Math.round((silenceMs * buffer.sampleRateHz) / 1000))
-        history.appendBuffer({ ...buffer, samples: silence }, processFrame)
+        const silenceMs = history.getSampleCount() === 0 ? 0 : Math.min(gapMs, MAX_GAP_SILENCE_MS)
+        history.appendSilence(silenceMs, processFrame)
       }
       originMs = startTimeMs - history.getSampleCount() / SAMPLES_PER_MS
       history.appendBuffer(buffer, processFrame)
     },
+    endInput: () => history.appendSilence(END_SILENCE_MS, detectOnset),
     getEndTimeMs,
     getOnsets: () => onsets,
     getSpectrum(startTimeMs, durationMs) {

@@ -9,7 +9,6 @@ const CERTAIN_STRENGTH = 0.15
 /** The baseline is the strength between the onsets of the last 0.7 s: higher for a rough tone. */
 const BASELINE_FRAME_COUNT = 48
 const BASELINE_QUANTILE = 0.3
-const BASELINE_FACTOR = 1
 const PROBABLE_MARGIN = 0.037
 
 /** A "possible" onset is as weak as the fluctuations of a held note, but so is a smooth slur. */
@@ -26,7 +25,7 @@ function getConfidence(strength: number, recentStrengths: readonly number[]): On
   if (strength >= CERTAIN_STRENGTH) return "certain"
   const sorted = Float32Array.from(recentStrengths).sort()
   const baseline = sorted[Math.floor(sorted.length * BASELINE_QUANTILE)]
-  return strength >= BASELINE_FACTOR * baseline + PROBABLE_MARGIN ? "probable" : "possible"
+  return strength >= baseline + PROBABLE_MARGIN ? "probable" : "possible"
 }
 
 /** Returns a function that takes each frame's onset strength and reports the local maxima. */

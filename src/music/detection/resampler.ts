@@ -26,7 +26,7 @@ export function createResampler(
   lobeCount: number
 ): Resampler {
   const step = inputRateHz / outputRateHz
-  const tapCount = 2 * Math.round(lobeCount * Math.max(step, 1))
+  const tapCount = 2 * Math.ceil(lobeCount * Math.max(step, 1))
   const kernels = Array.from({ length: PHASE_COUNT }, (_, phaseIndex) =>
     createKernel(tapCount, lobeCount, phaseIndex / PHASE_COUNT)
   )

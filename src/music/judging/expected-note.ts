@@ -5,6 +5,6 @@ export interface ExpectedNote {
   durationMs: number
   /** Sounding MIDI pitches. Only the onset is judged unless there is exactly one. */
   pitches: readonly number[]
-  /** A trill can start on its upper note, and its alternations do not count as attacks. */
+  /** A trill is one note, and its upper note is a right pitch too. */
   isTrill?: boolean
 }

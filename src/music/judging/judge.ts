@@ -35,7 +35,7 @@ export interface Judge {
    */
   processBuffer: (buffer: InputBuffer, startTimeMs: number) => NoteJudgment[]
   /**
-   * Judges, from the input so far, the undecided notes whose `onsetMs` is below `untilMs` (all by
+   * Ends the input, and judges the undecided notes whose `onsetMs` is below `untilMs` (all by
    * default). Call it on a pause, or when input stops before `endTimeMs`.
    */
   flushJudgments: (untilMs?: number) => NoteJudgment[]
@@ -61,7 +61,7 @@ export function createJudge(notes: readonly ExpectedNote[], options: JudgeOption
     return { noteIndex, judgment: judgeTiming(timingErrorMs), timingErrorMs }
   }
 
-  function flushJudgments(untilMs = Infinity): NoteJudgment[] {
+  function judgeNotesBefore(untilMs: number): NoteJudgment[] {
     const judgments: NoteJudgment[] = []
     while (nextNoteIndex < notes.length && notes[nextNoteIndex].onsetMs < untilMs) {
       judgments.push(judgeNote(nextNoteIndex))
@@ -75,11 +75,14 @@ export function createJudge(notes: readonly ExpectedNote[], options: JudgeOption
     processBuffer(buffer, startTimeMs) {
       const judgments: NoteJudgment[] = []
       analyzer.appendBuffer(buffer, startTimeMs - options.audioLatencyMs, () => {
-        judgments.push(...flushJudgments(analyzer.getEndTimeMs() - DECISION_DELAY_MS))
+        judgments.push(...judgeNotesBefore(analyzer.getEndTimeMs() - DECISION_DELAY_MS))
       })
       return judgments
     },
-    flushJudgments,
+    flushJudgments(untilMs = Infinity) {
+      analyzer.endInput()
+      return judgeNotesBefore(untilMs)
+    },
     getLivePitch: createLivePitchReader(analyzer, notes, options.a4Hz),
   }
 }

@@ -4,6 +4,8 @@ import type { ExpectedNote } from "./expected-note"
 
 const PITCH_TOLERANCE_SEMITONES = 0.5
 const MAX_TRILL_SEMITONES = 2
+/** A shorter note rings on for at least this long. */
+const MIN_DURATION_MS = 60
 
 export interface PitchOptions {
   /** Judges onsets only: Rhythm practice is on, or the part is chordal or unpitched. */
@@ -54,17 +56,20 @@ export function createNoteTarget(
   const nextPitchRange = nextNote && getPitchRange(nextNote, options)
   return {
     onsetMs: note.onsetMs,
-    durationMs: Math.min(note.durationMs, nextOnsetMs - note.onsetMs),
+    durationMs: Math.max(MIN_DURATION_MS, Math.min(note.durationMs, nextOnsetMs - note.onsetMs)),
     pitchRange,
     previousOnsetMs: noteIndex === 0 ? -Infinity : notes[noteIndex - 1].onsetMs,
     nextOnsetMs,
     isNextInterchangeable:
-      nextPitchRange === undefined || isInRange(nextPitchRange.expectedHz, pitchRange),
+      nextPitchRange === undefined || isInPitchRange(nextPitchRange.expectedHz, pitchRange),
   }
 }
 
 /** Whether a detected frequency satisfies `range`. Any frequency satisfies an absent range. */
-export function isInRange(frequencyHz: number | undefined, range: PitchRange | undefined): boolean {
+export function isInPitchRange(
+  frequencyHz: number | undefined,
+  range: PitchRange | undefined
+): boolean {
   if (frequencyHz === undefined) return false
   return range === undefined || (frequencyHz >= range.minHz && frequencyHz <= range.maxHz)
 }

@@ -1,14 +1,16 @@
 import { estimateFundamental, getHarmonicNumber } from "../detection/fundamental"
 import type { Onset, RecentInput } from "../detection/input-analyzer"
 import { findPeaks, findTonalPeaks, type SpectralPeak } from "../detection/spectral-peaks"
-import { isInRange, type NoteTarget } from "./note-target"
+import { isInPitchRange, type NoteTarget } from "./note-target"
 
 /** The start of a note is mostly noise and the previous note. */
 const ATTACK_MS = 15
-/** The limits of the audio in which a pitch is measured. The maximum spans a cycle of vibrato. */
-const MIN_WINDOW_MS = 45
-const MAX_WINDOW_MS = 185
-const SETTLED_WINDOW_MS = 92
+/** A sound that another attack cuts shorter than this is no note. */
+const MIN_WINDOW_MS = 30
+/** These fill FFTs of 1024 and 2048 samples. The long window spans a cycle of vibrato. */
+const SHORT_WINDOW_MS = 93
+const LONG_WINDOW_MS = 186
+/** Lower than the tuner's, because the previous note is often still in the window. */
 const MIN_CLARITY = 0.45
 
 /** A smaller step is vibrato. A larger one gives a strong onset, so a weak one is a misreading. */
@@ -17,6 +19,12 @@ const MAX_SLUR_SEMITONES = 4.5
 
 /** A string can be plucked again while it rings, so only this share of its old sound is removed. */
 const EXPECTED_RINGING_SHARE = 0.5
+
+/** A window just over the short one would double the cost of its FFT for little gain. */
+function getWindowMs(availableMs: number): number {
+  const isLong = availableMs >= (SHORT_WINDOW_MS + LONG_WINDOW_MS) / 2
+  return Math.min(availableMs, isLong ? LONG_WINDOW_MS : SHORT_WINDOW_MS)
+}
 
 function detectFrequencyHz(peaks: readonly SpectralPeak[]): number | undefined {
   const fundamental = estimateFundamental(peaks)
@@ -56,8 +64,9 @@ export function isTargetPlayed(
   if (isCertain && pitchRange === undefined) return true
 
   const startMs = onset.timeMs + ATTACK_MS
-  const endMs = Math.min(Math.max(noteEndMs, startMs + MIN_WINDOW_MS), input.getEndTimeMs())
-  const windowMs = Math.min(endMs - startMs, MAX_WINDOW_MS)
+  const endMs = Math.min(noteEndMs, input.getEndTimeMs())
+  const windowMs = getWindowMs(endMs - startMs)
+  if (windowMs < MIN_WINDOW_MS) return false
   const getPreviousSpectrum = (): Float32Array =>
     input.getSpectrum(onset.timeMs - windowMs, windowMs)
 
@@ -70,17 +79,17 @@ export function isTargetPlayed(
   if (onset.confidence === "possible") {
     return (
       frequencyHz !== undefined &&
-      isInRange(frequencyHz, pitchRange) &&
+      isInPitchRange(frequencyHz, pitchRange) &&
       isSlur(getPreviousSpectrum(), frequencyHz)
     )
   }
-  if (pitchRange === undefined || isInRange(frequencyHz, pitchRange)) return true
+  if (pitchRange === undefined || isInPitchRange(frequencyHz, pitchRange)) return true
 
   const addedPeaks = removeRinging(peaks, getPreviousSpectrum(), pitchRange.expectedHz)
-  if (isInRange(detectFrequencyHz(addedPeaks), pitchRange)) return true
+  if (isInPitchRange(detectFrequencyHz(addedPeaks), pitchRange)) return true
 
   // Singers and wind players slide into a note, so its settled pitch also counts.
-  if (windowMs < SETTLED_WINDOW_MS + ATTACK_MS) return false
-  const settledSpectrum = input.getSpectrum(endMs - SETTLED_WINDOW_MS, SETTLED_WINDOW_MS)
-  return isInRange(detectFrequencyHz(findPeaks(settledSpectrum)), pitchRange)
+  if (windowMs <= SHORT_WINDOW_MS) return false
+  const settledSpectrum = input.getSpectrum(endMs - SHORT_WINDOW_MS, SHORT_WINDOW_MS)
+  return isInPitchRange(detectFrequencyHz(findPeaks(settledSpectrum)), pitchRange)
 }
