@@ -1,6 +1,5 @@
-import { getFocusStore } from "@/modules/focus-mode/store"
-import { getRecoveryStore } from "@/modules/practice-log/recovery-store"
 import { readMonthSessions } from "@/modules/practice-log/repository"
+import { restorePractice } from "@/modules/practice/restore-practice"
 import { getSettingsStore } from "@/modules/settings/store"
 import { createFakeClock } from "@dev/fakes/clock"
 import { createFakeKeyValueStorage } from "@dev/fakes/key-value-storage"
@@ -14,8 +13,7 @@ export async function launchServices(time = "18:00:00", storedItems: Record<stri
   }
   const services = createFakeServices<typeof overrides>(overrides)
   await getSettingsStore(services).loadValues()
-  await getRecoveryStore(services).getState().recoverSessions()
-  await getFocusStore(services).getState().restoreState()
+  await restorePractice(services)
   await services.clock.advanceTime(0)
   return services
 }

@@ -1,8 +1,7 @@
 import { Uniwind } from "uniwind"
 
-import { getFocusStore } from "@/modules/focus-mode/store"
 import { getMetronomeStore } from "@/modules/metronome/store"
-import { getRecoveryStore } from "@/modules/practice-log/recovery-store"
+import { restorePractice } from "@/modules/practice/restore-practice"
 import { deleteOrphanFiles } from "@/modules/scores/repository"
 import { getSettingsStore } from "@/modules/settings/store"
 import { getTunerSettingsStore } from "@/modules/settings/tuner-settings"
@@ -22,9 +21,8 @@ export async function startApp(services: Services): Promise<void> {
     getSettingsStore(services).loadValues(),
     getTunerSettingsStore(services).loadValues(),
     getMetronomeStore(services).getState().loadPreset(),
-    getRecoveryStore(services).getState().recoverSessions(),
   ])
-  await getFocusStore(services).getState().restoreState()
+  await restorePractice(services)
   followAppearanceSetting(services)
   void deleteOrphanFiles(services)
 }

@@ -18,6 +18,8 @@ interface FocusState {
   stopFailure: FocusFailure | undefined
   /** Silences the phone, once setup is done, until the returned function is called. */
   requestSilence: (getRemainingMin: () => number) => Unsubscribe
+  /** Records that the start trigger of the current request succeeded before a reload. */
+  confirmSilence: () => void
   /** Defers every automatic trigger until the returned function is called. Calls can overlap. */
   deferTriggers: () => Unsubscribe
   /** Runs a `task` that fires triggers itself, then restores the silence of a current request. */
@@ -75,6 +77,10 @@ function createFocusStore(services: Services): StoreApi<FocusState> {
         scheduleAttempt()
       }
     },
+    confirmSilence: () => {
+      isAttemptDue = false
+      triggers.statusStore.setState({ isSilenced: true })
+    },
     deferTriggers: () => {
       const deferral = Symbol("deferral")
       deferrals.add(deferral)
@@ -94,7 +100,7 @@ function createFocusStore(services: Services): StoreApi<FocusState> {
     },
     restoreState: async () => {
       await triggers.loadOwedStop()
-      scheduleAttempt()
+      if (request === undefined) scheduleAttempt()
     },
     dismissStopFailure: () => set({ stopFailure: undefined }),
   }))

@@ -21,8 +21,8 @@ interface InterruptedSession {
 
 interface RecoveryState {
   interruptedSessions: InterruptedSession[]
-  /** Closes the sessions that an earlier process left open. Call it before any activity begins. */
-  recoverSessions: () => Promise<void>
+  /** Closes the sessions that an earlier process left open, except `resumedSessionId`. */
+  recoverSessions: (resumedSessionId?: string) => Promise<void>
   /** Logs the outcome that the user chose for an interrupted session. */
   confirmSession: (session: PracticeSession) => Promise<void>
 }
@@ -50,10 +50,13 @@ function createRecoveryStore(services: Services): StoreApi<RecoveryState> {
 
   return createStore<RecoveryState>()((set, get) => ({
     interruptedSessions: [],
-    recoverSessions: async () => {
+    recoverSessions: async (resumedSessionId) => {
       // Android can mount the app again in a live process, whose open session must stay open.
       if (hasRecovered) return
-      const outcomes = await Promise.all((await readCheckpoints()).map(recoverSession))
+      const checkpoints = await readCheckpoints()
+      const outcomes = await Promise.all(
+        checkpoints.filter(({ session }) => session.id !== resumedSessionId).map(recoverSession)
+      )
       hasRecovered = true
       set({ interruptedSessions: outcomes.filter((outcome) => outcome !== undefined) })
     },

@@ -1,7 +1,8 @@
-import { millisecondsInMinute } from "date-fns/constants"
+import { millisecondsInMinute, millisecondsInSecond } from "date-fns/constants"
 import { millisecondsToSeconds } from "date-fns/millisecondsToSeconds"
 
 import type { Unsubscribe } from "@/lib/emitter"
+import { getAppReloader } from "@/services/app-reloader"
 import type { Services } from "@/services/services"
 import { defineSingleton } from "@/services/singleton"
 
@@ -27,6 +28,10 @@ export type EndActivity = (options?: { idleDurationMs: number }) => void
 interface SessionTracker {
   /** With `plannedMinutes`, the activity stops counting after that time, even in a suspended app. */
   beginActivity: (source: SessionSource, plannedMinutes?: number) => EndActivity
+  /** The open session as it would be logged now. */
+  getOpenSession: () => PracticeSession | undefined
+  /** Reopens `session`, whose owning activity began `elapsedMs` ago. No other activity may run. */
+  resumeSession: (session: PracticeSession, elapsedMs: number) => EndActivity
 }
 
 /** All times are on the steady clock. */
@@ -42,6 +47,11 @@ interface OpenSession {
   owner: Activity
   startMs: number
   cancelHeartbeat: Unsubscribe
+}
+
+function createActivity(source: SessionSource, plannedMinutes: number, startMs: number): Activity {
+  const deadlineMs = plannedMinutes > 0 ? startMs + plannedMinutes * millisecondsInMinute : Infinity
+  return { source, plannedMinutes, startMs, deadlineMs }
 }
 
 function measureSession({ session, startMs }: OpenSession, endMs: number): PracticeSession {
@@ -60,12 +70,13 @@ function createSessionTracker(services: Services): SessionTracker {
   let openSession: OpenSession | undefined
   let latestEndMs = -Infinity
 
-  function startSession(owner: Activity, startMs: number): void {
+  function startSession(owner: Activity, startMs: number, session?: PracticeSession): void {
     openSession = {
-      session: createSession(owner.source, convertToEpochMs(startMs), owner.plannedMinutes),
+      session:
+        session ?? createSession(owner.source, convertToEpochMs(startMs), owner.plannedMinutes),
       owner,
       startMs,
-      cancelHeartbeat: clock.setInterval(writeHeartbeat, HEARTBEAT_INTERVAL_MS),
+      cancelHeartbeat: clock.setInterval(() => void writeHeartbeat(), HEARTBEAT_INTERVAL_MS),
     }
   }
 
@@ -107,13 +118,13 @@ function createSessionTracker(services: Services): SessionTracker {
     }
   }
 
-  function writeHeartbeat(): void {
+  async function writeHeartbeat(): Promise<void> {
     const timeMs = getTimeMs()
     applyDeadlines(timeMs)
     if (openSession === undefined) return
     const { deadlineMs } = openSession.owner
     const isTimerInBackground = deadlineMs !== Infinity && !appLifecycle.isForeground()
-    void writeCheckpoint({
+    await writeCheckpoint({
       session: measureSession(openSession, timeMs),
       unconfirmedDurationSec: isTimerInBackground
         ? measureSession(openSession, deadlineMs).durationSec
@@ -121,23 +132,31 @@ function createSessionTracker(services: Services): SessionTracker {
     })
   }
 
-  appLifecycle.subscribe(writeHeartbeat)
+  function addActivity(activity: Activity): EndActivity {
+    applyDeadlines(activity.startMs)
+    activities.push(activity)
+    assignOwner(activity.startMs)
+
+    return (options) => {
+      const timeMs = getTimeMs()
+      applyDeadlines(timeMs)
+      endActivity(activity, timeMs - (options?.idleDurationMs ?? 0))
+    }
+  }
+
+  appLifecycle.subscribe(() => void writeHeartbeat())
+  getAppReloader(services).addPreparation(writeHeartbeat)
 
   return {
-    beginActivity: (source, plannedMinutes = 0) => {
-      const startMs = getTimeMs()
-      const deadlineMs =
-        plannedMinutes > 0 ? startMs + plannedMinutes * millisecondsInMinute : Infinity
-      const activity = { source, plannedMinutes, startMs, deadlineMs }
-      applyDeadlines(startMs)
-      activities.push(activity)
-      assignOwner(startMs)
-
-      return (options) => {
-        const timeMs = getTimeMs()
-        applyDeadlines(timeMs)
-        endActivity(activity, timeMs - (options?.idleDurationMs ?? 0))
-      }
+    beginActivity: (source, plannedMinutes = 0) =>
+      addActivity(createActivity(source, plannedMinutes, getTimeMs())),
+    getOpenSession: () => openSession && measureSession(openSession, getTimeMs()),
+    resumeSession: (session, elapsedMs) => {
+      const timeMs = getTimeMs()
+      const owner = createActivity(session.source, session.plannedMinutes, timeMs - elapsedMs)
+      const sessionAgeMs = Math.max(session.durationSec * millisecondsInSecond, elapsedMs)
+      startSession(owner, timeMs - sessionAgeMs, session)
+      return addActivity(owner)
     },
   }
 }

@@ -5,13 +5,18 @@ import { createStore, type StoreApi } from "zustand/vanilla"
 
 import type { Unsubscribe } from "@/lib/emitter"
 import { getFocusStore } from "@/modules/focus-mode/store"
+import { getFocusTriggers } from "@/modules/focus-mode/triggers"
+import { resizeSession } from "@/modules/practice-log/practice-session"
 import { type EndActivity, getSessionTracker } from "@/modules/practice-log/session-tracker"
 import { getSteadyClock } from "@/modules/practice-log/steady-clock"
 import { getSettingsStore } from "@/modules/settings/store"
 import { playChime } from "@/playback/chime"
+import { getAppReloader } from "@/services/app-reloader"
 import { useServices } from "@/services/context"
 import type { Services } from "@/services/services"
 import { defineSingleton } from "@/services/singleton"
+
+import { type Handover, writeHandover } from "./handover"
 
 /** A timer that reached zero longer ago than this, in a suspended app, ends without a chime. */
 const MAX_CHIME_DELAY_MS = 60_000
@@ -26,6 +31,7 @@ interface PracticeState {
   elapsedSec: number
   setTimer: (timerMin: number) => void
   startPractice: () => void
+  resumePractice: (handover: Handover) => void
   stopPractice: () => void
   dismissSummary: () => void
 }
@@ -43,7 +49,8 @@ interface PracticeRun {
 function createPracticeStore(services: Services): StoreApi<PracticeState> {
   const { appLifecycle, clock, device } = services
   const { getTimeMs } = getSteadyClock(services)
-  const { requestSilence } = getFocusStore(services).getState()
+  const { requestSilence, confirmSilence } = getFocusStore(services).getState()
+  const tracker = getSessionTracker(services)
   const settingsStore = getSettingsStore(services)
   let run: PracticeRun | undefined
 
@@ -51,8 +58,31 @@ function createPracticeStore(services: Services): StoreApi<PracticeState> {
     if (run !== undefined) return
     const plannedMinutes = store.getState().timerMin
     // The activity begins first, so it has reached its planned end when this timer does.
-    const endActivity = getSessionTracker(services).beginActivity("practice", plannedMinutes)
-    const startMs = getTimeMs()
+    const endActivity = tracker.beginActivity("practice", plannedMinutes)
+    startTimer(plannedMinutes, getTimeMs(), endActivity)
+  }
+
+  async function saveHandover(): Promise<void> {
+    const session = tracker.getOpenSession()
+    if (run === undefined || session === undefined) return
+    await writeHandover(services, {
+      session,
+      elapsedMs: getTimeMs() - run.startMs,
+      savedEpochMs: clock.getEpochMs(),
+      isSilenced: getFocusTriggers(services).statusStore.getState().isSilenced,
+    })
+  }
+
+  function resumePractice({ session, savedEpochMs, isSilenced, ...handover }: Handover): void {
+    const reloadDurationMs = clock.getEpochMs() - savedEpochMs
+    const elapsedMs = handover.elapsedMs + reloadDurationMs
+    const durationSec = session.durationSec + millisecondsToSeconds(reloadDurationMs)
+    const endActivity = tracker.resumeSession(resizeSession(session, durationSec), elapsedMs)
+    startTimer(session.plannedMinutes, getTimeMs() - elapsedMs, endActivity)
+    if (isSilenced && run !== undefined) confirmSilence()
+  }
+
+  function startTimer(plannedMinutes: number, startMs: number, endActivity: EndActivity): void {
     store.setState({
       status: "running",
       plannedSec: plannedMinutes * secondsInMinute,
@@ -106,6 +136,7 @@ function createPracticeStore(services: Services): StoreApi<PracticeState> {
     elapsedSec: 0,
     setTimer: (timerMin) => set({ timerMin }),
     startPractice,
+    resumePractice,
     stopPractice,
     dismissSummary: () => {
       if (run === undefined) set({ status: "idle" })
@@ -113,6 +144,7 @@ function createPracticeStore(services: Services): StoreApi<PracticeState> {
   }))
 
   appLifecycle.subscribe(updateTimer)
+  getAppReloader(services).addPreparation(saveHandover)
   settingsStore.subscribe(({ defaultTimerMin }, previous) => {
     if (defaultTimerMin !== previous.defaultTimerMin) store.setState({ timerMin: defaultTimerMin })
   })
