@@ -17,6 +17,8 @@ import { getTransitionCost } from "./transition-cost"
 const BEAM_WIDTH = 8
 /** About one long shift: a path that trails the best by more is unlikely to overtake it. */
 const BEAM_MARGIN = 3.5
+/** Only this many of the best paths may shift. The others are kept for the frame they are in. */
+const SHIFTING_PATH_COUNT = 2
 
 /** The cheapest sequence of candidates that ends with `candidate`, as a linked list. */
 interface Path {
@@ -47,6 +49,7 @@ function extendBestPath(
   let minCost = Infinity
   for (let index = 0; index < paths.length && paths[index].cost < minCost; index++) {
     const path = paths[index]
+    if (index >= SHIFTING_PATH_COUNT && path.frame !== candidate.frame) continue
     const cost = path.cost + getTransitionCost(path.candidate, path.frame, candidate, isAfterRest)
     if (cost < minCost) {
       minCost = cost

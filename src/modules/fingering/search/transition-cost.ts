@@ -11,7 +11,7 @@ const MAX_SCALE_INTERVAL_SEMITONES = 3
 const SLIDE_COST = 1
 /** An open string or a rest gives the hand time to move. */
 const FREE_HAND_FACTOR = 0.6
-/** Opening or closing an extension, unless the hand pivots on the first finger. */
+/** Opening or closing an extension on one string, unless the hand pivots on the first finger. */
 const POSTURE_CHANGE_COST = 1.2
 /** The hand forms anew for a chord of this size, so a short move with it is no shift. */
 const FULL_CHORD_SIZE = 3
@@ -43,8 +43,8 @@ export function getTransitionCost(
   const isSlide = finger === previousFinger && semitones !== previousSemitones
   const cost = crossingCost + shiftCost + (isSlide ? SLIDE_COST : 0)
   if (distance === 0) {
-    const isPivot = finger === 1 || previousFinger === 1
-    return frame === next.frame || isPivot ? cost : cost + POSTURE_CHANGE_COST
+    const isEasyChange = finger === 1 || previousFinger === 1 || crossingCost > 0
+    return frame === next.frame || isEasyChange ? cost : cost + POSTURE_CHANGE_COST
   }
   const upperFinger = next.frame.semitones > frame.semitones ? finger : previousFinger
   if (upperFinger <= 1) return cost

@@ -3,24 +3,34 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { Text } from "@/components/ui/text"
+import type { ScoreMusic } from "@/modules/scores/score-music"
+import { toNumber } from "@/music/notation/fraction"
+import { findIntervalIndex } from "@/music/timeline/interval-search"
+import type { NoteEvent } from "@/music/timeline/types"
 
 import { describeBriefly } from "../description"
-import type { PartFingering } from "../part-fingering"
-import type { Fingering } from "../types"
+import type { ChartInstrument } from "../instruments"
+import { usePartFingering } from "../use-part-fingering"
 import { NeckDiagram } from "./diagram/neck-diagram"
 import { NoteNames } from "./note-names"
 
-interface CompactChartProps extends Pick<PartFingering, "chartInstrument" | "instrument"> {
-  fingering: Fingering
+function getOnsetBeats(event: NoteEvent): number {
+  return toNumber(event.onsetBeats)
+}
+
+interface CompactChartProps {
+  music: ScoreMusic
+  chartInstrument: ChartInstrument
+  /** One of `music.getNoteEvents`. An unpitched event shows the note before it. */
+  event: NoteEvent
 }
 
 /** A card of constant height, so that nothing around it moves from note to note. */
-export function CompactChart({
-  chartInstrument,
-  instrument,
-  fingering,
-}: CompactChartProps): ReactNode {
+export function CompactChart({ music, chartInstrument, event }: CompactChartProps): ReactNode {
   const { t } = useTranslation()
+  const { instrument, events, fingerings } = usePartFingering(music, event.partId, chartInstrument)
+  if (events.length === 0) return null
+  const fingering = fingerings[findIntervalIndex(events, getOnsetBeats, getOnsetBeats(event))]
   return (
     <View
       role="group"

@@ -18,7 +18,7 @@ import { usePartFingering } from "../use-part-fingering"
 import { FingeringChart } from "./fingering-chart"
 import { NoteTransport } from "./note-transport"
 
-const STAFF_SCALE = 1.2
+const STAFF_SCALE = 1.5
 
 /** The active part must have a pitched note. */
 export function FingeringView(openedScore: OpenedScore): ReactNode {

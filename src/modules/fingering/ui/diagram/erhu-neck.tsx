@@ -78,10 +78,10 @@ export function ErhuNeck({ geometry, guides }: ErhuNeckProps): ReactNode {
         )
       })}
       {isHeadVisible && <Pegs geometry={geometry} />}
-      <Rect x={x} y={width / 2} width={width} height={length} fill={`url(#${woodId})`} />
+      <Rect x={x} y={width - 1} width={width} height={length} fill={`url(#${woodId})`} />
       <Rect
         x={x + width * 0.2}
-        y={width / 2}
+        y={width - 1}
         width={width * 0.25}
         height={length}
         fill={`url(#${highlightId})`}
