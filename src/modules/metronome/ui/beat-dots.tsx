@@ -21,7 +21,11 @@ import { useMetronome } from "../store"
 
 const DOT_CLASS_NAMES: Record<Accent, { shape: string; idle: string; active: string }> = {
   accent: { shape: "size-8 rotate-45 rounded-[9px]", idle: "bg-accent", active: "bg-foreground" },
-  normal: { shape: "size-7 rounded-full", idle: "bg-muted/75", active: "bg-foreground" },
+  normal: {
+    shape: "size-7 rounded-full",
+    idle: "bg-muted/70 dark:bg-muted/55",
+    active: "bg-foreground",
+  },
   mute: {
     shape: "size-7 rounded-full border-2",
     idle: "border-muted/75",
