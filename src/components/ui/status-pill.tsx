@@ -47,7 +47,7 @@ export function StatusPill({
     <View
       className={cn(
         "min-h-9 max-w-full flex-row items-center gap-1.5 self-center rounded-[18px] px-3.5 py-1",
-        isLarge && "min-h-10 rounded-[20px] px-4",
+        isLarge && "min-h-10 min-w-56 justify-center rounded-[20px] px-4",
         background
       )}
     >

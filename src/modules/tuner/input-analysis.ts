@@ -1,3 +1,5 @@
+import { inRange } from "es-toolkit/math"
+
 import type { TunerSettings } from "@/modules/settings/tuner-settings"
 import type { InputBuffer } from "@/music/detection/audio-input"
 import { createPitchTracker, type PitchReading } from "@/music/detection/pitch-tracker"
@@ -6,11 +8,15 @@ import { convertMidiToFrequency } from "@/music/notation/pitch"
 import { createNoteFollower, type DetectedNote } from "./note-follower"
 import { findTarget, type Target } from "./target"
 
-const QUIET_LEVEL_DB = -55
+/** The tracker also finds the pitch of a faint hum, which this level rejects. */
+const NOISE_FLOOR_DB = -75
+const QUIET_LEVEL_DB = -60
 /** Longer than the pause between two strings. */
 const QUIET_TIMEOUT_MS = 4000
+/** A shorter sound can be a spoken syllable, and a longer one a machine. */
+const PLAYED_DURATION_MS = { min: 500, max: 30_000 }
 
-export interface Measurement extends Pick<DetectedNote, "consistency" | "durationMs"> {
+export interface Measurement extends Pick<DetectedNote, "consistency"> {
   target: Target
   /** Rounded; negative when flat. */
   cents: number
@@ -20,6 +26,8 @@ export interface Measurement extends Pick<DetectedNote, "consistency" | "duratio
 export interface InputAnalysis {
   /** Undefined while no note sounds. */
   measurement: Measurement | undefined
+  /** Whether the level and the duration of the note are those of an instrument. */
+  isNotePlayed: boolean
   isTooQuiet: boolean
 }
 
@@ -37,7 +45,6 @@ function measureNote(
     cents: Math.round(100 * note.smoothedPitch) - 100 * target.midiPitch,
     frequencyHz: convertMidiToFrequency(note.smoothedPitch, settings.a4Hz),
     consistency: note.consistency,
-    durationMs: note.durationMs,
   }
 }
 
@@ -47,10 +54,16 @@ export function createBufferAnalyzer(settings: TunerSettings): BufferAnalyzer {
   let lastSoundTimeMs = 0
 
   function analyzeReading(reading: PitchReading, lockedStringIndex?: number): InputAnalysis {
-    const note = followNote(reading)
-    if (note !== undefined || reading.levelDb > QUIET_LEVEL_DB) lastSoundTimeMs = reading.timeMs
+    const note = followNote(
+      reading.levelDb > NOISE_FLOOR_DB ? reading : { ...reading, frequencyHz: null }
+    )
+    const isAudible = reading.levelDb > QUIET_LEVEL_DB
+    const durationMs = note?.durationMs ?? 0
+    if (note !== undefined || isAudible) lastSoundTimeMs = reading.timeMs
     return {
       measurement: note && measureNote(note, settings, lockedStringIndex),
+      isNotePlayed:
+        isAudible && inRange(durationMs, PLAYED_DURATION_MS.min, PLAYED_DURATION_MS.max),
       isTooQuiet: reading.timeMs - lastSoundTimeMs > QUIET_TIMEOUT_MS,
     }
   }

@@ -16,12 +16,10 @@ import { getIntonation, getReferenceTarget } from "./target"
 
 /** Input that is ignored after the tone: its fade, a Bluetooth speaker's latency and the echo. */
 const TONE_DECAY_MS = 700
-/** A shorter note, such as a spoken syllable, neither marks a string nor counts as practice. */
-const MIN_SUSTAIN_MS = 500
 /** A note further from its string is a stopped note, which leaves that string's mark alone. */
 const MAX_OPEN_STRING_CENTS = 50
 
-const NO_INPUT: InputAnalysis = { measurement: undefined, isTooQuiet: false }
+const NO_INPUT: InputAnalysis = { measurement: undefined, isNotePlayed: false, isTooQuiet: false }
 
 interface TunerState extends InputAnalysis {
   isListening: boolean
@@ -92,11 +90,10 @@ function createTunerStore(services: Services): StoreApi<TunerState> {
     }
     const analysis = analyzeBuffer(buffer, store.getState().lockedStringIndex)
     if (analysis === undefined) return
-    const { measurement } = analysis
-    const isSustained = measurement !== undefined && measurement.durationMs >= MIN_SUSTAIN_MS
+    const { measurement, isNotePlayed } = analysis
     store.setState(analysis)
-    if (isSustained) markString(measurement)
-    activityLogger.reportInput(isSustained)
+    if (measurement !== undefined && isNotePlayed) markString(measurement)
+    activityLogger.reportInput(isNotePlayed)
   }
 
   function startListening(): Unsubscribe {

@@ -22,9 +22,11 @@ const VIEW_TOP = -238
 const VIEW_BOX = `${-VIEW_WIDTH / 2} ${VIEW_TOP} ${VIEW_WIDTH} ${VIEW_HEIGHT}`
 const VIEW_CENTER_Y = VIEW_TOP + VIEW_HEIGHT / 2
 const SCALE_RADIUS = 208
-const LABEL_RADIUS = 228
 const NEEDLE_LENGTH = 104
 const NEEDLE_CENTER_RADIUS = 162
+
+/** From the scale to the centre of a label, in points. */
+const LABEL_OFFSET = 21
 
 const MAX_CENTS = 50
 const CENTS_PER_TICK = 2.5
@@ -78,8 +80,8 @@ export function CentsGauge({ width }: { width: number }): ReactNode {
         <Path d={IN_TUNE_PATH} stroke={successColor} strokeLinecap="round" />
       </Svg>
       {LABELED_CENTS.map((cents) => {
-        const { x, y } = getDialPoint(cents * TURNS_PER_CENT, LABEL_RADIUS)
-        const transform = [{ translateX: x * scale }, { translateY: (y - VIEW_CENTER_Y) * scale }]
+        const { x, y } = getDialPoint(cents * TURNS_PER_CENT, SCALE_RADIUS * scale + LABEL_OFFSET)
+        const transform = [{ translateX: x }, { translateY: y - VIEW_CENTER_Y * scale }]
         return (
           <Text
             key={cents}

@@ -37,7 +37,7 @@ function getTuningName(t: TFunction, settings: TunerSettings): string | undefine
   const stringSet = findStringSet(settings)
   if (stringSet !== undefined) return t(`tuner.stringSets.${stringSet.name}`)
   if (settings.transposeSemitones === 0) return undefined
-  return t(settings.transposed ? "tuner.transposed" : "tuner.concert")
+  return settings.transposed ? describeInstrument(t, settings.instrument) : t("tuner.concert")
 }
 
 /** Shows the instrument and its tuning, and opens a sheet with a page for each. */

@@ -21,7 +21,7 @@ import { convertMidiToFrequency, formatPitch } from "@/music/notation/pitch"
 import { useTuner, useTunerSettings } from "../store"
 import { getIntonation, getReferenceTarget, type Target } from "../target"
 import { formatOffset } from "./format-offset"
-import { PitchName } from "./pitch-name"
+import { LINE_HEIGHT_RATIO, PitchName } from "./pitch-name"
 
 const INTONATION_PILLS = {
   flat: { icon: ArrowUp02Icon, tone: "warning" },
@@ -30,6 +30,8 @@ const INTONATION_PILLS = {
 } as const
 
 const SUFFIX_SIZE_RATIO = 0.38
+/** Keeps the height of an empty label, so that the layout does not shift with each note. */
+const BLANK_LINE = "\u00a0"
 
 /** Returns the note to show while none is detected: the locked string or the sounding tone. */
 function useIdleTarget(): Target | undefined {
@@ -46,7 +48,10 @@ export function NoteName({ fontSize }: { fontSize: number }): ReactNode {
   const idleTarget = useIdleTarget()
   const pitch = detectedPitch ?? idleTarget?.displayedPitch
   return (
-    <View className="items-center justify-center" style={{ height: fontSize }}>
+    <View
+      className="items-center justify-center"
+      style={{ minHeight: LINE_HEIGHT_RATIO * fontSize }}
+    >
       {pitch === undefined ? (
         <Icon icon={MusicNote03Icon} size={0.7 * fontSize} color="track" />
       ) : (
@@ -97,10 +102,14 @@ export function FrequencyLabel(): ReactNode {
   const idleTarget = useIdleTarget()
   const frequencyHz =
     detectedHz ?? (idleTarget && convertMidiToFrequency(idleTarget.midiPitch, a4Hz))
-  if (frequencyHz === undefined) return null
   return (
-    <Text maxFontSizeMultiplier={1.3} className="text-muted tabular-nums">
-      {t("tuner.hertz", { frequency: formatNumber(frequencyHz, 1) })}
+    <Text
+      maxFontSizeMultiplier={1.3}
+      className="text-center text-[14px] leading-[18px] text-muted tabular-nums"
+    >
+      {frequencyHz === undefined
+        ? BLANK_LINE
+        : t("tuner.hertz", { frequency: formatNumber(frequencyHz, 1) })}
     </Text>
   )
 }

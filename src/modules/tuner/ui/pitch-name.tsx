@@ -6,7 +6,7 @@ import { LayoutDirection } from "uniwind"
 import { Text } from "@/components/ui/text"
 import { formatPitchClass, type Pitch } from "@/music/notation/pitch"
 
-const LINE_HEIGHT_RATIO = 1.1
+export const LINE_HEIGHT_RATIO = 1.1
 
 interface PitchNameProps {
   pitch: Pitch

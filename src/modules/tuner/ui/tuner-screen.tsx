@@ -57,17 +57,19 @@ function Tuner(): ReactNode {
       </View>
       <View className="grow justify-evenly">
         <CentsGauge width={gaugeWidth} />
-        <NoteName fontSize={Math.round(gaugeWidth * NOTE_SIZE_RATIO)} />
-        <TuningStatus />
-        <View className="mt-1 flex-row items-center gap-2">
+        <View className="flex-row items-center gap-2">
           <View className="flex-1 items-start">{hasStrings && <AutoSwitch />}</View>
-          <FrequencyLabel />
+          <NoteName fontSize={Math.round(gaugeWidth * NOTE_SIZE_RATIO)} />
           <View className="flex-1 items-end">
             <ToneSwitch />
           </View>
         </View>
+        <View className="gap-1.5 pb-2">
+          <TuningStatus />
+          <FrequencyLabel />
+        </View>
+        {hasStrings && <StringButtons pitchNames={stringSet} />}
       </View>
-      {hasStrings && <StringButtons pitchNames={stringSet} />}
       <ConsistencyMeter />
     </ScreenContent>
   )
