@@ -1,12 +1,10 @@
 import { router, useIsFocused } from "expo-router"
 import { usePreventRemove } from "expo-router/react-navigation"
 import { useEffect, useEffectEvent } from "react"
-import { useTranslation } from "react-i18next"
 import { useStore } from "zustand"
 
 import type { MicrophoneCapture } from "@/components/microphone/capture-store"
 import { useMicrophone } from "@/components/microphone/use-microphone"
-import { useNotice } from "@/components/ui/use-notice"
 import { useDeferredTriggers } from "@/modules/focus-mode/use-deferred-triggers"
 import { markScorePlayed } from "@/modules/scores/repository"
 import { useServices } from "@/services/context"
@@ -23,9 +21,7 @@ export function useGameActions(): Omit<Game, "run"> {
 
 /** Opens a run of `chart` for the calling screen, and starts it once the microphone is open. */
 export function useRun(chart: RunChart): { run: Run | undefined; capture: MicrophoneCapture } {
-  const { t } = useTranslation()
   const services = useServices()
-  const showNotice = useNotice()
   const { openRun, play, pause, processBuffer } = useGameActions()
   const run = useStore(getGameStore(services), (game) =>
     game.run?.chart === chart ? game.run : undefined
@@ -47,12 +43,8 @@ export function useRun(chart: RunChart): { run: Run | undefined; capture: Microp
     else pause()
   }, [isListening, pause])
 
-  const openAudioTest = useEffectEvent(() => {
-    showNotice({ title: t("result.unscoredReasons.uncalibrated") })
-    router.navigate("/settings/audio-latency")
-  })
   useEffect(() => {
-    if (phase === "calibrating") openAudioTest()
+    if (phase === "calibrating") router.navigate("/settings/audio-latency?origin=game")
     if (phase === "playing") void markScorePlayed(services, chart.setup.scoreId)
   }, [phase, services, chart])
 
