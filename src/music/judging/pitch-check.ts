@@ -16,6 +16,7 @@ const MIN_CLARITY = 0.45
 /** A smaller step is vibrato. A larger one gives a strong onset, so a weak one is a misreading. */
 const MIN_SLUR_SEMITONES = 0.6
 const MAX_SLUR_SEMITONES = 4.5
+const SLUR_ARRIVAL_MS = 46
 
 /** A string can be plucked again while it rings, so only this share of its old sound is removed. */
 const EXPECTED_RINGING_SHARE = 0.5
@@ -46,11 +47,27 @@ function removeRinging(
     .sort((first, second) => second.magnitude - first.magnitude)
 }
 
-function isSlur(previousSpectrum: Float32Array, frequencyHz: number): boolean {
-  const previousHz = detectFrequencyHz(findTonalPeaks(previousSpectrum))
+function getDistanceSemitones(firstHz: number, secondHz: number): number {
+  return Math.abs(12 * Math.log2(firstHz / secondHz))
+}
+
+/** Whether the pitch steps to `frequencyHz` at `timeMs`, and not only later in the window. */
+function isSlur(
+  input: RecentInput,
+  timeMs: number,
+  windowMs: number,
+  frequencyHz: number
+): boolean {
+  const previousHz = detectFrequencyHz(
+    findTonalPeaks(input.getSpectrum(timeMs - windowMs, windowMs))
+  )
   if (previousHz === undefined) return false
-  const stepSemitones = Math.abs(12 * Math.log2(frequencyHz / previousHz))
-  return stepSemitones >= MIN_SLUR_SEMITONES && stepSemitones <= MAX_SLUR_SEMITONES
+  const stepSemitones = getDistanceSemitones(previousHz, frequencyHz)
+  if (stepSemitones < MIN_SLUR_SEMITONES || stepSemitones > MAX_SLUR_SEMITONES) return false
+  const initialHz = detectFrequencyHz(
+    findPeaks(input.getSpectrum(timeMs + ATTACK_MS, SLUR_ARRIVAL_MS))
+  )
+  return initialHz !== undefined && getDistanceSemitones(initialHz, frequencyHz) < stepSemitones / 2
 }
 
 /** Whether the sound from `onset` to `noteEndMs` is a new note, in the target's pitch range if any. */
@@ -80,7 +97,7 @@ export function isTargetPlayed(
     return (
       frequencyHz !== undefined &&
       isInPitchRange(frequencyHz, pitchRange) &&
-      isSlur(getPreviousSpectrum(), frequencyHz)
+      isSlur(input, onset.timeMs, windowMs, frequencyHz)
     )
   }
   if (pitchRange === undefined || isInPitchRange(frequencyHz, pitchRange)) return true

@@ -12,6 +12,7 @@ describe("timing", () => {
     [85, "good"],
     [-145, "miss"],
     [145, "miss"],
+    [170, "miss"],
   ])("judges playing that is %d ms late as %s", (delayMs, expected) => {
     expect(judgePerformance(MELODY, shiftNotes(MELODY, delayMs))).toEqual([
       expected,
