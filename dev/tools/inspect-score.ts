@@ -2,6 +2,7 @@ import { findScores, type FoundScore, type RejectedFile } from "@/music/musicxml
 import { ImportError, type ImportErrorCode } from "@/music/musicxml/import-error"
 import { parseScore } from "@/music/musicxml/parse-score"
 
+import { inspectFiles } from "./inspect-files"
 import { readInputFile, UNINTERRUPTED_TASK } from "./load-score"
 import { type ScoreSummary, summarizeScore } from "./score-summary"
 
@@ -28,17 +29,4 @@ async function inspectFile(filePath: string): Promise<void> {
   }
 }
 
-async function inspectFiles(filePaths: readonly string[]): Promise<void> {
-  if (filePaths.length === 0) {
-    console.error("Usage: npm run -s inspect:score -- FILE...")
-    process.exitCode = 2
-  }
-  for (const filePath of filePaths) {
-    await inspectFile(filePath).catch((error: unknown) => {
-      console.error(`${filePath}: ${String(error)}`)
-      process.exitCode = 1
-    })
-  }
-}
-
-void inspectFiles(process.argv.slice(2))
+void inspectFiles("npm run -s inspect:score -- FILE...", inspectFile)
