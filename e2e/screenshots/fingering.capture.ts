@@ -1,7 +1,8 @@
 import type { Page } from "@playwright/test"
 
 import { captureScreen } from "../support/capture-screen"
-import { openFingering } from "../support/fingering"
+import { getFingeringChart, openFingering } from "../support/fingering"
+import { startGame } from "../support/game"
 import { importSampleScore } from "../support/scores"
 import { test } from "../support/test"
 
@@ -49,3 +50,31 @@ test("fingering without notes", async ({ page }) => {
   await openFingering(page, "Drums", [note])
   await captureScreen(page, "fingering-empty")
 })
+
+test("fingering of a high position, right to left", async ({ page }) => {
+  await page.addInitScript(() => localStorage.setItem("preview:direction", "rtl"))
+  await openFingering(page, "Erhu", ["A5:1 B5:1 C#6:1 D6:1"])
+  await pressNext(page, 2)
+  await captureScreen(page, "fingering-rtl-erhu")
+
+  await page.getByRole("tab", { name: "Violin" }).click()
+  await captureScreen(page, "fingering-rtl-violin")
+})
+
+for (const [name, measure, mode] of [
+  ["Violin", "G4:2 G4:2", "Staff"],
+  ["Erhu", "F#4:2 C#5:2", "Lane"],
+  ["Guitar", "G3+B3+D4+G4+B4+G5:4", "Lane"],
+]) {
+  test(`fingering in the game: ${name}`, async ({ page }) => {
+    await startGame(page, {
+      parts: [{ name, measures: Array.from({ length: 20 }, () => measure) }],
+    })
+    await page.getByRole("tab", { name: mode }).click()
+    await getFingeringChart(page).waitFor()
+    await captureScreen(page, `fingering-game-${name.toLowerCase()}`)
+
+    await page.getByRole("button", { name: "Pause" }).click()
+    await captureScreen(page, "fingering-game-paused")
+  })
+}

@@ -8,17 +8,20 @@ import type { Fingering, Stop, StringInstrument } from "./types"
 export const SOLID_LENGTH_RATIO = 0.88
 /** A finger presses this far behind its fret, in semitones. */
 const FRET_CLEARANCE = 0.4
+const MIN_DOT_SIZE = 20
+const MAX_DOT_SIZE = 42
+const MAX_DOT_LENGTH_RATIO = 0.11
 const ERHU_STRING_RATIOS = [0.5, 0.82]
 const POSITION_NUMERALS = "I II III IV V VI VII VIII IX X XI XII XIII XIV".split(" ")
 
 /** The stretch of string that a diagram shows, in semitones above the nut or capo. */
-export interface NeckView {
+interface NeckView {
   startSemitones: number
   endSemitones: number
 }
 
 /** The diagram is laid out upright: x runs across the strings, and y towards the bridge. */
-export interface DiagramFrame {
+interface DiagramFrame {
   width: number
   length: number
   /** The space before the nut, for string names and the erhu's pegs. */
@@ -96,7 +99,11 @@ export function createDiagramGeometry(
   return {
     ...frame,
     ...view,
-    dotSize: clamp(stringSpacing, 20, 42),
+    dotSize: clamp(
+      Math.min(stringSpacing, frame.length * MAX_DOT_LENGTH_RATIO),
+      MIN_DOT_SIZE,
+      MAX_DOT_SIZE
+    ),
     getY,
     getX,
     getStringX,

@@ -48,7 +48,12 @@ function RunScreen({
   return (
     <GradientScreen
       title={chart.setup.title}
-      overlay={isRunShown && run.phase === "paused" && <PauseMenu run={run} />}
+      overlay={
+        isRunShown &&
+        run.phase === "paused" && (
+          <PauseMenu run={run} instrument={openedScore.activePart.instrument} />
+        )
+      }
     >
       <GameHeader setup={chart.setup} outputType={run?.outputType} />
       {isRunShown ? (

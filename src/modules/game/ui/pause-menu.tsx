@@ -11,11 +11,13 @@ import { Card } from "@/components/ui/card"
 import { Screen, ScreenContent } from "@/components/ui/screen"
 import { Text } from "@/components/ui/text"
 import { useGoBack } from "@/components/ui/use-go-back"
+import type { Instrument } from "@/music/notation/instrument"
 
 import type { Run } from "../run-state"
 import { useGameActions } from "../use-run"
+import { FingeringSwitch } from "./run-fingering"
 
-export function PauseMenu({ run }: { run: Run }): ReactNode {
+export function PauseMenu({ run, instrument }: { run: Run; instrument: Instrument }): ReactNode {
   const { t } = useTranslation()
   const { chart, entryMeasureIndex, failure } = run
   const { play, restart, finish } = useGameActions()
@@ -71,6 +73,7 @@ export function PauseMenu({ run }: { run: Run }): ReactNode {
               className="max-w-full min-w-[45%] grow"
             />
           </View>
+          <FingeringSwitch instrument={instrument} />
         </Card>
       </ScreenContent>
     </Screen>

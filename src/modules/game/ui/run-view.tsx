@@ -10,6 +10,7 @@ import { useRunPosition } from "../use-run-position"
 import { BeatCue } from "./beat-cue"
 import { LaneStage } from "./lanes/lane-stage"
 import { ModeSwitch, PauseButton } from "./run-controls"
+import { RunFingering } from "./run-fingering"
 import { RunProgress } from "./run-progress"
 import { RunPrompt } from "./run-prompt"
 import { RunStatistics } from "./run-statistics"
@@ -32,6 +33,7 @@ export function RunView({ run, openedScore }: RunViewProps): ReactNode {
   const progress = <RunProgress chart={chart} position={position} />
   const statistics = <RunStatistics judgments={judgments} unscoredReason={run.unscoredReason} />
   const prompt = <RunPrompt run={run} position={position} />
+  const fingering = <RunFingering openedScore={openedScore} chart={chart} position={position} />
   const beatCue = (
     <BeatCue chart={chart} entryMeasureIndex={entryMeasureIndex} position={position} />
   )
@@ -52,7 +54,10 @@ export function RunView({ run, openedScore }: RunViewProps): ReactNode {
       <View className="flex-1 gap-2" style={{ paddingBottom }}>
         {progress}
         <View className="flex-1 flex-row">
-          <View className="flex-1 justify-center">{stage}</View>
+          <View className="flex-1 justify-center gap-4">
+            {stage}
+            {fingering}
+          </View>
           <View className="w-[216px] justify-between px-4">
             {statistics}
             {prompt}
@@ -71,7 +76,10 @@ export function RunView({ run, openedScore }: RunViewProps): ReactNode {
       {progress}
       <View className="px-5 pt-4">{statistics}</View>
       <View className="px-4">{prompt}</View>
-      <View className="flex-1 justify-center gap-6">{stage}</View>
+      <View className="flex-1 justify-center gap-4">
+        {stage}
+        {fingering}
+      </View>
       <View className="flex-row items-center gap-2 px-4 pt-4 pb-1">
         <View className="flex-1">{beatCue}</View>
         <PauseButton size={68} />
