@@ -22,7 +22,7 @@ export interface Target {
   stringIndex?: number
 }
 
-export type Intonation = "flat" | "inTune" | "sharp"
+type Intonation = "flat" | "inTune" | "sharp"
 
 /** Names the black keys C♯, E♭, F♯, G♯ and B♭. */
 function spellChromaticPitch(midiPitch: number): Pitch {
