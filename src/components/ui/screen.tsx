@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from "react"
+import { type PropsWithChildren, type ReactNode, useRef } from "react"
 import { ScrollView, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { cn } from "tailwind-variants"
@@ -25,17 +25,25 @@ export function Screen({ className, children }: LayoutProps): ReactNode {
 interface ScreenContentProps extends LayoutProps {
   /** Set when neither a footer nor the tab bar lies between the content and the home indicator. */
   hasBottomInset?: boolean
+  /** Scrolls to the end on a resize, so that the keyboard does not hide a field there. */
+  isEndKeptInView?: boolean
 }
 
 /** A column that fills the screen, scrolls when it overflows and stays narrow on a tablet. */
 export function ScreenContent({
   hasBottomInset = false,
+  isEndKeptInView = false,
   className,
   children,
 }: ScreenContentProps): ReactNode {
   const insets = useSafeAreaInsets()
+  const scrollRef = useRef<ScrollView>(null)
   return (
     <ScrollView
+      ref={scrollRef}
+      onLayout={() => {
+        if (isEndKeptInView) scrollRef.current?.scrollToEnd()
+      }}
       className="flex-1"
       contentContainerStyle={{ flexGrow: 1, paddingBottom: hasBottomInset ? insets.bottom : 0 }}
       keyboardShouldPersistTaps="handled"

@@ -43,7 +43,7 @@ function ScoreHeading({ title }: { title: string }): ReactNode {
   )
 }
 
-function NicknameField({ form }: { form: EntryForm }): ReactNode {
+function NicknameField({ form, onFocus }: { form: EntryForm; onFocus: () => void }): ReactNode {
   const { t } = useTranslation()
   const { formatNumber } = useFormatters()
   const characterCount = countGraphemes(form.values.nickname.trim())
@@ -56,6 +56,7 @@ function NicknameField({ form }: { form: EntryForm }): ReactNode {
       errorMessage={
         form.hasNicknameError ? t("ensemble.nicknameInvalid", NICKNAME_LENGTH_RANGE) : undefined
       }
+      onFocus={onFocus}
       autoCorrect={false}
       enterKeyHint="done"
     />
@@ -68,6 +69,7 @@ export function EntryView({ openedScore, form }: EntryViewProps): ReactNode {
   const isConnecting = useEnsemble((ensemble) => ensemble.isActive)
   const isCodeUnknown = useEnsemble((ensemble) => ensemble.failure === "unknownCode")
   const [isScanning, setIsScanning] = useState(false)
+  const [isCodeFocused, setIsCodeFocused] = useState(false)
 
   function joinScannedRoom(code: string): void {
     setIsScanning(false)
@@ -80,7 +82,7 @@ export function EntryView({ openedScore, form }: EntryViewProps): ReactNode {
     <>
       <StackHeader title={t("scoreDetail.ensemble")} />
       <KeyboardAvoidingView behavior="padding" className="flex-1">
-        <ScreenContent className="gap-5">
+        <ScreenContent isEndKeptInView={isCodeFocused} className="gap-5">
           <ScoreHeading title={openedScore.score.title} />
           <SegmentedControl
             label={t("scoreDetail.ensemble")}
@@ -88,7 +90,7 @@ export function EntryView({ openedScore, form }: EntryViewProps): ReactNode {
             value={values.mode}
             onChange={(mode) => updateValues({ mode })}
           />
-          <NicknameField form={form} />
+          <NicknameField form={form} onFocus={() => setIsCodeFocused(false)} />
           <PartField {...openedScore} />
           {values.mode === "join" && (
             <>
@@ -96,6 +98,7 @@ export function EntryView({ openedScore, form }: EntryViewProps): ReactNode {
                 code={values.code}
                 isUnknown={isCodeUnknown}
                 onChange={(code) => updateValues({ code })}
+                onFocus={() => setIsCodeFocused(true)}
               />
               <Button
                 label={t("ensemble.scanner.title")}

@@ -12,13 +12,19 @@ interface RoomCodeFieldProps {
   code: string
   isUnknown: boolean
   onChange: (code: string) => void
+  onFocus: () => void
 }
 
 function extractDigits(text: string): string {
   return normalizeDigits(text).replace(/\D/g, "")
 }
 
-export function RoomCodeField({ code, isUnknown, onChange }: RoomCodeFieldProps): ReactNode {
+export function RoomCodeField({
+  code,
+  isUnknown,
+  onChange,
+  onFocus,
+}: RoomCodeFieldProps): ReactNode {
   const { t } = useTranslation()
   const label = t("ensemble.roomCode")
   return (
@@ -29,6 +35,7 @@ export function RoomCodeField({ code, isUnknown, onChange }: RoomCodeFieldProps)
           maxLength={ROOM_CODE_LENGTH}
           isInvalid={isUnknown}
           onChange={(text) => onChange(extractDigits(text))}
+          onFocus={onFocus}
           pasteTransformer={extractDigits}
           textInputProps={{
             // The defaults are untranslated texts about passcodes.

@@ -33,12 +33,12 @@ export function WaitingFooter(): ReactNode {
 function CountdownBadge({ countdownSec }: { countdownSec: number }): ReactNode {
   const { formatNumber } = useFormatters()
   return (
-    <View className="h-[54px] max-w-1/2 min-w-[54px] flex-1 items-center justify-center rounded-full bg-accent">
+    <View className="size-[54px] items-center justify-center rounded-full bg-foreground">
       <Text
         role="timer"
         aria-live="assertive"
         variant="numeral"
-        className="text-[40px] leading-[48px] tracking-normal text-accent-foreground"
+        className="text-[36px] leading-[44px] tracking-normal text-background"
       >
         {formatNumber(countdownSec)}
       </Text>
