@@ -72,7 +72,7 @@ function summarizeHistory(history: NoteHistory): DetectedNote {
 
 /**
  * Returns a function that takes consecutive readings and gives the sounding note, if any. Two
- * readings in a row are needed to replace a note, so a single octave error is never shown.
+ * readings in a row are needed to start a note, so a single octave error is never shown.
  */
 export function createNoteFollower(
   a4Hz: number
@@ -83,7 +83,7 @@ export function createNoteFollower(
   function addSample(sample: PitchSample): void {
     const extended = extendHistory(current, sample) ?? extendHistory(candidate, sample)
     candidate = extended === undefined ? startHistory(sample) : undefined
-    current = extended ?? current ?? candidate
+    current = extended ?? current
   }
 
   return ({ timeMs, frequencyHz }) => {

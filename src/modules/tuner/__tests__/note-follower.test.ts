@@ -16,8 +16,12 @@ function repeatValues<Value>(values: Value[], count: number) {
   return range(count).flatMap(() => values)
 }
 
-it("shows the first reading at once, without a consistency", () => {
-  expect(followReadings([0])).toMatchObject({ midiPitch: 69, consistency: undefined })
+it("shows no note for a stray reading", () => {
+  expect(followReadings([null, 0])).toBeUndefined()
+})
+
+it("shows a note from its second reading, without a consistency", () => {
+  expect(followReadings([0, 0])).toMatchObject({ midiPitch: 69, consistency: undefined })
 })
 
 it("rates a steady note 100 even when it is flat", () => {
@@ -51,9 +55,9 @@ it("keeps the name of a note that drifts just past the midpoint", () => {
 })
 
 it("holds a note through a short gap", () => {
-  expect(followReadings([0, ...repeatValues([null], 10)])?.midiPitch).toBe(69)
+  expect(followReadings([0, 0, ...repeatValues([null], 10)])?.midiPitch).toBe(69)
 })
 
 it("is empty in silence", () => {
-  expect(followReadings([0, ...repeatValues([null], 11)])).toBeUndefined()
+  expect(followReadings([0, 0, ...repeatValues([null], 11)])).toBeUndefined()
 })
