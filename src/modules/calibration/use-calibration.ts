@@ -1,6 +1,7 @@
 import { useEffect } from "react"
 import { useStore } from "zustand"
 
+import { useDeferredTriggers } from "@/modules/focus-mode/use-deferred-triggers"
 import { useServices } from "@/services/context"
 
 import type { LatencyTarget } from "./latency-settings"
@@ -10,6 +11,7 @@ import { type Calibration, getCalibrationStore } from "./store"
 export function useCalibration(target: LatencyTarget): Calibration {
   const calibration = useStore(getCalibrationStore(useServices()))
   const { resetTest } = calibration
+  useDeferredTriggers()
   useEffect(() => () => resetTest(), [resetTest, target])
   return calibration
 }

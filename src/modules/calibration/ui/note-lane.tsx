@@ -8,12 +8,13 @@ import { useCursorPosition } from "@/components/staff/use-cursor-position"
 import type { Calibration } from "../store"
 import { BEAT_INTERVAL_MS } from "../tap-offsets"
 
-const POINTS_PER_BEAT = 120
-const STOPPED_BEATS = -1
+const POINTS_PER_BEAT = 150
+const NOTE_WIDTH = 64
+const STOPPED_BEATS = -0.5
 /** Enough notes on each side of the line to fill the widest content column. */
 const SIDE_NOTE_COUNT = 3
 
-/** Notes that cross a line on each beat. They are drawn as the game's are, with no correction. */
+/** Notes whose leading edge meets a line on each beat, as in the game but with no correction. */
 export function NoteLane({ calibration }: { calibration: Calibration }): ReactNode {
   const { status, getTimeMs } = calibration
 
@@ -35,12 +36,15 @@ export function NoteLane({ calibration }: { calibration: Calibration }): ReactNo
       className="h-[72px] items-center justify-center overflow-hidden rounded-2xl bg-default"
     >
       <View className="absolute h-0.5 w-full bg-track" />
-      <Animated.View className="size-7" style={style}>
+      <Animated.View className="h-6 w-full items-center" style={style}>
         {range(2 * SIDE_NOTE_COUNT + 1).map((noteIndex) => (
           <View
             key={noteIndex}
-            className="absolute size-7 rounded-full bg-link"
-            style={{ transform: [{ translateX: noteIndex * POINTS_PER_BEAT }] }}
+            className="absolute h-6 rounded-lg bg-link"
+            style={{
+              width: NOTE_WIDTH,
+              transform: [{ translateX: noteIndex * POINTS_PER_BEAT + NOTE_WIDTH / 2 }],
+            }}
           />
         ))}
       </Animated.View>

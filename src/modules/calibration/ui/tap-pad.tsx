@@ -34,6 +34,10 @@ export function TapPad({ calibration, isListening, onStart }: TapPadProps): Reac
     if (!isListening) calibration.recordTouch(nativeEvent.timestamp)
   }
 
+  function handlePress(): void {
+    if (!isRunning) onStart()
+  }
+
   return (
     <View
       className="grow"
@@ -43,7 +47,7 @@ export function TapPad({ calibration, isListening, onStart }: TapPadProps): Reac
       <Pressable
         role="button"
         onPressIn={handleTouchDown}
-        onPress={isRunning ? undefined : onStart}
+        onPress={handlePress}
         android_disableSound
         className="absolute inset-0 items-center justify-center active:opacity-75"
       >

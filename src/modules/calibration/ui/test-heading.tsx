@@ -17,7 +17,7 @@ export function TestHeading({ title, hint }: { title: string; hint: string }): R
         role="heading"
         variant="headline"
         maxFontSizeMultiplier={1.3}
-        className="max-w-[288px] text-center"
+        className="max-w-[260px] text-center"
       >
         {title}
       </Text>

@@ -36,12 +36,12 @@ export function TestView({
     const isRunning = status === "running"
     return (
       <>
-        <ScreenContent className="pb-1">
+        <ScreenContent>
           {children}
           <TapPad calibration={calibration} isListening={isListening} onStart={startTest} />
           {isRunning ? <OffsetChart taps={taps} /> : <LatencyStepper target={target} />}
         </ScreenContent>
-        <ScreenFooter className="border-t-0">
+        <ScreenFooter>
           <Button
             label={isRunning ? t("common.stop") : doneLabel}
             variant="secondary"
@@ -56,12 +56,12 @@ export function TestView({
   const isSaved = status === "saved"
   return (
     <>
-      <ScreenContent className="gap-3 pb-1">
+      <ScreenContent className="gap-3">
         <TestOutcome status={status} />
         {taps.length > 0 && <OffsetChart taps={taps} />}
         {isSaved && <LatencyStepper target={target} />}
       </ScreenContent>
-      <ScreenFooter className="border-t-0">
+      <ScreenFooter>
         <Button
           label={t(isSaved ? "common.retry" : "common.cancel")}
           variant="secondary"
