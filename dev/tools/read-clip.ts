@@ -21,7 +21,7 @@ const scoreSchema = z.object({
   ),
 })
 
-export interface Clip extends z.infer<typeof scoreSchema> {
+interface Clip extends z.infer<typeof scoreSchema> {
   recording: InputBuffer
 }
 

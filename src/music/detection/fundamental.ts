@@ -24,7 +24,7 @@ const LOW_HARMONICS = [2, 3, 4, 5, 6]
 /** Below this frequency, a bin is so many cents wide that a peak's frequency is less exact. */
 const FULL_PRECISION_HZ = 300
 
-export interface Fundamental {
+interface Fundamental {
   frequencyHz: number
   /** The share, from 0 to 1, of the peaks' magnitude that is at harmonics of `frequencyHz`. */
   clarity: number

@@ -39,7 +39,7 @@ export interface RecentInput {
 /** Called after each frame, with the onset that the frame revealed. */
 type FrameListener = (onset: Onset | undefined) => void
 
-export interface InputAnalyzer extends RecentInput {
+interface InputAnalyzer extends RecentInput {
   appendBuffer: (buffer: InputBuffer, startTimeMs: number, onFrame: FrameListener) => void
   /** Appends enough silence to reveal the onsets in the last of the input. */
   endInput: () => void

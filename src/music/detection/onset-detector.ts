@@ -4,7 +4,7 @@ import { createInputAnalyzer } from "./input-analyzer"
 /** An onset this soon after an attack is its echo. */
 const MIN_ATTACK_INTERVAL_MS = 100
 
-export interface OnsetDetector {
+interface OnsetDetector {
   /**
    * Returns the times of the attacks, such as claps, that `buffer` confirms. `startTimeMs` is the
    * time of its first sample on any clock, and the results are on that clock, about 140 ms old.

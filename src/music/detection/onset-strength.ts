@@ -73,7 +73,7 @@ function calculateNovelty(earlier: Frame, frames: readonly Frame[], floor: numbe
  * Takes the next frame's spectrum, and rates the frame LOOKAHEAD_FRAME_COUNT before it from 0
  * (nothing new) to 1 (a sound out of silence).
  */
-export type OnsetRater = (spectrum: Float32Array) => number
+type OnsetRater = (spectrum: Float32Array) => number
 
 export function createOnsetRater(): OnsetRater {
   const frames: Frame[] = []

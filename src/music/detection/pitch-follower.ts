@@ -10,7 +10,7 @@ const MAX_CONTINUED_CHANGE = 0.03
 const NO_FUNDAMENTAL = { frequencyHz: 0, clarity: 0 }
 
 /** Returns the frequency in Hz of the single pitch in `spectrum`, or null when none is clear. */
-export type PitchFollower = (spectrum: Float32Array) => number | null
+type PitchFollower = (spectrum: Float32Array) => number | null
 
 /** Reads consecutive spectra. It drops doubtful readings and does not smooth the others. */
 export function createPitchFollower(): PitchFollower {

@@ -23,7 +23,7 @@ export interface PitchReading {
   levelDb: number
 }
 
-export interface PitchTracker {
+interface PitchTracker {
   /** Returns the readings that `buffer` completes: 20 per second of input. */
   processBuffer: (buffer: InputBuffer) => PitchReading[]
 }

@@ -11,7 +11,7 @@ const RETAINED_SAMPLE_COUNT = ANALYSIS_RATE_HZ
 type HopListener = (sampleCount: number) => void
 
 /** The latest second of input at ANALYSIS_RATE_HZ. Indices count from the first sample of input. */
-export interface SignalHistory {
+interface SignalHistory {
   appendBuffer: (buffer: InputBuffer, onHop: HopListener) => void
   appendSilence: (durationMs: number, onHop: HopListener) => void
   /** Returns a view that is valid until the next append. Samples before index 0 are silent. */

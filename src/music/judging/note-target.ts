@@ -13,7 +13,7 @@ export interface PitchOptions {
   a4Hz: number
 }
 
-export interface PitchRange {
+interface PitchRange {
   expectedHz: number
   minHz: number
   maxHz: number
