@@ -3,6 +3,7 @@ import { Uniwind } from "uniwind"
 import { getMetronomeStore } from "@/modules/metronome/store"
 import { restorePractice } from "@/modules/practice/restore-practice"
 import { deleteOrphanFiles } from "@/modules/scores/repository"
+import { applyLanguage } from "@/modules/settings/apply-language"
 import { getSettingsStore } from "@/modules/settings/store"
 import { getTunerSettingsStore } from "@/modules/settings/tuner-settings"
 import type { Services } from "@/services/services"
@@ -15,6 +16,14 @@ function followAppearanceSetting(services: Services): void {
   })
 }
 
+async function followLanguageSetting(services: Services): Promise<void> {
+  await applyLanguage(services)
+  // Android keeps the app running while the user changes the device's language.
+  services.appLifecycle.subscribe((isForeground) => {
+    if (isForeground) void applyLanguage(services)
+  })
+}
+
 /** Loads and applies what the first screen depends on. The splash screen shows meanwhile. */
 export async function startApp(services: Services): Promise<void> {
   await Promise.all([
@@ -23,6 +32,7 @@ export async function startApp(services: Services): Promise<void> {
     getMetronomeStore(services).getState().loadPreset(),
   ])
   await restorePractice(services)
+  await followLanguageSetting(services)
   followAppearanceSetting(services)
   void deleteOrphanFiles(services)
 }

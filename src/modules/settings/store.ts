@@ -18,6 +18,8 @@ const settingsSchema = z.object({
   focusSetupDone: z.boolean(),
   /** A language code, or "system" to follow the device. */
   language: z.string(),
+  /** The layout direction for which the app last reloaded itself. */
+  lastReloadDirection: z.enum(["ltr", "rtl"]).optional(),
   beatCue: z.enum(BEAT_CUES),
   appearance: z.enum(APPEARANCES),
   /** A factor on the default staff size. */

@@ -1,3 +1,4 @@
+import LanguageSquareIcon from "@hugeicons/core-free-icons/LanguageSquareIcon"
 import MetronomeIcon from "@hugeicons/core-free-icons/MetronomeIcon"
 import Moon02Icon from "@hugeicons/core-free-icons/Moon02Icon"
 import NoteIcon from "@hugeicons/core-free-icons/NoteIcon"
@@ -12,11 +13,13 @@ import { ListRow } from "@/components/ui/list-row"
 import { ListSection } from "@/components/ui/list-section"
 import { Screen, ScreenContent } from "@/components/ui/screen"
 import { Text } from "@/components/ui/text"
+import { findLanguage } from "@/localization/languages"
 import { useServices } from "@/services/context"
 
 import { APPEARANCES, BEAT_CUES, useSetting } from "../store"
 import { DefaultTimerRow } from "./default-timer-row"
 import { OptionSettingRow } from "./option-setting-row"
+import { TimingSection } from "./timing-section"
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation()
@@ -26,6 +29,7 @@ export function SettingsScreen(): ReactNode {
       <StackHeader title={t("settings.title")} />
       <ScreenContent hasBottomInset>
         <PracticeSection />
+        <TimingSection />
         <GeneralSection />
         <AboutSection />
         <Text variant="detail" className="py-2 text-center">
@@ -66,9 +70,16 @@ function PracticeSection(): ReactNode {
 
 function GeneralSection(): ReactNode {
   const { t } = useTranslation()
+  const [language] = useSetting("language")
   const [appearance, setAppearance] = useSetting("appearance")
   return (
     <ListSection title={t("settings.general")}>
+      <ListRow
+        icon={LanguageSquareIcon}
+        title={t("settings.language")}
+        value={findLanguage(language)?.name ?? t("settings.appearances.system")}
+        onPress={() => router.navigate("/settings/language")}
+      />
       <OptionSettingRow
         icon={PaintBoardIcon}
         title={t("settings.appearance")}

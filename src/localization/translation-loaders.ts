@@ -1,0 +1,43 @@
+import type { ResourceLanguage } from "i18next"
+
+import type { LanguageCode } from "./languages"
+
+/** Metro evaluates a module on its first `require`, so only the languages in use are loaded. */
+export const TRANSLATION_LOADERS: Record<LanguageCode, () => ResourceLanguage> = {
+  ar: () => require("./resources/ar.json"),
+  bn: () => require("./resources/bn.json"),
+  cs: () => require("./resources/cs.json"),
+  da: () => require("./resources/da.json"),
+  de: () => require("./resources/de.json"),
+  el: () => require("./resources/el.json"),
+  en: () => require("./resources/en.json"),
+  es: () => require("./resources/es.json"),
+  fa: () => require("./resources/fa.json"),
+  fi: () => require("./resources/fi.json"),
+  fr: () => require("./resources/fr.json"),
+  he: () => require("./resources/he.json"),
+  hi: () => require("./resources/hi.json"),
+  hr: () => require("./resources/hr.json"),
+  hu: () => require("./resources/hu.json"),
+  id: () => require("./resources/id.json"),
+  it: () => require("./resources/it.json"),
+  ja: () => require("./resources/ja.json"),
+  ko: () => require("./resources/ko.json"),
+  ms: () => require("./resources/ms.json"),
+  nb: () => require("./resources/nb.json"),
+  nl: () => require("./resources/nl.json"),
+  pl: () => require("./resources/pl.json"),
+  "pt-BR": () => require("./resources/pt-BR.json"),
+  "pt-PT": () => require("./resources/pt-PT.json"),
+  ro: () => require("./resources/ro.json"),
+  ru: () => require("./resources/ru.json"),
+  sk: () => require("./resources/sk.json"),
+  sv: () => require("./resources/sv.json"),
+  th: () => require("./resources/th.json"),
+  tr: () => require("./resources/tr.json"),
+  uk: () => require("./resources/uk.json"),
+  ur: () => require("./resources/ur.json"),
+  vi: () => require("./resources/vi.json"),
+  "zh-Hans": () => require("./resources/zh-Hans.json"),
+  "zh-Hant": () => require("./resources/zh-Hant.json"),
+}
