@@ -64,7 +64,7 @@ function isTooShort(openSession: OpenSession, endMs: number): boolean {
 
 function createSessionTracker(services: Services): SessionTracker {
   const { appLifecycle, clock } = services
-  const { getTimeMs, convertToEpochMs } = getSteadyClock(services)
+  const { getTimeMs, convertToEpochMs, markAwake } = getSteadyClock(services)
   const { writeCheckpoint, commitSession } = getCheckpoints(services)
   let activities: Activity[] = []
   let openSession: OpenSession | undefined
@@ -136,8 +136,11 @@ function createSessionTracker(services: Services): SessionTracker {
     applyDeadlines(activity.startMs)
     activities.push(activity)
     assignOwner(activity.startMs)
+    // Every source but the timer plays or captures audio, during which a device does not sleep.
+    const unmarkAwake = activity.source === "practice" ? undefined : markAwake()
 
     return (options) => {
+      unmarkAwake?.()
       const timeMs = getTimeMs()
       applyDeadlines(timeMs)
       endActivity(activity, timeMs - (options?.idleDurationMs ?? 0))

@@ -1,3 +1,6 @@
+import { once } from "es-toolkit/function"
+
+import type { Unsubscribe } from "@/lib/emitter"
 import type { Services } from "@/services/services"
 import { defineSingleton } from "@/services/singleton"
 
@@ -9,22 +12,41 @@ interface SteadyClock {
   getTimeMs: () => number
   /** Converts a result of `getTimeMs` to the wall clock as it is set now. */
   convertToEpochMs: (timeMs: number) => number
+  /**
+   * Declares that the device cannot sleep until the result is called. A forward step of the wall
+   * clock otherwise looks the same as sleep, and counts as time.
+   */
+  markAwake: () => Unsubscribe
 }
 
 function createSteadyClock({ clock }: Services): SteadyClock {
   let previousSkewMs = clock.getEpochMs() - clock.getMonotonicMs()
   let correctionMs = 0
+  let awakeCount = 0
+
+  function getTimeMs(): number {
+    const epochMs = clock.getEpochMs()
+    const skewMs = epochMs - clock.getMonotonicMs()
+    const stepMs = Math.round(skewMs - previousSkewMs)
+    const isSleep = stepMs > 0 && awakeCount === 0
+    if (Math.abs(stepMs) > CLOCK_TOLERANCE_MS && !isSleep) correctionMs -= stepMs
+    previousSkewMs = skewMs
+    return epochMs + correctionMs
+  }
+
+  function changeAwakeCount(change: number): void {
+    // A step that has happened already is classified by the count that applied to it.
+    getTimeMs()
+    awakeCount += change
+  }
 
   return {
-    getTimeMs: () => {
-      const epochMs = clock.getEpochMs()
-      const skewMs = epochMs - clock.getMonotonicMs()
-      const backwardStepMs = Math.round(previousSkewMs - skewMs)
-      if (backwardStepMs > CLOCK_TOLERANCE_MS) correctionMs += backwardStepMs
-      previousSkewMs = skewMs
-      return epochMs + correctionMs
-    },
+    getTimeMs,
     convertToEpochMs: (timeMs) => timeMs - correctionMs,
+    markAwake: () => {
+      changeAwakeCount(1)
+      return once(() => changeAwakeCount(-1))
+    },
   }
 }
 

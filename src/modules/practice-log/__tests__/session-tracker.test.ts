@@ -46,14 +46,29 @@ describe("one activity", () => {
 
   it("counts time on a locked phone, where no timer fires", async () => {
     const { services, clock, beginActivity } = await createTracker()
-    const endMetronome = beginActivity("metronome")
+    const endPractice = beginActivity("practice", 60)
     services.appLifecycle.setForeground(false)
     clock.advanceSuspendedTime(1_200_000)
 
-    endMetronome()
+    endPractice()
 
-    expect(await readLog(services)).toEqual([{ source: "metronome", durationSec: 1200 }])
+    expect(await readLog(services)).toEqual([{ source: "practice", durationSec: 1200 }])
   })
+
+  it.each(["metronome", "tuner", "game"] as const)(
+    "adds no time to the %s when the clock is set forward",
+    async (source) => {
+      const { services, clock, beginActivity } = await createTracker()
+      const endActivity = beginActivity(source)
+      await clock.advanceTime(100_000)
+      clock.setWallTime("2026-03-12T09:00:00")
+      await clock.advanceTime(10_000)
+
+      endActivity()
+
+      expect(await readLog(services)).toEqual([{ source, durationSec: 110 }])
+    }
+  )
 
   it("keeps counting when the clock is set back", async () => {
     const { services, clock, beginActivity } = await createTracker()
@@ -167,12 +182,24 @@ describe("overlapping activities", () => {
     expect(await readLog(services)).toEqual([{ source: "tuner", durationSec: 100 }])
   })
 
+  it("counts device sleep for the timer once the metronome has stopped", async () => {
+    const { services, clock, beginActivity } = await createTracker()
+    const endPractice = beginActivity("practice", 60)
+    const endMetronome = beginActivity("metronome")
+    endMetronome()
+    clock.advanceSuspendedTime(900_000)
+
+    endPractice()
+
+    expect(await readLog(services)).toEqual([{ source: "practice", durationSec: 900 }])
+  })
+
   it("hands over at the planned end that passed on a locked phone", async () => {
     const { services, clock, beginActivity } = await createTracker()
     beginActivity("practice", 10)
     const endMetronome = beginActivity("metronome")
     services.appLifecycle.setForeground(false)
-    clock.advanceSuspendedTime(900_000)
+    await clock.advanceTime(900_000)
 
     endMetronome()
 
