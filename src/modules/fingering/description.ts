@@ -1,7 +1,8 @@
 import { compact } from "es-toolkit/array"
 import type { TFunction } from "i18next"
 
-import { formatPitch, formatPitchClass, spellMidiPitch } from "@/music/notation/pitch"
+import { formatNoteName, formatNoteWithOctave } from "@/localization/note-names"
+import { spellMidiPitch } from "@/music/notation/pitch"
 
 import { getMidiRange } from "./instruments"
 import { type FingeredStop, type Fingering, NO_FINGER, type StringInstrument, THUMB } from "./types"
@@ -16,7 +17,7 @@ export function describeString(
 ): string {
   if (strings.length === 2)
     return t(stringIndex === 0 ? "fingering.innerString" : "fingering.outerString")
-  const names = strings.map(formatPitchClass)
+  const names = strings.map((pitch) => formatNoteName(pitch, t))
   const note = names[stringIndex]
   const isNameUnique = names.indexOf(note) === names.lastIndexOf(note)
   if (isNameUnique) return t("fingering.string", { note })
@@ -53,8 +54,8 @@ export function describeHand(
 export function describeRange(instrument: StringInstrument, t: TFunction): string {
   const { min, max } = getMidiRange(instrument)
   return t("fingering.range", {
-    lowestNote: formatPitch(spellMidiPitch(min)),
-    highestNote: formatPitch(spellMidiPitch(max)),
+    lowestNote: formatNoteWithOctave(spellMidiPitch(min), t),
+    highestNote: formatNoteWithOctave(spellMidiPitch(max), t),
   })
 }
 

@@ -2,7 +2,7 @@ import { uniq } from "es-toolkit/array"
 import { clamp, range } from "es-toolkit/math"
 
 import type { Box } from "@/music/engraving/types"
-import { formatPitchClass } from "@/music/notation/pitch"
+import type { PitchClass } from "@/music/notation/pitch"
 
 import { findIndexAtBeats, type RunChart } from "./run-chart"
 
@@ -14,7 +14,6 @@ const RHYTHM_ROW_HEIGHT = 120
 const RHYTHM_NOTE_HEIGHT = 56
 const NOTE_GAP = 4
 const MIN_NOTE_WIDTH = 4
-const MIN_LABELLED_NOTE_WIDTH = 20
 /** The lanes scroll fast enough to give the part's short notes this width, within two limits. */
 const SHORT_NOTE_WIDTH = 40
 const SHORT_NOTE_PERCENTILE = 0.2
@@ -35,8 +34,8 @@ export interface LaneLayout {
 }
 
 interface NoteShape extends Box {
-  /** The written note name, when it fits. */
-  label?: string
+  /** Undefined when the shape shows only the rhythm. */
+  writtenPitch?: PitchClass
 }
 
 function calculateBeatWidth({ notes, setup }: RunChart, lookaheadWidth: number): number {
@@ -97,10 +96,7 @@ export function listNoteShapes(
   const { writtenNotes } = chart.setup.events[eventIndex]
   return pitches.map((pitch, pitchIndex) => ({
     ...createBox(rowYs[rowPitches.indexOf(pitch)]),
-    label:
-      width < MIN_LABELLED_NOTE_WIDTH
-        ? undefined
-        : formatPitchClass(writtenNotes[pitchIndex].pitch),
+    writtenPitch: writtenNotes[pitchIndex].pitch,
   }))
 }
 

@@ -1,10 +1,5 @@
 import type { TunerSettings } from "@/modules/settings/tuner-settings"
-import {
-  convertPitchToMidi,
-  formatPitchClass,
-  type Pitch,
-  spellMidiPitch,
-} from "@/music/notation/pitch"
+import { convertPitchToMidi, type Pitch, spellMidiPitch } from "@/music/notation/pitch"
 
 import { parsePitchName } from "./tunings"
 
@@ -30,9 +25,9 @@ function spellChromaticPitch(midiPitch: number): Pitch {
   return flatPitch.step === "E" || flatPitch.step === "B" ? flatPitch : spellMidiPitch(midiPitch)
 }
 
-/** Returns the sounding note of a written C, such as "B♭". */
-export function formatInstrumentKey(transposeSemitones: number): string {
-  return formatPitchClass(spellChromaticPitch(C4_MIDI - transposeSemitones))
+/** Returns the sounding note of a written C. */
+export function getInstrumentKey(transposeSemitones: number): Pitch {
+  return spellChromaticPitch(C4_MIDI - transposeSemitones)
 }
 
 function getChromaticTarget(settings: TunerSettings, midiPitch: number): Target {

@@ -1,3 +1,6 @@
+import type { TFunction } from "i18next"
+
+import { formatNoteWithOctave } from "@/localization/note-names"
 import type { TunerInstrument, TunerSettings } from "@/modules/settings/tuner-settings"
 import { type Pitch, STEPS } from "@/music/notation/pitch"
 
@@ -82,4 +85,8 @@ export function parsePitchName(name: string): Pitch {
   const step = STEPS.find((candidate) => name.startsWith(candidate))
   if (step === undefined) throw new RangeError(`name must start with A to G, received "${name}"`)
   return { step, alter: ACCIDENTAL_ALTERS[name[1]] ?? 0, octave: Number(name.at(-1)) }
+}
+
+export function formatStringSet(stringSet: readonly string[], t: TFunction): string {
+  return stringSet.map((name) => formatNoteWithOctave(parsePitchName(name), t)).join(" ")
 }

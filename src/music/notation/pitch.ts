@@ -41,13 +41,13 @@ export function convertFrequencyToMidi(frequencyHz: number, a4Hz: number): numbe
   return A4_MIDI + 12 * Math.log2(frequencyHz / a4Hz)
 }
 
-/** Returns a name such as "F♯". */
-export function formatPitchClass({ step, alter }: PitchClass): string {
+/** Returns one sign for each semitone of `alter`, such as "♯" or "♭♭". */
+export function formatAccidental(alter: number): string {
   const semitones = Math.round(alter)
-  return step + (semitones < 0 ? "♭" : "♯").repeat(Math.abs(semitones))
+  return (semitones < 0 ? "♭" : "♯").repeat(Math.abs(semitones))
 }
 
-/** Returns a name such as "F♯4". */
-export function formatPitch(pitch: Pitch): string {
-  return `${formatPitchClass(pitch)}${pitch.octave}`
+/** Returns an English name such as "F♯", as chord symbols print it in every language. */
+export function formatPitchClass({ step, alter }: PitchClass): string {
+  return step + formatAccidental(alter)
 }

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { Text } from "@/components/ui/text"
-import { formatPitch } from "@/music/notation/pitch"
+import { formatNoteWithOctave } from "@/localization/note-names"
 
 import { describeHand, describeRange, describeStop, describeString } from "../description"
 import type { Fingering, StringInstrument } from "../types"
@@ -41,7 +41,7 @@ function ChordSummary({ instrument, fingering }: FingeringSummaryProps): ReactNo
         <View key={stop.stringIndex} className="w-[124px] max-w-full grow">
           <View className="flex-row flex-wrap items-baseline gap-x-1.5">
             <Text variant="strong" className="font-bold">
-              {formatPitch(stop.note.pitch)}
+              {formatNoteWithOctave(stop.note.pitch, t)}
             </Text>
             <Text variant="detail" className="text-foreground">
               {describeString(instrument, stop.stringIndex, t)}

@@ -1,8 +1,9 @@
 import type { ReactNode } from "react"
+import { useTranslation } from "react-i18next"
 import { cn } from "tailwind-variants"
 
 import { Text } from "@/components/ui/text"
-import { formatPitch, formatPitchClass } from "@/music/notation/pitch"
+import { formatNoteName, formatNoteWithOctave } from "@/localization/note-names"
 
 import type { Fingering } from "../types"
 
@@ -12,11 +13,12 @@ interface NoteNamesProps {
 }
 
 export function NoteNames({ fingering, isCompact }: NoteNamesProps): ReactNode {
+  const { t } = useTranslation()
   const pitches = fingering.notes.map((note) => note.pitch)
   if (pitches.length > 1) {
     return (
       <Text variant={isCompact ? "label" : "title"} maxFontSizeMultiplier={1.2}>
-        {pitches.map(formatPitch).join(" ")}
+        {pitches.map((pitch) => formatNoteWithOctave(pitch, t)).join(" ")}
       </Text>
     )
   }
@@ -25,7 +27,7 @@ export function NoteNames({ fingering, isCompact }: NoteNamesProps): ReactNode {
       variant="numeral"
       className={cn("font-bold", isCompact && "text-[34px] leading-[40px] tracking-normal")}
     >
-      {formatPitchClass(pitches[0])}
+      {formatNoteName(pitches[0], t)}
       <Text
         variant="numeral"
         className={cn(

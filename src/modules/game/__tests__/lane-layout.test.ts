@@ -11,9 +11,9 @@ async function listShapes(spec: RunSetupSpec, height = 400) {
 
 it("shows pitch as height and duration as length", async () => {
   expect(await listShapes({ measures: ["G4:.5 F#5:.5 G4:3"] })).toMatchObject([
-    { label: "G", x: 0, y: 211, width: 36 },
-    { label: "F♯", x: 40, y: 155, width: 36 },
-    { label: "G", x: 80, y: 211, width: 236 },
+    { writtenPitch: { step: "G", alter: 0 }, x: 0, y: 211, width: 36 },
+    { writtenPitch: { step: "F", alter: 1 }, x: 40, y: 155, width: 36 },
+    { writtenPitch: { step: "G", alter: 0 }, x: 80, y: 211, width: 236 },
   ])
 })
 

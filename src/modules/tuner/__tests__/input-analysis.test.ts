@@ -1,5 +1,7 @@
+import { i18n } from "@/localization/i18n"
+import { formatNoteWithOctave } from "@/localization/note-names"
 import { TUNER_INSTRUMENTS, type TunerSettings } from "@/modules/settings/tuner-settings"
-import { convertPitchToMidi, formatPitch } from "@/music/notation/pitch"
+import { convertPitchToMidi } from "@/music/notation/pitch"
 
 import { createBufferAnalyzer } from "../input-analysis"
 import { getInstrumentDefaults, getStringSets, parsePitchName } from "../tunings"
@@ -13,7 +15,12 @@ function createAnalyzer(settings: Partial<TunerSettings> = {}) {
 function measurePitch(pitch: number, settings: Partial<TunerSettings>, lockedStringIndex?: number) {
   const analysis = createAnalyzer(settings)(synthesizeTone(pitch, 500), lockedStringIndex)
   const measurement = analysis?.measurement
-  return measurement && [formatPitch(measurement.target.displayedPitch), measurement.cents]
+  return (
+    measurement && [
+      formatNoteWithOctave(measurement.target.displayedPitch, i18n.t),
+      measurement.cents,
+    ]
+  )
 }
 
 it.each([

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from "expo-router/testing-library"
 
+import { createFakeDevice } from "@dev/fakes/device"
 import { createFakeKeyValueStorage } from "@dev/fakes/key-value-storage"
 import { createFakeServices, type FakeServices } from "@dev/fakes/services"
 import { pressButton } from "@dev/testing/press-button"
@@ -87,4 +88,13 @@ it("releases the microphone and the wake lock in the background", async () => {
 
   expect(services.microphone.isCapturing()).toBe(false)
   expect(services.device.isScreenKeptAwake()).toBe(false)
+})
+
+it("names a detected B as H in German", async () => {
+  const services = createFakeServices({ device: createFakeDevice({ languageTags: ["de-DE"] }) })
+  await renderApp("/tuner", services)
+
+  playPitch(services, 71)
+
+  expect(screen.getByRole("img", { name: "H4" })).toHaveTextContent("H4")
 })

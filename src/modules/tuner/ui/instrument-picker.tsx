@@ -10,6 +10,7 @@ import { OptionRow } from "@/components/ui/option-row"
 import { Sheet } from "@/components/ui/sheet"
 import { Text } from "@/components/ui/text"
 import { Touchable } from "@/components/ui/touchable"
+import { formatNoteName } from "@/localization/note-names"
 import {
   TUNER_INSTRUMENTS,
   type TunerInstrument,
@@ -17,8 +18,8 @@ import {
 } from "@/modules/settings/tuner-settings"
 
 import { useTunerSettings } from "../store"
-import { formatInstrumentKey } from "../target"
-import { findStringSet, getInstrumentDefaults, hasTuningOptions } from "../tunings"
+import { getInstrumentKey } from "../target"
+import { findStringSet, formatStringSet, getInstrumentDefaults, hasTuningOptions } from "../tunings"
 import { TuningOptions } from "./tuning-options"
 
 function getInstrumentName(t: TFunction, instrument: TunerInstrument): string {
@@ -28,9 +29,9 @@ function getInstrumentName(t: TFunction, instrument: TunerInstrument): string {
 function describeInstrument(t: TFunction, instrument: TunerInstrument): string {
   if (instrument === "chromatic") return t("tuner.anyNote")
   const { stringSet, transposeSemitones } = getInstrumentDefaults(instrument)
-  if (stringSet.length > 0) return stringSet.join(" ")
+  if (stringSet.length > 0) return formatStringSet(stringSet, t)
   if (transposeSemitones === 0) return t("tuner.concert")
-  return t("tuner.instrumentKey", { note: formatInstrumentKey(transposeSemitones) })
+  return t("tuner.instrumentKey", { note: formatNoteName(getInstrumentKey(transposeSemitones), t) })
 }
 
 function getTuningName(t: TFunction, settings: TunerSettings): string | undefined {

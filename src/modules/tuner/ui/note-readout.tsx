@@ -16,7 +16,8 @@ import { Icon } from "@/components/ui/icon"
 import { StatusPill } from "@/components/ui/status-pill"
 import { Text } from "@/components/ui/text"
 import { useFormatters } from "@/localization/formatters"
-import { convertMidiToFrequency, formatPitch } from "@/music/notation/pitch"
+import { formatNoteWithOctave } from "@/localization/note-names"
+import { convertMidiToFrequency } from "@/music/notation/pitch"
 
 import { useTuner, useTunerSettings } from "../store"
 import { getIntonation, getReferenceTarget, type Target } from "../target"
@@ -43,6 +44,7 @@ function useIdleTarget(): Target | undefined {
 }
 
 export function NoteName({ fontSize }: { fontSize: number }): ReactNode {
+  const { t } = useTranslation()
   const detectedPitch = useTuner(useShallow((state) => state.measurement?.target.displayedPitch))
   const intonation = useTuner(({ measurement }) => measurement && getIntonation(measurement.cents))
   const idleTarget = useIdleTarget()
@@ -55,7 +57,7 @@ export function NoteName({ fontSize }: { fontSize: number }): ReactNode {
       {pitch === undefined ? (
         <Icon icon={MusicNote03Icon} size={0.7 * fontSize} color="track" />
       ) : (
-        <View accessible role="img" aria-label={formatPitch(pitch)}>
+        <View accessible role="img" aria-label={formatNoteWithOctave(pitch, t)}>
           <PitchName
             pitch={pitch}
             fontSize={fontSize}

@@ -1,12 +1,16 @@
 import type { ReactNode } from "react"
+import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { cn } from "tailwind-variants"
 import { LayoutDirection } from "uniwind"
 
 import { Text } from "@/components/ui/text"
-import { formatPitchClass, type Pitch } from "@/music/notation/pitch"
+import { getNoteNameParts } from "@/localization/note-names"
+import type { Pitch } from "@/music/notation/pitch"
 
 export const LINE_HEIGHT_RATIO = 1.1
+/** Fits a syllable such as "Sol" into the space of a letter. */
+const SYLLABLE_SCALE = 0.75
 
 interface PitchNameProps {
   pitch: Pitch
@@ -16,26 +20,28 @@ interface PitchNameProps {
   className?: string
 }
 
-/** A note's letter, followed by its accidental above its octave. */
+/** A note's name, followed by its accidental above its octave. */
 export function PitchName({
   pitch,
   fontSize,
   suffixFontSize,
   className,
 }: PitchNameProps): ReactNode {
-  const accidental = formatPitchClass(pitch).slice(1)
+  const { t } = useTranslation()
+  const { name, accidental } = getNoteNameParts(pitch, t)
+  const scale = name.length > 1 ? SYLLABLE_SCALE : 1
   const textClassName = cn("tracking-normal", className)
-  const lineHeight = LINE_HEIGHT_RATIO * suffixFontSize
-  const suffixStyle = { fontSize: suffixFontSize, lineHeight, minHeight: lineHeight }
+  const lineHeight = LINE_HEIGHT_RATIO * scale * suffixFontSize
+  const suffixStyle = { fontSize: scale * suffixFontSize, lineHeight, minHeight: lineHeight }
   return (
     <LayoutDirection rtl={false}>
       <View className="flex-row items-center">
         <Text
           variant="numeral"
           className={textClassName}
-          style={{ fontSize, lineHeight: LINE_HEIGHT_RATIO * fontSize }}
+          style={{ fontSize: scale * fontSize, lineHeight: LINE_HEIGHT_RATIO * fontSize }}
         >
-          {pitch.step}
+          {name}
         </Text>
         <View className="items-center">
           <Text variant="numeral" className={textClassName} style={suffixStyle}>

@@ -7,6 +7,7 @@ import { Stepper } from "@/components/ui/stepper"
 import { Text } from "@/components/ui/text"
 import { Touchable } from "@/components/ui/touchable"
 import { useFormatters } from "@/localization/formatters"
+import { formatNoteWithOctave } from "@/localization/note-names"
 import { A4_RANGE_HZ } from "@/modules/settings/tuner-settings"
 
 import { useTunerSettings } from "../store"
@@ -29,7 +30,7 @@ export function ReferencePitchPicker(): ReactNode {
         className="min-h-11 flex-row items-center gap-1.5 rounded-full bg-default px-3.5"
       >
         <Text variant="label" maxFontSizeMultiplier={1.3}>
-          A4
+          {formatNoteWithOctave({ step: "A", alter: 0, octave: 4 }, t)}
         </Text>
         <Text variant="label" maxFontSizeMultiplier={1.3} className="text-muted tabular-nums">
           {frequencyText}

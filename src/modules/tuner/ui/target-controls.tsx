@@ -11,7 +11,8 @@ import { LayoutDirection } from "uniwind"
 import { Icon } from "@/components/ui/icon"
 import { Touchable } from "@/components/ui/touchable"
 import { useNotice } from "@/components/ui/use-notice"
-import { formatPitch } from "@/music/notation/pitch"
+import { formatNoteWithOctave } from "@/localization/note-names"
+import type { Pitch } from "@/music/notation/pitch"
 
 import { useTuner, useTunerSettings } from "../store"
 import { getIntonation, getReferenceTarget } from "../target"
@@ -47,7 +48,10 @@ export function ToneSwitch(): ReactNode {
   const toneStatus = useTuner((state) => state.toneStatus)
   const startTone = useTuner((state) => state.startTone)
   const stopTone = useTuner((state) => state.stopTone)
-  const note = formatPitch(getReferenceTarget(settings, lockedStringIndex).displayedPitch)
+  const note = formatNoteWithOctave(
+    getReferenceTarget(settings, lockedStringIndex).displayedPitch,
+    t
+  )
   const isPlaying = toneStatus === "playing"
 
   const reportFailure = useEffectEvent(() =>
@@ -73,15 +77,15 @@ export function StringButtons({ pitchNames }: { pitchNames: readonly string[] })
   return (
     <LayoutDirection rtl={false}>
       <View className={cn("flex-row justify-center", pitchNames.length > 5 ? "gap-1" : "gap-3")}>
-        {pitchNames.map((note, stringIndex) => (
-          <StringButton key={stringIndex} note={note} stringIndex={stringIndex} />
+        {pitchNames.map(parsePitchName).map((pitch, stringIndex) => (
+          <StringButton key={stringIndex} pitch={pitch} stringIndex={stringIndex} />
         ))}
       </View>
     </LayoutDirection>
   )
 }
 
-function StringButton({ note, stringIndex }: { note: string; stringIndex: number }): ReactNode {
+function StringButton({ pitch, stringIndex }: { pitch: Pitch; stringIndex: number }): ReactNode {
   const { t } = useTranslation()
   const isLocked = useTuner((state) => state.lockedStringIndex === stringIndex)
   const isTuned = useTuner((state) => state.tunedStrings[stringIndex] === true)
@@ -92,7 +96,9 @@ function StringButton({ note, stringIndex }: { note: string; stringIndex: number
   return (
     <Touchable
       role="switch"
-      aria-label={t(isTuned ? "tuner.tunedString" : "tuner.string", { note })}
+      aria-label={t(isTuned ? "tuner.tunedString" : "tuner.string", {
+        note: formatNoteWithOctave(pitch, t),
+      })}
       aria-checked={isLocked}
       onPress={() => lockString(isLocked ? undefined : stringIndex)}
       className={cn(
@@ -104,7 +110,7 @@ function StringButton({ note, stringIndex }: { note: string; stringIndex: number
       )}
     >
       <PitchName
-        pitch={parsePitchName(note)}
+        pitch={pitch}
         fontSize={21}
         suffixFontSize={13}
         className={cn(intonation && "text-background")}

@@ -3,11 +3,12 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { OptionRow } from "@/components/ui/option-row"
+import { formatNoteName } from "@/localization/note-names"
 import type { TunerSettings } from "@/modules/settings/tuner-settings"
 
 import { useTunerSettings } from "../store"
-import { formatInstrumentKey } from "../target"
-import { findStringSet, getStringSets } from "../tunings"
+import { getInstrumentKey } from "../target"
+import { findStringSet, formatStringSet, getStringSets } from "../tunings"
 
 /** The string sets of the current instrument, or its transposed and concert note names. */
 export function TuningOptions({ onSelect }: { onSelect: () => void }): ReactNode {
@@ -26,7 +27,7 @@ export function TuningOptions({ onSelect }: { onSelect: () => void }): ReactNode
         <OptionRow
           key={name}
           label={t(`tuner.stringSets.${name}`)}
-          description={pitchNames.join(" ")}
+          description={formatStringSet(pitchNames, t)}
           isSelected={name === findStringSet(settings)?.name}
           onPress={() => selectOption({ stringSet: pitchNames })}
         />
@@ -37,7 +38,7 @@ export function TuningOptions({ onSelect }: { onSelect: () => void }): ReactNode
             key={String(transposed)}
             label={t(transposed ? "tuner.transposed" : "tuner.concert")}
             description={t("tuner.noteNameExample", {
-              note: formatInstrumentKey(transposed ? 0 : transposeSemitones),
+              note: formatNoteName(getInstrumentKey(transposed ? 0 : transposeSemitones), t),
             })}
             isSelected={transposed === settings.transposed}
             onPress={() => selectOption({ transposed })}

@@ -2,7 +2,6 @@ import {
   convertFrequencyToMidi,
   convertMidiToFrequency,
   convertPitchToMidi,
-  formatPitch,
   spellMidiPitch,
 } from "../pitch"
 
@@ -15,11 +14,11 @@ it.each([
 })
 
 it.each([
-  [70, "sharp", "A♯4"],
-  [70, "flat", "B♭4"],
-  [23, "flat", "B0"],
-] as const)("spells MIDI pitch %i with a %s as %s", (midiPitch, accidental, expected) => {
-  expect(formatPitch(spellMidiPitch(midiPitch, accidental))).toBe(expected)
+  [70, "sharp", { step: "A", alter: 1, octave: 4 }],
+  [70, "flat", { step: "B", alter: -1, octave: 4 }],
+  [23, "flat", { step: "B", alter: 0, octave: 0 }],
+] as const)("spells MIDI pitch %i with a %s as %j", (midiPitch, accidental, expected) => {
+  expect(spellMidiPitch(midiPitch, accidental)).toEqual(expected)
 })
 
 it("tunes a MIDI pitch to the given A4", () => {

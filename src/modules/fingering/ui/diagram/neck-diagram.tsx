@@ -1,4 +1,5 @@
 import type { ReactNode } from "react"
+import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import Svg, { G } from "react-native-svg"
 import { cn } from "tailwind-variants"
@@ -7,7 +8,7 @@ import { getBoxStyle } from "@/components/staff/box-style"
 import { StaffViewport, type ViewportSize } from "@/components/staff/staff-viewport"
 import { Text } from "@/components/ui/text"
 import { useColor } from "@/components/ui/use-color"
-import { formatPitchClass } from "@/music/notation/pitch"
+import { formatNoteName } from "@/localization/note-names"
 
 import { createDiagramGeometry, getNeckView, listGuides, type Point } from "../../diagram-geometry"
 import { DIAGRAM_STYLES } from "../../diagram-styles"
@@ -63,6 +64,7 @@ function SizedDiagram({
   width,
   height,
 }: NeckDiagramProps & ViewportSize): ReactNode {
+  const { t } = useTranslation()
   const linkColor = useColor("link")
   const style = DIAGRAM_STYLES[chartInstrument]
   const { fingerboard } = style
@@ -79,7 +81,7 @@ function SizedDiagram({
   const playedColor = fingerboard ? PLAYED_STRING_COLOR : linkColor
   const strings = instrument.strings.map((pitch, stringIndex) => ({
     stringIndex,
-    name: formatPitchClass(pitch),
+    name: formatNoteName(pitch, t),
     isPlayed: fingering.stops.some((stop) => stop.stringIndex === stringIndex),
   }))
   const orientPoint = ({ x, y }: Point): Point =>

@@ -22,11 +22,10 @@ import {
 import type { RunChart } from "../../run-chart"
 import { getGameStore } from "../../store"
 import { JUDGMENT_FILL_CLASS_NAMES } from "../judgment-colors"
+import { NoteLabel } from "./note-label"
 
 export const MEASURE_NUMBER_HEIGHT = 20
 const MEASURE_NUMBER_WIDTH = 48
-const MAX_LABEL_WIDTH = 36
-const NARROW_NOTE_WIDTH = 28
 
 /** A missed note is hollow, so that colour is not the only signal. */
 const NOTE_CLASS_NAMES = {
@@ -71,27 +70,14 @@ function LaneNote({ chart, layout, index }: LaneItemProps): ReactNode {
     getGameStore(useServices()),
     ({ run }) => run?.judgments.at(index)?.judgment
   )
-  return listNoteShapes(layout, chart, index).map(({ label, ...box }) => (
+  return listNoteShapes(layout, chart, index).map(({ writtenPitch, ...box }) => (
     <View
       key={box.y}
       className={cn("justify-center rounded-[11px]", NOTE_CLASS_NAMES[judgment ?? "pending"])}
       style={getBoxStyle(box)}
     >
-      {label !== undefined && (
-        <Text
-          variant="label"
-          numberOfLines={1}
-          ellipsizeMode="clip"
-          maxFontSizeMultiplier={1}
-          className={cn(
-            "text-center",
-            box.width < NARROW_NOTE_WIDTH && "text-[12px]",
-            judgment === "miss" ? "text-danger" : "text-background"
-          )}
-          style={{ maxWidth: MAX_LABEL_WIDTH }}
-        >
-          {label}
-        </Text>
+      {writtenPitch && (
+        <NoteLabel pitch={writtenPitch} noteWidth={box.width} isMissed={judgment === "miss"} />
       )}
     </View>
   ))
