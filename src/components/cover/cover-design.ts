@@ -1,7 +1,7 @@
 import { str as calculateCrc32 } from "crc-32"
 
 /** White text has a contrast of at least 4.5 on each. */
-const COVER_COLORS = [
+export const COVER_COLORS = [
   "#3b68e6",
   "#d92d48",
   "#0b8378",

@@ -170,3 +170,14 @@ describe("joining", () => {
     expect(screen.getByText("Your score is shorter")).toBeOnTheScreen()
   })
 })
+
+it("gives neighbouring members different colours, even with the same nickname", async () => {
+  const { code } = await openJoinForm()
+  fireEvent.changeText(screen.getByLabelText("Nickname"), "Ana")
+
+  await submitCode(code)
+
+  const avatars = screen.getAllByTestId("member-avatar", { includeHiddenElements: true })
+  expect(avatars[0]).toHaveStyle({ backgroundColor: "#3b68e6" })
+  expect(avatars[1]).toHaveStyle({ backgroundColor: "#d92d48" })
+})

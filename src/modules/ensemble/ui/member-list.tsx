@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { splitGraphemes } from "unicode-segmenter/grapheme"
 
-import { getCoverDesign } from "@/components/cover/cover-design"
+import { COVER_COLORS } from "@/components/cover/cover-design"
 import { Text } from "@/components/ui/text"
 import { MAX_MEMBER_COUNT } from "@protocol/fields"
 import type { Member } from "@protocol/messages"
@@ -13,14 +13,16 @@ function getInitial(nickname: string): string {
   return initial
 }
 
-function MemberRow({ nickname, part, isLeader }: Member & { isLeader: boolean }): ReactNode {
+function MemberRow({ nickname, part, index }: Member & { index: number }): ReactNode {
   const { t } = useTranslation()
+  const isLeader = index === 0
   return (
     <View role="listitem" className="min-h-14 flex-row items-center gap-3 py-1">
       <View
         aria-hidden
+        testID="member-avatar"
         className="size-[42px] items-center justify-center rounded-full"
-        style={{ backgroundColor: getCoverDesign(nickname).color }}
+        style={{ backgroundColor: COVER_COLORS[index % COVER_COLORS.length] }}
       >
         <Text variant="strong" maxFontSizeMultiplier={1.3} className="text-white uppercase">
           {getInitial(nickname)}
@@ -62,7 +64,7 @@ export function MemberList({ members }: { members: readonly Member[] }): ReactNo
       <View role="list">
         {/* Members have no identifier, and two can share a nickname. */}
         {members.map((member, index) => (
-          <MemberRow key={index} {...member} isLeader={index === 0} />
+          <MemberRow key={index} {...member} index={index} />
         ))}
       </View>
     </View>
