@@ -58,7 +58,7 @@ test("empty library and samples", async ({ page }) => {
   await captureScreen(page, "scores-empty")
 
   await clickButton(page, "Try a sample score")
-  await page.getByRole("checkbox", { name: "Minuet in G" }).check()
+  await page.getByRole("button", { name: "Minuet in G" }).waitFor()
   await captureScreen(page, "import-samples")
 })
 

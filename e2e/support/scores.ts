@@ -35,8 +35,7 @@ export async function importSampleScore(page: Page, title: string) {
   await addButton.or(sampleButton).waitFor()
   if (await addButton.isVisible()) await addButton.click()
   await sampleButton.click()
-  await page.getByRole("checkbox", { name: title }).check()
-  await page.getByRole("button", { name: "Next" }).click()
+  await page.getByRole("button", { name: title }).click()
   return saveParts(page)
 }
 

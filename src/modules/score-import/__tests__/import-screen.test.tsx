@@ -196,6 +196,16 @@ it("offers the three samples by title", async () => {
   await pressButton("Try a sample score")
 
   expect(
-    screen.getAllByRole("checkbox", { name: /Minuet in G|Mo Li Hua|Amazing Grace/ })
+    screen.getAllByRole("button", { name: /Minuet in G|Mo Li Hua|Amazing Grace/ })
   ).toHaveLength(3)
+})
+
+it("goes from a sample to its parts with one tap", async () => {
+  await renderApp("/scores")
+  await advanceTime(10)
+  await pressButton("Try a sample score")
+
+  fireEvent.press(screen.getByRole("button", { name: /Mo Li Hua/ }))
+
+  expect(screen.getByRole("checkbox", { name: "Erhu" })).toBeChecked()
 })

@@ -3,6 +3,7 @@ import { type ReactNode, useEffect, useEffectEvent, useState } from "react"
 
 import { Screen } from "@/components/ui/screen"
 import { useGoBack } from "@/components/ui/use-go-back"
+import { SAMPLE_SCORES_URL } from "@/modules/scores/import-sources"
 import { useLongTask } from "@/modules/scores/use-long-task"
 import type { FoundScore } from "@/music/musicxml/find-scores"
 import { useServices } from "@/services/context"
@@ -13,6 +14,7 @@ import { ExistingScoreState } from "./existing-score-state"
 import { FailureState } from "./failure-state"
 import { ImportHeader } from "./import-header"
 import { ImportQueue } from "./import-queue"
+import { SampleChooser } from "./sample-chooser"
 import { ScanProgress } from "./scan-progress"
 import { ScoreChooser } from "./score-chooser"
 
@@ -27,14 +29,15 @@ function countFiles({ newScores, existingScores, failures }: ScanResult): number
 }
 
 interface ScanOutcomeProps {
+  url: string
   scanResult: ScanResult
   onChoose: (foundScores: FoundScore[]) => void
 }
 
-function ScanOutcome({ scanResult, onChoose }: ScanOutcomeProps): ReactNode {
+function ScanOutcome({ url, scanResult, onChoose }: ScanOutcomeProps): ReactNode {
   const { existingScores, failures } = scanResult
-  if (countFiles(scanResult) > 1)
-    return <ScoreChooser scanResult={scanResult} onChoose={onChoose} />
+  const Chooser = url === SAMPLE_SCORES_URL ? SampleChooser : ScoreChooser
+  if (countFiles(scanResult) > 1) return <Chooser scanResult={scanResult} onChoose={onChoose} />
   if (existingScores.length > 0) return <ExistingScoreState score={existingScores[0]} />
   return failures.length > 0 && <FailureState failure={failures[0]} />
 }
@@ -69,7 +72,7 @@ function ImportFlow({ url }: { url: string }): ReactNode {
       {scanResult === undefined ? (
         <ScanProgress progress={scanTask.progress} />
       ) : (
-        <ScanOutcome scanResult={scanResult} onChoose={setChosenScores} />
+        <ScanOutcome url={url} scanResult={scanResult} onChoose={setChosenScores} />
       )}
     </>
   )

@@ -5,46 +5,15 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { Button } from "@/components/ui/button"
+import { CheckboxRow } from "@/components/ui/checkbox-row"
 import { ScreenFooter } from "@/components/ui/screen"
-import { Text } from "@/components/ui/text"
 import { useGoBack } from "@/components/ui/use-go-back"
 import { SelectionHeader } from "@/modules/scores/ui/parts/selection-header"
-import { ScoreRow } from "@/modules/scores/ui/score-row"
 import type { FoundScore } from "@/music/musicxml/find-scores"
 
 import type { ScanResult } from "../scan-files"
-import { FailureRow } from "./failure-row"
-import { FoundScoreRow } from "./found-score-row"
-
-function Section({ title, children }: { title: string; children: ReactNode[] }): ReactNode {
-  if (children.length === 0) return null
-  return (
-    <View className="pb-2">
-      <Text role="heading" variant="section" className="px-5 pt-5 pb-2">
-        {title}
-      </Text>
-      {children}
-    </View>
-  )
-}
-
-function OtherFiles({ scanResult }: { scanResult: ScanResult }): ReactNode {
-  const { t } = useTranslation()
-  return (
-    <>
-      <Section title={t("import.existing.title")}>
-        {scanResult.existingScores.map((score) => (
-          <ScoreRow key={score.id} score={score} className="px-5" />
-        ))}
-      </Section>
-      <Section title={t("import.failedFiles")}>
-        {scanResult.failures.map((failure, failureIndex) => (
-          <FailureRow key={failureIndex} failure={failure} />
-        ))}
-      </Section>
-    </>
-  )
-}
+import { OtherFiles } from "./chooser-sections"
+import { FoundScoreSummary } from "./found-score-summary"
 
 const ESTIMATED_ROW_HEIGHT = 76
 
@@ -85,11 +54,13 @@ export function ScoreChooser({ scanResult, onChoose }: ScoreChooserProps): React
           ListHeaderComponent={hasNewScores ? header : null}
           ListFooterComponent={<OtherFiles scanResult={scanResult} />}
           renderItem={({ item }) => (
-            <FoundScoreRow
-              foundScore={item}
+            <CheckboxRow
               isChecked={checkedScores.includes(item)}
-              onToggle={() => setCheckedScores((scores) => xor(scores, [item]))}
-            />
+              onChange={() => setCheckedScores((scores) => xor(scores, [item]))}
+              className="px-5"
+            >
+              <FoundScoreSummary foundScore={item} detail={item.fileName} />
+            </CheckboxRow>
           )}
         />
       </View>

@@ -3,23 +3,23 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { Cover } from "@/components/cover/cover"
-import { CheckboxRow } from "@/components/ui/checkbox-row"
 import { Text } from "@/components/ui/text"
 import { listDefaultChoices } from "@/modules/scores/save-score"
 import { formatKeptParts } from "@/modules/scores/score-summary"
 import type { FoundScore } from "@/music/musicxml/find-scores"
 
-interface FoundScoreRowProps {
+interface FoundScoreSummaryProps {
   foundScore: FoundScore
-  isChecked: boolean
-  onToggle: () => void
+  /** The line below the title and the parts. */
+  detail: string | undefined
 }
 
-export function FoundScoreRow({ foundScore, isChecked, onToggle }: FoundScoreRowProps): ReactNode {
+/** The content of a chooser's row. */
+export function FoundScoreSummary({ foundScore, detail }: FoundScoreSummaryProps): ReactNode {
   const { t } = useTranslation()
   const { title } = foundScore.header
   return (
-    <CheckboxRow isChecked={isChecked} onChange={onToggle} className="px-5">
+    <>
       <Cover title={title} />
       <View className="flex-1 gap-px">
         <Text variant="strong" numberOfLines={2}>
@@ -29,9 +29,9 @@ export function FoundScoreRow({ foundScore, isChecked, onToggle }: FoundScoreRow
           {formatKeptParts(listDefaultChoices(foundScore), t)}
         </Text>
         <Text variant="detail" numberOfLines={1} ellipsizeMode="middle">
-          {foundScore.fileName}
+          {detail}
         </Text>
       </View>
-    </CheckboxRow>
+    </>
   )
 }

@@ -1,0 +1,39 @@
+import ArrowRight01Icon from "@hugeicons/core-free-icons/ArrowRight01Icon"
+import type { ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+import { ScrollView } from "react-native"
+
+import { Icon } from "@/components/ui/icon"
+import { Touchable } from "@/components/ui/touchable"
+import type { FoundScore } from "@/music/musicxml/find-scores"
+
+import type { ScanResult } from "../scan-files"
+import { ChooserSection, OtherFiles } from "./chooser-sections"
+import { FoundScoreSummary } from "./found-score-summary"
+
+interface SampleChooserProps {
+  scanResult: ScanResult
+  onChoose: (foundScores: FoundScore[]) => void
+}
+
+/** Lists the sample scores. One tap chooses one. */
+export function SampleChooser({ scanResult, onChoose }: SampleChooserProps): ReactNode {
+  const { t } = useTranslation()
+  return (
+    <ScrollView contentContainerClassName="w-full max-w-[640px] self-center pb-safe">
+      <ChooserSection title={t("scores.trySample")}>
+        {scanResult.newScores.map((sample) => (
+          <Touchable
+            key={sample.header.title}
+            onPress={() => onChoose([sample])}
+            className="flex-row items-center gap-3 px-5 py-2"
+          >
+            <FoundScoreSummary foundScore={sample} detail={sample.header.composer} />
+            <Icon icon={ArrowRight01Icon} size={20} color="muted" isDirectional />
+          </Touchable>
+        ))}
+      </ChooserSection>
+      <OtherFiles scanResult={scanResult} />
+    </ScrollView>
+  )
+}
