@@ -3,7 +3,7 @@ import Animated, { interpolate, type SharedValue, useAnimatedStyle } from "react
 
 import type { EngravedSystem } from "@/music/engraving/types"
 import { STAFF_SPACE } from "@/music/engraving/units"
-import type { PlayedSpan, Timeline } from "@/music/timeline/types"
+import type { NoteEvent, PlayedSpan, Timeline } from "@/music/timeline/types"
 
 import { getHighlightBox } from "./box-style"
 import { createMeasureTracks, findTrack } from "./cursor-track"
@@ -14,6 +14,8 @@ export interface StaffCursor {
   timeline: Timeline
   /** From `useCursorPosition`. */
   position: SharedValue<number>
+  /** The events that are coloured while they sound. */
+  events: readonly NoteEvent[]
   /** The span that playback repeats, so that scrolling anticipates its start. */
   loop?: PlayedSpan
 }

@@ -3,6 +3,7 @@ import { View } from "react-native"
 
 import type { MeasureRange, ScoreSource, SystemRow, WrappedLayout } from "@/music/engraving/types"
 
+import { CurrentNotes } from "./current-notes"
 import { MeasureButton } from "./measure-button"
 import { type StaffCursor, SystemCursor } from "./system-cursor"
 import { SystemView } from "./system-view"
@@ -66,6 +67,7 @@ export function EngravedRow({
         })}
       {cursor && <SystemCursor system={system} {...cursor} />}
       <SystemView system={system} />
+      {cursor && <CurrentNotes system={system} {...cursor} />}
     </View>
   )
 }

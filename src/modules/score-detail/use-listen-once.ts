@@ -30,7 +30,7 @@ export interface ListenOnce {
 
 /** Plays the selection in every kept part. It and the score's tempo can change during playback. */
 export function useListenOnce(
-  { score, music }: OpenedScore,
+  { score, music, activePart }: OpenedScore,
   { startMeasureIndex, endMeasureIndex }: MeasureSelection
 ): ListenOnce {
   const { t } = useTranslation()
@@ -76,9 +76,12 @@ export function useListenOnce(
   useEffect(() => applySelection(), [startMeasureIndex, endMeasureIndex])
 
   const hasCursor = status !== "idle" && status !== "failed"
+  const loop = isLooping ? span : undefined
   return {
     status,
-    cursor: hasCursor ? { timeline, position, loop: isLooping ? span : undefined } : undefined,
+    cursor: hasCursor
+      ? { timeline, position, events: music.getNoteEvents(activePart.id), loop }
+      : undefined,
     play: () => startPlayback(),
     pause: player.pause,
     resume: () => void player.resume(),

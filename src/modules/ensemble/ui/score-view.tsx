@@ -48,7 +48,13 @@ export function ScoreView({ openedScore, room, status, draft }: ScoreViewProps):
       partIds={[activePart.id]}
       focusPartId={activePart.id}
       scale={staffScale}
-      cursor={schedule && { timeline: music.timeline, position }}
+      cursor={
+        schedule && {
+          timeline: music.timeline,
+          position,
+          events: music.getNoteEvents(activePart.id),
+        }
+      }
       selection={draft && getSelectedRange(draft)}
       onMeasurePress={draft && ((range) => draft.setStartMeasureIndex(range.firstMeasureIndex))}
     />
