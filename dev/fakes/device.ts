@@ -26,6 +26,7 @@ export function createFakeDevice({
     appVersion: "1.0.0",
     getLanguageTags: () => languageTags,
     getFirstWeekday: () => firstWeekday,
+    getHourCycle: () => undefined,
     openAppSettings: async () => {
       appSettingsOpenCount += 1
     },

@@ -1,6 +1,12 @@
 import { memoize } from "es-toolkit/function"
 import { useTranslation } from "react-i18next"
+import { useStore } from "zustand"
 
+import { useServices } from "@/services/context"
+import type { HourCycle } from "@/services/device"
+
+import { localizeDigits } from "./digits"
+import { getHourCycleStore } from "./hour-cycle"
 import { i18n } from "./i18n"
 
 const DATE_STYLES = {
@@ -23,6 +29,8 @@ type DateStyle = keyof typeof DATE_STYLES
 
 export interface Formatters {
   formatNumber: (value: number, fractionDigitCount?: number) => string
+  /** For a number that is text already, such as the bar number "12a". */
+  formatDigits: (text: string) => string
   /** 91.4 gives "91%". */
   formatPercent: (percentage: number) => string
   formatDate: (date: Date | number, style: DateStyle) => string
@@ -32,7 +40,7 @@ export interface Formatters {
   formatDuration: (durationSec: number) => string
 }
 
-function createFormatters(locale: string): Formatters {
+function createFormatters(locale: string, hourCycle: HourCycle | undefined): Formatters {
   const t = i18n.getFixedT(locale)
   const percentFormat = new Intl.NumberFormat(locale, { style: "percent" })
   const twoDigitFormat = new Intl.NumberFormat(locale, { minimumIntegerDigits: 2 })
@@ -45,12 +53,14 @@ function createFormatters(locale: string): Formatters {
   )
   // The log's months are Gregorian, so their names must be too, also in Persian and Thai.
   const getDateFormat = memoize(
-    (style: DateStyle) => new Intl.DateTimeFormat(`${locale}-u-ca-gregory`, DATE_STYLES[style])
+    (style: DateStyle) =>
+      new Intl.DateTimeFormat(`${locale}-u-ca-gregory`, { ...DATE_STYLES[style], hourCycle })
   )
 
   return {
     formatNumber: (value, fractionDigitCount = 0) =>
       getNumberFormat(fractionDigitCount).format(value),
+    formatDigits: (text) => localizeDigits(text, locale),
     formatPercent: (percentage) => percentFormat.format(percentage / 100),
     formatDate: (date, style) => getDateFormat(style).format(date),
     formatTimer: (durationSec) => {
@@ -69,8 +79,16 @@ function createFormatters(locale: string): Formatters {
 }
 
 /** Memoised, because constructing an Intl formatter is slow on Hermes. */
-export const getFormatters = memoize(createFormatters)
+const getLocaleCache = memoize((locale: string) =>
+  memoize((hourCycle: HourCycle | undefined) => createFormatters(locale, hourCycle))
+)
+
+/** Without `hourCycle`, times follow the locale's custom. */
+export function getFormatters(locale: string, hourCycle?: HourCycle): Formatters {
+  return getLocaleCache(locale)(hourCycle)
+}
 
 export function useFormatters(): Formatters {
-  return getFormatters(useTranslation().i18n.language)
+  const hourCycle = useStore(getHourCycleStore(useServices()), (state) => state.hourCycle)
+  return getFormatters(useTranslation().i18n.language, hourCycle)
 }

@@ -2,6 +2,7 @@ import "intl-pluralrules"
 import { createInstance } from "i18next"
 import { initReactI18next } from "react-i18next"
 
+import { localizeDigits } from "./digits"
 import type { AppLocale } from "./resolve-locale"
 import english from "./resources/en.json"
 import { TRANSLATION_LOADERS } from "./translation-loaders"
@@ -22,6 +23,10 @@ void i18n.use(initReactI18next).init({
   // React Native renders strings as text, so markup in a title needs no escaping.
   interpolation: { escapeValue: false },
 })
+
+i18n.services.formatter?.add("digits", (value, locale = "en") =>
+  localizeDigits(String(value), locale)
+)
 
 /** Loads the translations of `locale` and unloads all others except English, the fallback. */
 export async function changeLocale({ languageCode, tag }: AppLocale): Promise<void> {

@@ -14,6 +14,7 @@ export function createPreviewDevice(store: PreviewStore): Device {
       const { firstDay } = new Intl.Locale(navigator.language).getWeekInfo()
       return WEEKDAYS[firstDay % WEEKDAYS.length]
     },
+    getHourCycle: () => undefined,
     openAppSettings: async () => store.setState({ lastSystemScreen: "app_settings" }),
     triggerHaptic: noop,
     keepScreenAwake: () => noop,

@@ -23,3 +23,13 @@ it("uses the locale's decimal separator", () => {
 it("names Gregorian months in a locale with another calendar", () => {
   expect(getFormatters("fa").formatDate(new Date(2027, 0, 8), "dayAndMonth")).toBe("۸ ژانویه")
 })
+
+it.each([
+  ["en-US", undefined, /^12:05\sAM$/],
+  ["en-US", "h23", /^00:05$/],
+  ["en-GB", "h12", /^12:05\sam$/],
+] as const)("formats a time in %s with the hour cycle %s as %s", (locale, hourCycle, expected) => {
+  const { formatDate } = getFormatters(locale, hourCycle)
+
+  expect(formatDate(new Date(2027, 0, 8, 0, 5), "time")).toMatch(expected)
+})

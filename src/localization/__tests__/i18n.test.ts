@@ -39,3 +39,9 @@ it.each(LANGUAGES)("selects the same $code plural forms with the Hermes polyfill
     selectForms(new Intl.PluralRules(code))
   )
 })
+
+it("writes a printed bar number in the locale's digits", async () => {
+  await changeLocale({ languageCode: "fa", tag: "fa" })
+
+  expect(i18n.t("staff.bar", { number: "12a" })).toBe("میزان ۱۲a")
+})

@@ -33,6 +33,11 @@ export function createNativeDevice(): Device {
       const firstWeekday = getCalendars()[0].firstWeekday ?? Weekday.MONDAY
       return WEEKDAYS[firstWeekday - Weekday.SUNDAY]
     },
+    getHourCycle: () => {
+      const { uses24hourClock } = getCalendars()[0]
+      if (uses24hourClock === null) return undefined
+      return uses24hourClock ? "h23" : "h12"
+    },
     openAppSettings: openSettings,
     triggerHaptic: (type) => void hapticPlayers[type](),
     keepScreenAwake: () => {

@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated"
 
 import { getBoxStyle } from "@/components/staff/box-style"
 import { Text } from "@/components/ui/text"
+import { useFormatters } from "@/localization/formatters"
 
 import type { Point } from "../../diagram-geometry"
 import { type Finger, type FingeredStop, NO_FINGER, THUMB } from "../../types"
@@ -21,6 +22,7 @@ interface MarkerProps extends Point {
 
 /** A numbered dot for a finger, or a ring for an open string. */
 function Marker({ x, y, finger, size, hasHalo }: MarkerProps): ReactNode {
+  const { formatNumber } = useFormatters()
   const movement = useAnimatedStyle(() => ({
     transform: [
       { translateX: withTiming(x - size / 2, MOVE_TIMING) },
@@ -49,7 +51,7 @@ function Marker({ x, y, finger, size, hasHalo }: MarkerProps): ReactNode {
               className="text-center font-bold text-accent-foreground"
               style={{ fontSize: size * 0.56, lineHeight: size * 0.8 }}
             >
-              {finger === THUMB ? THUMB_SIGN : finger}
+              {finger === THUMB ? THUMB_SIGN : formatNumber(finger)}
             </Text>
           </View>
         </>

@@ -8,6 +8,7 @@ import { getBoxStyle } from "@/components/staff/box-style"
 import { StaffViewport, type ViewportSize } from "@/components/staff/staff-viewport"
 import { Text } from "@/components/ui/text"
 import { useColor } from "@/components/ui/use-color"
+import { useFormatters } from "@/localization/formatters"
 import { formatNoteName } from "@/localization/note-names"
 
 import { createDiagramGeometry, getNeckView, listGuides, type Point } from "../../diagram-geometry"
@@ -65,6 +66,7 @@ function SizedDiagram({
   height,
 }: NeckDiagramProps & ViewportSize): ReactNode {
   const { t } = useTranslation()
+  const { formatDigits } = useFormatters()
   const linkColor = useColor("link")
   const style = DIAGRAM_STYLES[chartInstrument]
   const { fingerboard } = style
@@ -134,7 +136,7 @@ function SizedDiagram({
             x: gutterWidth / 2,
             y: geometry.getStopPoint({ stringIndex: 0, semitones }).y,
           })}
-          text={label}
+          text={formatDigits(label)}
           className="text-[12px] leading-[18px]"
         />
       ))}

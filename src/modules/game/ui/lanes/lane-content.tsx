@@ -11,6 +11,7 @@ import { useStore } from "zustand"
 
 import { getBoxStyle } from "@/components/staff/box-style"
 import { Text } from "@/components/ui/text"
+import { useFormatters } from "@/localization/formatters"
 import { useServices } from "@/services/context"
 
 import {
@@ -41,6 +42,7 @@ interface LaneItemProps {
 }
 
 function Barline({ chart, layout, index }: LaneItemProps): ReactNode {
+  const { formatDigits } = useFormatters()
   const { measureIndex, startBeats } = chart.measures[index]
   const { rowsBox, beatWidth } = layout
   const box = {
@@ -58,7 +60,7 @@ function Barline({ chart, layout, index }: LaneItemProps): ReactNode {
         maxFontSizeMultiplier={1}
         className="text-[12px] leading-[20px]"
       >
-        {chart.setup.measureNumbers[measureIndex]}
+        {formatDigits(chart.setup.measureNumbers[measureIndex])}
       </Text>
     </View>
   )
