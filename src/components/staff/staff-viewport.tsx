@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react"
-import { View } from "react-native"
 import { cn } from "tailwind-variants"
-import { LayoutDirection } from "uniwind"
+
+import { DirectionalView } from "@/components/ui/directional-view"
 
 export interface ViewportSize {
   width: number
@@ -17,7 +17,8 @@ interface StaffViewportProps {
 export function StaffViewport({ className, children }: StaffViewportProps): ReactNode {
   const [size, setSize] = useState<ViewportSize>()
   return (
-    <View
+    <DirectionalView
+      direction="ltr"
       testID="staff"
       className={cn("overflow-hidden", className)}
       onLayout={({ nativeEvent: { layout } }) => {
@@ -26,7 +27,7 @@ export function StaffViewport({ className, children }: StaffViewportProps): Reac
         setSize({ width: Math.floor(layout.width), height: Math.floor(layout.height) })
       }}
     >
-      <LayoutDirection rtl={false}>{size && children(size)}</LayoutDirection>
-    </View>
+      {size && children(size)}
+    </DirectionalView>
   )
 }

@@ -44,3 +44,9 @@ it("colours the note under the cursor in a later tile", async () => {
   const redPaths = screen.UNSAFE_getAllByType(Path).filter((path) => path.props.fill === "red")
   expect(redPaths).toHaveLength(1)
 })
+
+it("sets the direction on a view that Yoga lays out", async () => {
+  await renderLine(1, 0)
+
+  expect(screen.getByTestId("staff")).toHaveStyle({ direction: "ltr" })
+})

@@ -3,9 +3,9 @@ import { type ReactNode, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import Svg, { Circle, Line, Rect } from "react-native-svg"
-import { LayoutDirection } from "uniwind"
 
 import { Card } from "@/components/ui/card"
+import { DirectionalView } from "@/components/ui/directional-view"
 import { Text } from "@/components/ui/text"
 import { useColor } from "@/components/ui/use-color"
 
@@ -97,18 +97,16 @@ export function OffsetChart({ taps }: { taps: readonly Tap[] }): ReactNode {
   const [width, setWidth] = useState(0)
   return (
     <Card className="pb-2">
-      <LayoutDirection rtl={false}>
-        <View className="min-h-[62px] flex-row gap-2">
-          <AxisLabel>{t("calibration.early")}</AxisLabel>
-          <View
-            className="flex-1 gap-1"
-            onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-          >
-            {width > 0 && <OffsetPlot taps={taps} width={width} />}
-          </View>
-          <AxisLabel>{t("calibration.late")}</AxisLabel>
+      <DirectionalView direction="ltr" className="min-h-[62px] flex-row gap-2">
+        <AxisLabel>{t("calibration.early")}</AxisLabel>
+        <View
+          className="flex-1 gap-1"
+          onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+        >
+          {width > 0 && <OffsetPlot taps={taps} width={width} />}
         </View>
-      </LayoutDirection>
+        <AxisLabel>{t("calibration.late")}</AxisLabel>
+      </DirectionalView>
     </Card>
   )
 }

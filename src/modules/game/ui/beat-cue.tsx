@@ -8,8 +8,8 @@ import Animated, {
   useDerivedValue,
   useReducedMotion,
 } from "react-native-reanimated"
-import { LayoutDirection } from "uniwind"
 
+import { DirectionalView } from "@/components/ui/directional-view"
 import { Icon } from "@/components/ui/icon"
 import { findIntervalIndex } from "@/music/timeline/interval-search"
 
@@ -73,13 +73,11 @@ export function BeatCue({ chart, entryMeasureIndex, position }: BeatCueProps): R
       <Animated.View style={iconStyle}>
         <Icon icon={MetronomeIcon} size={30} />
       </Animated.View>
-      <LayoutDirection rtl={false}>
-        <View className="shrink flex-row flex-wrap gap-2">
-          {range(countInMeasure).map((indexInMeasure) => (
-            <BeatDot key={indexInMeasure} indexInMeasure={indexInMeasure} pulse={pulse} />
-          ))}
-        </View>
-      </LayoutDirection>
+      <DirectionalView direction="ltr" className="shrink flex-row flex-wrap gap-2">
+        {range(countInMeasure).map((indexInMeasure) => (
+          <BeatDot key={indexInMeasure} indexInMeasure={indexInMeasure} pulse={pulse} />
+        ))}
+      </DirectionalView>
     </View>
   )
 }

@@ -9,9 +9,9 @@ import Animated, {
   useReducedMotion,
 } from "react-native-reanimated"
 import { cn } from "tailwind-variants"
-import { LayoutDirection } from "uniwind"
 
 import { useCursorPosition } from "@/components/staff/use-cursor-position"
+import { DirectionalView } from "@/components/ui/directional-view"
 import { Touchable } from "@/components/ui/touchable"
 import { useCursorDelayMs } from "@/modules/settings/cursor-delay"
 import { useServices } from "@/services/context"
@@ -49,19 +49,17 @@ export function BeatDots(): ReactNode {
   useEffect(() => (isRunning ? device.keepScreenAwake() : undefined), [device, isRunning])
 
   return (
-    <LayoutDirection rtl={false}>
-      <View className="flex-row justify-center">
-        {accents.map((accent, clickIndex) => (
-          <BeatDot
-            key={clickIndex}
-            accent={accent}
-            clickIndex={clickIndex}
-            position={position}
-            onPress={() => updatePreset({ accents: cycleAccent(accents, clickIndex) })}
-          />
-        ))}
-      </View>
-    </LayoutDirection>
+    <DirectionalView direction="ltr" className="flex-row justify-center">
+      {accents.map((accent, clickIndex) => (
+        <BeatDot
+          key={clickIndex}
+          accent={accent}
+          clickIndex={clickIndex}
+          position={position}
+          onPress={() => updatePreset({ accents: cycleAccent(accents, clickIndex) })}
+        />
+      ))}
+    </DirectionalView>
   )
 }
 

@@ -2,9 +2,9 @@ import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { useSharedValue } from "react-native-reanimated"
-import { LayoutDirection } from "uniwind"
 
 import { DialControl } from "@/components/ui/dial-control"
+import { DirectionalView } from "@/components/ui/directional-view"
 import { Stepper } from "@/components/ui/stepper"
 import { Text } from "@/components/ui/text"
 import { useFormatters } from "@/localization/formatters"
@@ -30,23 +30,21 @@ export function TempoDial({ size }: { size: number }): ReactNode {
     onChange: (nextBpm: number) => updatePreset({ bpm: nextBpm }),
   }
   return (
-    <LayoutDirection rtl={false}>
-      <View className="items-center">
-        <DialControl
-          {...control}
-          value={bpm}
-          valueText={t("units.bpm", { bpm })}
-          valuePerTurn={BPM_PER_TURN}
-          size={size}
-          minGripRadiusRatio={MIN_GRIP_RADIUS_RATIO}
-          dragValue={dragBpm}
-        >
-          <DialFace size={size} bpm={bpm} dragBpm={dragBpm} />
-          <TempoReadout size={size} bpm={bpm} />
-        </DialControl>
-        <Stepper {...control} value={bpm} className="-mt-11 w-full justify-between px-1.5" />
-      </View>
-    </LayoutDirection>
+    <DirectionalView direction="ltr" className="items-center">
+      <DialControl
+        {...control}
+        value={bpm}
+        valueText={t("units.bpm", { bpm })}
+        valuePerTurn={BPM_PER_TURN}
+        size={size}
+        minGripRadiusRatio={MIN_GRIP_RADIUS_RATIO}
+        dragValue={dragBpm}
+      >
+        <DialFace size={size} bpm={bpm} dragBpm={dragBpm} />
+        <TempoReadout size={size} bpm={bpm} />
+      </DialControl>
+      <Stepper {...control} value={bpm} className="-mt-11 w-full justify-between px-1.5" />
+    </DirectionalView>
   )
 }
 

@@ -4,8 +4,8 @@ import { type ReactNode, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { TextInput, useWindowDimensions, View } from "react-native"
 import { cn } from "tailwind-variants"
-import { LayoutDirection } from "uniwind"
 
+import { DirectionalView } from "@/components/ui/directional-view"
 import { Icon } from "@/components/ui/icon"
 import { Stepper } from "@/components/ui/stepper"
 import { Text } from "@/components/ui/text"
@@ -72,36 +72,35 @@ export function TempoField({ originalBpm, overrideBpm, onChange }: TempoFieldPro
           onChange={replaceTempo}
           className="gap-1.5"
         >
-          <LayoutDirection rtl={false}>
-            <View
-              className={cn(
-                "flex-row items-center rounded-full border bg-default px-3",
-                isFocused ? "border-link" : "border-default",
-                hasError && "border-danger"
-              )}
-            >
-              <View aria-hidden className="flex-row items-center gap-1 px-0.5">
-                <QuarterNote />
-                <Text maxFontSizeMultiplier={1} className="font-medium text-muted">
-                  =
-                </Text>
-              </View>
-              <TextInput
-                aria-label={t("scoreDetail.tempo")}
-                value={draft?.text ?? formatNumber(bpm)}
-                onChangeText={editText}
-                onFocus={() => setIsFocused(true)}
-                onBlur={endEditing}
-                inputMode="numeric"
-                enterKeyHint="done"
-                selectTextOnFocus
-                disableFullscreenUI
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
-                className="-my-px min-h-11 p-0 outline-0 outline-solid text-center font-semibold text-[18px] text-foreground"
-                style={{ width: INPUT_WIDTH * clamp(fontScale, 1, MAX_FONT_SCALE) }}
-              />
+          <DirectionalView
+            direction="ltr"
+            className={cn(
+              "flex-row items-center rounded-full border bg-default px-3",
+              isFocused ? "border-link" : "border-default",
+              hasError && "border-danger"
+            )}
+          >
+            <View aria-hidden className="flex-row items-center gap-1 px-0.5">
+              <QuarterNote />
+              <Text maxFontSizeMultiplier={1} className="font-medium text-muted">
+                =
+              </Text>
             </View>
-          </LayoutDirection>
+            <TextInput
+              aria-label={t("scoreDetail.tempo")}
+              value={draft?.text ?? formatNumber(bpm)}
+              onChangeText={editText}
+              onFocus={() => setIsFocused(true)}
+              onBlur={endEditing}
+              inputMode="numeric"
+              enterKeyHint="done"
+              selectTextOnFocus
+              disableFullscreenUI
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              className="-my-px min-h-11 p-0 outline-0 outline-solid text-center font-semibold text-[18px] text-foreground"
+              style={{ width: INPUT_WIDTH * clamp(fontScale, 1, MAX_FONT_SCALE) }}
+            />
+          </DirectionalView>
         </Stepper>
         <Touchable
           isDisabled={(overrideBpm ?? originalBpm) === originalBpm && !hasError}

@@ -2,9 +2,9 @@ import { LegendList } from "@legendapp/list/react-native"
 import { type ReactNode, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
-import { LayoutDirection } from "uniwind"
 
 import noticesByCategory from "@/assets/licences.generated.json"
+import { DirectionalView } from "@/components/ui/directional-view"
 import { StackHeader } from "@/components/ui/header"
 import { ListRow } from "@/components/ui/list-row"
 import { Screen } from "@/components/ui/screen"
@@ -59,11 +59,11 @@ export function LicencesScreen(): ReactNode {
         )}
       />
       <Sheet title={selectedNotice.name} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
-        <LayoutDirection rtl={false}>
+        <DirectionalView direction="ltr">
           <Text selectable variant="detail" className="px-4 py-2">
             {unwrapParagraphs(selectedNotice.text)}
           </Text>
-        </LayoutDirection>
+        </DirectionalView>
       </Sheet>
     </Screen>
   )

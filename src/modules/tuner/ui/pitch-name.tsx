@@ -2,8 +2,8 @@ import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { cn } from "tailwind-variants"
-import { LayoutDirection } from "uniwind"
 
+import { DirectionalView } from "@/components/ui/directional-view"
 import { Text } from "@/components/ui/text"
 import { getNoteNameParts } from "@/localization/note-names"
 import type { Pitch } from "@/music/notation/pitch"
@@ -34,24 +34,22 @@ export function PitchName({
   const lineHeight = LINE_HEIGHT_RATIO * scale * suffixFontSize
   const suffixStyle = { fontSize: scale * suffixFontSize, lineHeight, minHeight: lineHeight }
   return (
-    <LayoutDirection rtl={false}>
-      <View className="flex-row items-center">
-        <Text
-          variant="numeral"
-          className={textClassName}
-          style={{ fontSize: scale * fontSize, lineHeight: LINE_HEIGHT_RATIO * fontSize }}
-        >
-          {name}
+    <DirectionalView direction="ltr" className="flex-row items-center">
+      <Text
+        variant="numeral"
+        className={textClassName}
+        style={{ fontSize: scale * fontSize, lineHeight: LINE_HEIGHT_RATIO * fontSize }}
+      >
+        {name}
+      </Text>
+      <View className="items-center">
+        <Text variant="numeral" className={textClassName} style={suffixStyle}>
+          {accidental}
         </Text>
-        <View className="items-center">
-          <Text variant="numeral" className={textClassName} style={suffixStyle}>
-            {accidental}
-          </Text>
-          <Text variant="numeral" className={textClassName} style={suffixStyle}>
-            {pitch.octave}
-          </Text>
-        </View>
+        <Text variant="numeral" className={textClassName} style={suffixStyle}>
+          {pitch.octave}
+        </Text>
       </View>
-    </LayoutDirection>
+    </DirectionalView>
   )
 }

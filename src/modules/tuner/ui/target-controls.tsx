@@ -6,8 +6,8 @@ import { type ReactNode, useEffect, useEffectEvent } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { cn } from "tailwind-variants"
-import { LayoutDirection } from "uniwind"
 
+import { DirectionalView } from "@/components/ui/directional-view"
 import { Icon } from "@/components/ui/icon"
 import { Touchable } from "@/components/ui/touchable"
 import { useNotice } from "@/components/ui/use-notice"
@@ -75,13 +75,14 @@ export function ToneSwitch(): ReactNode {
 
 export function StringButtons({ pitchNames }: { pitchNames: readonly string[] }): ReactNode {
   return (
-    <LayoutDirection rtl={false}>
-      <View className={cn("flex-row justify-center", pitchNames.length > 5 ? "gap-1" : "gap-3")}>
-        {pitchNames.map(parsePitchName).map((pitch, stringIndex) => (
-          <StringButton key={stringIndex} pitch={pitch} stringIndex={stringIndex} />
-        ))}
-      </View>
-    </LayoutDirection>
+    <DirectionalView
+      direction="ltr"
+      className={cn("flex-row justify-center", pitchNames.length > 5 ? "gap-1" : "gap-3")}
+    >
+      {pitchNames.map(parsePitchName).map((pitch, stringIndex) => (
+        <StringButton key={stringIndex} pitch={pitch} stringIndex={stringIndex} />
+      ))}
+    </DirectionalView>
   )
 }
 

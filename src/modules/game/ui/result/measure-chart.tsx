@@ -5,9 +5,9 @@ import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { cn } from "tailwind-variants"
-import { LayoutDirection } from "uniwind"
 
 import { Card } from "@/components/ui/card"
+import { DirectionalView } from "@/components/ui/directional-view"
 import { Icon } from "@/components/ui/icon"
 import { Text } from "@/components/ui/text"
 import { Touchable } from "@/components/ui/touchable"
@@ -78,26 +78,25 @@ export function MeasureChart({ result, onPractise }: MeasureChartProps): ReactNo
           <Text variant="detail">{formatTendency(meanTimingErrorMs, t)}</Text>
         )}
       </View>
-      <LayoutDirection rtl={false}>
-        <View
-          aria-hidden
-          className={cn(
-            "flex-row items-end justify-center",
-            columns.length > MAX_SPACED_COLUMN_COUNT ? "gap-px" : "gap-[3px]"
-          )}
-          style={{ height: CHART_HEIGHT }}
-        >
-          {columns.map((accuracy, columnIndex) => (
-            <View
-              key={columnIndex}
-              className={cn("max-w-10 flex-1 rounded-[5px]", getColumnClassName(accuracy))}
-              style={{
-                height: Math.max(MIN_COLUMN_HEIGHT, (CHART_HEIGHT * (accuracy ?? 0)) / 100),
-              }}
-            />
-          ))}
-        </View>
-      </LayoutDirection>
+      <DirectionalView
+        direction="ltr"
+        aria-hidden
+        className={cn(
+          "flex-row items-end justify-center",
+          columns.length > MAX_SPACED_COLUMN_COUNT ? "gap-px" : "gap-[3px]"
+        )}
+        style={{ height: CHART_HEIGHT }}
+      >
+        {columns.map((accuracy, columnIndex) => (
+          <View
+            key={columnIndex}
+            className={cn("max-w-10 flex-1 rounded-[5px]", getColumnClassName(accuracy))}
+            style={{
+              height: Math.max(MIN_COLUMN_HEIGHT, (CHART_HEIGHT * (accuracy ?? 0)) / 100),
+            }}
+          />
+        ))}
+      </DirectionalView>
       {weakestPassage && onPractise && (
         <PassageLink passage={weakestPassage} onPress={onPractise} />
       )}
