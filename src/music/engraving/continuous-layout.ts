@@ -6,7 +6,11 @@ import { planSignatureChanges } from "./plan/signatures"
 import { cacheRecentResults } from "./recent-cache"
 import { selectParts } from "./select-parts"
 import { computeGaps } from "./spacing/gaps"
-import { placeMeasures, scaleMeasureSpan, type PlacedMeasure } from "./spacing/place-measures"
+import {
+  positionMeasures,
+  scaleMeasureSpan,
+  type PositionedMeasure,
+} from "./spacing/position-measures"
 import { estimateVerticalLayout } from "./spacing/staff-distances"
 import type {
   ContinuousLayout,
@@ -22,7 +26,7 @@ const MEASURE_NUMBER_HEIGHT = 16
 const MAX_FOLLOWING_MEASURE_COUNT = 8
 
 function listTiles(
-  measures: readonly PlacedMeasure[],
+  measures: readonly PositionedMeasure[],
   tileWidth: number,
   pathScale: number
 ): Tile[] {
@@ -46,7 +50,7 @@ function listTiles(
 }
 
 /** Returns the last measure that a slur or tie from `measures` can reach. */
-function findLastCurveMeasureIndex(measures: readonly PlacedMeasure[]): number {
+function findLastCurveMeasureIndex(measures: readonly PositionedMeasure[]): number {
   let lastIndex = 0
   for (const { plan, lastMeasureIndex } of measures) {
     for (const { chord } of plan.voices.flat()) {
@@ -74,7 +78,7 @@ export function createContinuousLayout(
     signatures: planSignatureChanges(score.parts, plan.firstMeasureIndex),
     gaps: computeGaps(plan),
   }))
-  const measures = placeMeasures(spacedMeasures, 0, LINE_STRETCH)
+  const measures = positionMeasures(spacedMeasures, 0, LINE_STRETCH)
   const tiles = listTiles(measures, tileWidth, pathScale)
   const lastTile = tiles[tiles.length - 1]
   const { staffTops, height } = estimateVerticalLayout(plans)

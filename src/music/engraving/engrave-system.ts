@@ -15,7 +15,7 @@ import {
   planSignatureChanges,
 } from "./plan/signatures"
 import { computeGaps, findStretch, MIN_STRETCH, sumGapWidths } from "./spacing/gaps"
-import { getRigidWidth, placeMeasures } from "./spacing/place-measures"
+import { getFixedWidth, positionMeasures } from "./spacing/position-measures"
 import { getSystemMargin, stackStaves } from "./spacing/staff-distances"
 import type { EngravedSystem, MeasureRange, ScoreSource } from "./types"
 import { ABOVE, BELOW } from "./units"
@@ -58,12 +58,12 @@ export function engraveSystem(
   }))
 
   const gaps = spacedMeasures.flatMap((measure) => measure.gaps)
-  const rigidWidth =
+  const fixedWidth =
     margin.width +
-    sumBy(spacedMeasures, ({ plan, signatures }) => getRigidWidth(plan, signatures)) +
+    sumBy(spacedMeasures, ({ plan, signatures }) => getFixedWidth(plan, signatures)) +
     courtesy.width
-  const width = Math.max(widthPx / maxPathScale, rigidWidth + sumGapWidths(gaps, MIN_STRETCH))
-  const justifiedStretch = Math.max(MIN_STRETCH, findStretch(gaps, width - rigidWidth))
+  const width = Math.max(widthPx / maxPathScale, fixedWidth + sumGapWidths(gaps, MIN_STRETCH))
+  const justifiedStretch = Math.max(MIN_STRETCH, findStretch(gaps, width - fixedWidth))
   const isRagged =
     range.lastMeasureIndex === score.measures.length - 1 &&
     justifiedStretch > MAX_FINAL_SYSTEM_STRETCH
@@ -71,11 +71,11 @@ export function engraveSystem(
 
   const frame: SystemFrame = {
     score,
-    measures: placeMeasures(spacedMeasures, margin.width, stretch),
+    measures: positionMeasures(spacedMeasures, margin.width, stretch),
     staves: createStaffFrames(plans[0].staves, width),
     chords: new Map(),
     left: margin.width,
-    right: rigidWidth + sumGapWidths(gaps, stretch),
+    right: fixedWidth + sumGapWidths(gaps, stretch),
     isTile: false,
   }
   drawSignatures(frame, courtesy, frame.right - courtesy.width)

@@ -5,7 +5,7 @@ import { drawSystemMarks } from "./draw/system-marks"
 import type { SystemFrame } from "./draw/types"
 import { planOpeningSignatures } from "./plan/signatures"
 import type { MeasurePlan } from "./plan/types"
-import { placeMeasures, type SpacedMeasure } from "./spacing/place-measures"
+import { positionMeasures, type SpacedMeasure } from "./spacing/position-measures"
 import type { VerticalLayout } from "./spacing/staff-distances"
 import type { EngravedSystem, ScoreSource } from "./types"
 import { createNotes } from "./vexflow/notes"
@@ -30,11 +30,14 @@ export function engraveTile(
   ownMeasures: readonly SpacedMeasure[],
   followingMeasures: readonly SpacedMeasure[]
 ): EngravedSystem {
-  const placed = placeMeasures([...ownMeasures, ...followingMeasures], 0, stretch)
-  const measures = placed.slice(0, ownMeasures.length)
+  const positioned = positionMeasures([...ownMeasures, ...followingMeasures], 0, stretch)
+  const measures = positioned.slice(0, ownMeasures.length)
   const lastMeasure = measures[measures.length - 1]
   const width = lastMeasure.x + lastMeasure.width
-  const canvasWidth = Math.max(width + TEXT_OVERFLOW_WIDTH, placed[placed.length - 1].contentRight)
+  const canvasWidth = Math.max(
+    width + TEXT_OVERFLOW_WIDTH,
+    positioned[positioned.length - 1].contentRight
+  )
   const staves = createStaffFrames(measures[0].plan.staves, canvasWidth)
   const frame: SystemFrame = {
     score,
@@ -45,8 +48,8 @@ export function engraveTile(
     right: width,
     isTile: true,
   }
-  const notes = createNotes(placed.map((measure) => measure.plan))
-  drawNotes(frame, placed.slice(ownMeasures.length), notes)
+  const notes = createNotes(positioned.map((measure) => measure.plan))
+  drawNotes(frame, positioned.slice(ownMeasures.length), notes)
   for (const { canvas } of staves) canvas.discardOutput()
   drawMusic(frame, notes, () => staffTops)
   drawSystemMarks(frame)

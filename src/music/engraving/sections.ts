@@ -11,7 +11,7 @@ import {
 import type { MeasurePlan } from "./plan/types"
 import { computeGaps, MIN_STRETCH, sumGapWidths } from "./spacing/gaps"
 import { chooseLineStarts, type BreakItem } from "./spacing/line-breaks"
-import { getRigidWidth } from "./spacing/place-measures"
+import { getFixedWidth } from "./spacing/position-measures"
 import { estimateVerticalLayout } from "./spacing/staff-distances"
 import type { MeasureRange, ScoreSource } from "./types"
 
@@ -48,12 +48,12 @@ function listBreakItems(score: ScoreSource, plans: readonly MeasurePlan[]): Brea
   return plans.map((plan, index) => {
     const { firstMeasureIndex, lastMeasureIndex } = plan
     const gaps = computeGaps(plan)
-    const openingWidth = getRigidWidth(plan, planOpeningSignatures(parts, firstMeasureIndex))
+    const openingWidth = getFixedWidth(plan, planOpeningSignatures(parts, firstMeasureIndex))
     return {
       idealWidth: sumGapWidths(gaps, 1) * IDEAL_WIDTH_MARGIN,
       minWidth: sumGapWidths(gaps, MIN_STRETCH),
-      rigidWidth: getRigidWidth(plan, planSignatureChanges(parts, firstMeasureIndex)),
-      openingRigidWidth: getMarginWidth(firstMeasureIndex === 0) + openingWidth,
+      fixedWidth: getFixedWidth(plan, planSignatureChanges(parts, firstMeasureIndex)),
+      openingFixedWidth: getMarginWidth(firstMeasureIndex === 0) + openingWidth,
       closingWidth: planCourtesySignatures(parts, lastMeasureIndex).width,
       isLineStartForced: index > 0 && !hasSameStaves(plans[index - 1], plan),
     }

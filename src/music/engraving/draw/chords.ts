@@ -5,7 +5,7 @@ import { createLine } from "../canvas/outline"
 import { isCrossStaff } from "../plan/beams"
 import { getHeadWidth, getOuterHeadY, isRest } from "../plan/chords"
 import type { ChordPlan } from "../plan/types"
-import type { PlacedMeasure } from "../spacing/place-measures"
+import type { PositionedMeasure } from "../spacing/position-measures"
 import { ABOVE, HEAD_WIDTH, MIDDLE_LINE_Y, THIN_LINE_WIDTH } from "../units"
 import { adjustStemLength, createBeam, formatBeam } from "../vexflow/beams"
 import type { FormattedNotes } from "../vexflow/notes"
@@ -26,7 +26,7 @@ const CENTRED_BEAM_REACH = 24
 function addDrawnChord(
   frame: SystemFrame,
   plan: ChordPlan,
-  measure: PlacedMeasure,
+  measure: PositionedMeasure,
   columnX: number
 ): DrawnChord {
   const staff = frame.staves[plan.staff.indexInSystem]
@@ -117,7 +117,7 @@ function reserveBeamSpace(chords: readonly DrawnChord[]): void {
 /** Draws notes, rests and beams. Returns the cross-staff beams, which need the staves stacked. */
 export function drawChords(
   frame: SystemFrame,
-  measures: readonly PlacedMeasure[],
+  measures: readonly PositionedMeasure[],
   notes: FormattedNotes
 ): BeamedGroup[] {
   const contexts = frame.staves.map(({ canvas }) => new RecordingContext(canvas))

@@ -19,7 +19,7 @@ import { drawLyrics } from "./lyrics"
 import { drawRow, type RowItem } from "./rows"
 import type { StaffFrame, SystemFrame } from "./types"
 
-interface PlacedDirection {
+interface PositionedDirection {
   direction: Direction
   x: number
 }
@@ -34,7 +34,7 @@ function getWordsStyle(words: { isItalic?: boolean; isBold?: boolean }): TextSty
 }
 
 /** Sets the dynamics and words at one x as a phrase, such as "p dolce". */
-function createPhraseItems(canvas: StaffCanvas, phrase: readonly PlacedDirection[]): RowItem[] {
+function createPhraseItems(canvas: StaffCanvas, phrase: readonly PositionedDirection[]): RowItem[] {
   const directions = phrase.map(({ direction }) => direction)
   const dynamics = uniq(
     directions.flatMap((item) => (item.kind === "dynamic" ? item.text : []))
@@ -66,7 +66,7 @@ function trimLine(line: Line, phrases: readonly RowItem[]): Line {
 /** Dynamics go below the staff, except on a vocal staff, where the lyrics are. */
 function drawExpressionMarks(
   { canvas, chords, plan }: StaffFrame,
-  directions: readonly PlacedDirection[],
+  directions: readonly PositionedDirection[],
   lines: readonly Line[],
   side: Side
 ): void {
@@ -104,7 +104,7 @@ function drawPedalLines(canvas: StaffCanvas, lines: readonly Line[]): void {
   drawRow(canvas, items, BELOW)
 }
 
-function drawChordSymbols(canvas: StaffCanvas, directions: readonly PlacedDirection[]): void {
+function drawChordSymbols(canvas: StaffCanvas, directions: readonly PositionedDirection[]): void {
   const items = directions.flatMap(({ direction, x }) => {
     if (direction.kind !== "chord-symbol") return []
     const label = createTextLabel(direction.text, TEXT_STYLES.chordSymbol, canvas.width)

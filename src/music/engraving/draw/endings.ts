@@ -2,7 +2,7 @@ import type { Ending } from "@/music/notation/notation"
 
 import type { StaffCanvas } from "../canvas/staff-canvas"
 import { TEXT_STYLES } from "../fonts/text-metrics"
-import type { PlacedMeasure } from "../spacing/place-measures"
+import type { PositionedMeasure } from "../spacing/position-measures"
 import { ABOVE } from "../units"
 import { createTextLabel } from "./labels"
 import { drawRow, type RowItem } from "./rows"
@@ -31,7 +31,7 @@ function createBracketItem(canvas: StaffCanvas, bracket: Bracket): RowItem {
   return { left, right, ascent: HOOK_LENGTH, descent: Math.max(0, label.descent - 4), draw }
 }
 
-export function drawEndings(canvas: StaffCanvas, measures: readonly PlacedMeasure[]): void {
+export function drawEndings(canvas: StaffCanvas, measures: readonly PositionedMeasure[]): void {
   const brackets: Bracket[] = []
   for (const measure of measures) {
     const { ending } = measure.plan.firstMeasure

@@ -6,7 +6,7 @@ import { toNumber, type Fraction } from "@/music/notation/fraction"
 import type { StaffCanvas } from "../canvas/staff-canvas"
 import { getGlyph, type GlyphName } from "../fonts/glyphs"
 import { getPositionX } from "../positions"
-import type { PlacedMeasure } from "../spacing/place-measures"
+import type { PositionedMeasure } from "../spacing/position-measures"
 import { HEAD_WIDTH } from "../units"
 import type { RowItem } from "./rows"
 
@@ -34,7 +34,7 @@ const OCTAVE_GLYPH_NAMES: [higher: GlyphName, lower: GlyphName][] = [
 ]
 
 /** Returns the left edge of a notehead at `offset`, or the barline at the measure's end. */
-export function getOffsetX(measure: PlacedMeasure, offset: Fraction): number {
+export function getOffsetX(measure: PositionedMeasure, offset: Fraction): number {
   const position = { measureIndex: measure.firstMeasureIndex, offsetBeats: toNumber(offset) }
   if (position.offsetBeats >= measure.plan.durationBeats) return measure.contentRight
   const centreX = getPositionX([measure], position) ?? measure.x
@@ -42,7 +42,7 @@ export function getOffsetX(measure: PlacedMeasure, offset: Fraction): number {
 }
 
 /** Joins the per-measure segments of the lines on one staff. */
-export function listLines(measures: readonly PlacedMeasure[], staffIndex: number): Line[] {
+export function listLines(measures: readonly PositionedMeasure[], staffIndex: number): Line[] {
   const lines = new Map<number, Line>()
   const postponedIds = new Set<number>()
   for (const measure of measures) {

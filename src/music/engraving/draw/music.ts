@@ -1,6 +1,6 @@
 import { partition } from "es-toolkit/array"
 
-import type { PlacedMeasure } from "../spacing/place-measures"
+import type { PositionedMeasure } from "../spacing/position-measures"
 import type { FormattedNotes } from "../vexflow/notes"
 import { drawBarlines } from "./barlines"
 import { drawArticulations, drawOuterMarks } from "./chord-marks"
@@ -14,14 +14,14 @@ import { drawTies } from "./ties"
 import { drawTuplets } from "./tuplets"
 import type { DrawnChord, SystemFrame } from "./types"
 
-function listChords(frame: SystemFrame, measures: readonly PlacedMeasure[]): DrawnChord[] {
+function listChords(frame: SystemFrame, measures: readonly PositionedMeasure[]): DrawnChord[] {
   return [...frame.chords.values()].filter((chord) => measures.includes(chord.measure))
 }
 
 /** Draws everything in `measures` that a slur has to clear. Returns the cross-staff beams. */
 export function drawNotes(
   frame: SystemFrame,
-  measures: readonly PlacedMeasure[],
+  measures: readonly PositionedMeasure[],
   notes: FormattedNotes
 ): BeamedGroup[] {
   const crossStaffBeams = drawChords(frame, measures, notes)

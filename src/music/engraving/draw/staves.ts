@@ -4,7 +4,7 @@ import { createNumeralRun } from "../fonts/glyphs"
 import type { SignatureBlock } from "../plan/signatures"
 import { getStaffHeight, listStaffLineYs } from "../plan/staff-geometry"
 import type { StaffPlan } from "../plan/types"
-import type { PlacedMeasure } from "../spacing/place-measures"
+import type { PositionedMeasure } from "../spacing/position-measures"
 import { STAFF_SPACE } from "../units"
 import type { StaffFrame, SystemFrame } from "./types"
 
@@ -51,7 +51,7 @@ export function drawSignatures(frame: SystemFrame, block: SignatureBlock, left: 
   }
 }
 
-function drawMultiMeasureRest(canvas: StaffCanvas, measure: PlacedMeasure): void {
+function drawMultiMeasureRest(canvas: StaffCanvas, measure: PositionedMeasure): void {
   const left = measure.contentLeft + REST_BAR_MARGIN
   // A second column can only hold a clef change.
   const right = Math.max(left, (measure.columnXs.at(1) ?? measure.contentRight) - REST_BAR_MARGIN)
@@ -65,7 +65,7 @@ function drawMultiMeasureRest(canvas: StaffCanvas, measure: PlacedMeasure): void
 }
 
 /** Draws the signatures and clef changes of `measure`, and the bar of a multi-measure rest. */
-export function drawMeasureSigns(frame: SystemFrame, measure: PlacedMeasure): void {
+export function drawMeasureSigns(frame: SystemFrame, measure: PositionedMeasure): void {
   drawSignatures(frame, measure.signatures, measure.x)
   measure.plan.columns.forEach(({ clefs }, columnIndex) => {
     for (const { staff, run } of clefs) {

@@ -5,7 +5,7 @@ import type { StaffCanvas } from "../canvas/staff-canvas"
 import { createGlyphRun, getGlyph, type GlyphName } from "../fonts/glyphs"
 import { TEXT_STYLES } from "../fonts/text-metrics"
 import { isOpeningMark } from "../plan/multi-measure-rests"
-import type { PlacedMeasure } from "../spacing/place-measures"
+import type { PositionedMeasure } from "../spacing/position-measures"
 import { ABOVE } from "../units"
 import { drawEndings } from "./endings"
 import { createGlyphLabel, createTextLabel, joinLabels, positionLabel, type Label } from "./labels"
@@ -60,7 +60,7 @@ function createRehearsalLabel(text: string, maxWidth: number): Label {
 }
 
 /** Returns the rehearsal mark, segno or coda at the barline, followed by the tempo marks. */
-function listHeadingItems(canvas: StaffCanvas, measure: PlacedMeasure): RowItem[] {
+function listHeadingItems(canvas: StaffCanvas, measure: PositionedMeasure): RowItem[] {
   const { rehearsalMark, navigationMarks = [], tempoMarks = [] } = measure.plan.firstMeasure
   const maxWidth = canvas.width - LABEL_GAP
   const labels = navigationMarks
@@ -79,7 +79,7 @@ function listHeadingItems(canvas: StaffCanvas, measure: PlacedMeasure): RowItem[
   return items
 }
 
-function listJumpItems(canvas: StaffCanvas, measure: PlacedMeasure): RowItem[] {
+function listJumpItems(canvas: StaffCanvas, measure: PositionedMeasure): RowItem[] {
   const { navigationMarks = [] } = measure.plan.lastMeasure
   return navigationMarks
     .filter((mark) => !isOpeningMark(mark))

@@ -6,7 +6,7 @@ import type { Tuplet } from "@/music/notation/chord"
 import type { StaffCanvas } from "../canvas/staff-canvas"
 import { createNumeralRun, type GlyphRun } from "../fonts/glyphs"
 import type { ChordPlan } from "../plan/types"
-import type { PlacedMeasure } from "../spacing/place-measures"
+import type { PositionedMeasure } from "../spacing/position-measures"
 import { ABOVE, BELOW, convertPlacementToSide, getOuterY, type Side } from "../units"
 import { listDrawnChords } from "./chords"
 import type { DrawnChord, SystemFrame } from "./types"
@@ -103,7 +103,7 @@ function drawVoiceTuplets(frame: SystemFrame, voice: readonly ChordPlan[]): void
   }
 }
 
-export function drawTuplets(frame: SystemFrame, measures: readonly PlacedMeasure[]): void {
+export function drawTuplets(frame: SystemFrame, measures: readonly PositionedMeasure[]): void {
   for (const voice of measures.flatMap(({ plan }) => plan.voices)) {
     if (voice.some((plan) => plan.chord.tuplets)) drawVoiceTuplets(frame, voice)
   }

@@ -1,7 +1,7 @@
 import type { Shape } from "../canvas/outline"
 import type { StaffCanvas } from "../canvas/staff-canvas"
 import type { ChordPlan, StaffPlan } from "../plan/types"
-import type { PlacedMeasure } from "../spacing/place-measures"
+import type { PositionedMeasure } from "../spacing/position-measures"
 import type { ScoreSource } from "../types"
 import type { Side } from "../units"
 
@@ -9,7 +9,7 @@ import type { Side } from "../units"
 export interface SystemFrame {
   /** Holds only the shown parts. */
   score: ScoreSource
-  measures: PlacedMeasure[]
+  measures: PositionedMeasure[]
   staves: StaffFrame[]
   chords: Map<ChordPlan, DrawnChord>
   /** The ends of the staff lines. */
@@ -30,7 +30,7 @@ export interface StaffFrame {
 export interface DrawnChord {
   plan: ChordPlan
   canvas: StaffCanvas
-  measure: PlacedMeasure
+  measure: PositionedMeasure
   /** Of the heads on the regular side of the stem. */
   centreX: number
   /** Including accidentals, flags and dots. */

@@ -81,24 +81,24 @@ function hasAlteredUnison(first: ChordPlan, second: ChordPlan): boolean {
   )
 }
 
-/** Returns how far right of `placed` the simultaneous chord `plan` has to be. */
-function getRequiredShift(placed: ChordPlan, plan: ChordPlan): number {
-  const headWidth = getHeadWidth(placed)
-  const gap = getOuterHeadY(plan, ABOVE) - getOuterHeadY(placed, BELOW)
-  const hasStems = placed.hasStem && plan.hasStem
-  const isSameSide = placed.stemSide === plan.stemSide
+/** Returns how far right of `previous` the simultaneous chord `plan` has to be. */
+function getRequiredShift(previous: ChordPlan, plan: ChordPlan): number {
+  const headWidth = getHeadWidth(previous)
+  const gap = getOuterHeadY(plan, ABOVE) - getOuterHeadY(previous, BELOW)
+  const hasStems = previous.hasStem && plan.hasStem
+  const isSameSide = previous.stemSide === plan.stemSide
   if (gap >= STAFF_SPACE) {
     // Stems in line read as one chord, which is right only for equal, unflagged values.
-    const canMerge = placed.endBeats === plan.endBeats && getFlagCount(plan.chord) === 0
+    const canMerge = previous.endBeats === plan.endBeats && getFlagCount(plan.chord) === 0
     const isAmbiguous = hasStems && isSameSide && gap < STEM_LENGTH && !canMerge
     return isAmbiguous ? STEM_SEPARATION : 0
   }
-  const crossedGap = getOuterHeadY(placed, ABOVE) - getOuterHeadY(plan, BELOW)
+  const crossedGap = getOuterHeadY(previous, ABOVE) - getOuterHeadY(plan, BELOW)
   if (crossedGap > STEM_LENGTH + HALF_HEAD_HEIGHT) return 0
-  const isDoubling = plan.heads.every(({ y }) => placed.heads.some((head) => head.y === y))
+  const isDoubling = plan.heads.every(({ y }) => previous.heads.some((head) => head.y === y))
   const canShareHead =
-    (placed.hasStem || plan.hasStem) && getHeadStyle(placed) === getHeadStyle(plan)
-  if ((gap === 0 || isDoubling) && canShareHead && !hasAlteredUnison(placed, plan)) return 0
+    (previous.hasStem || plan.hasStem) && getHeadStyle(previous) === getHeadStyle(plan)
+  if ((gap === 0 || isDoubling) && canShareHead && !hasAlteredUnison(previous, plan)) return 0
   // At the interval of a second, opposite stems line up.
   return gap > 0 && hasStems && !isSameSide ? headWidth - THIN_LINE_WIDTH : headWidth + 2
 }
@@ -108,10 +108,10 @@ function separateChords(chords: ChordPlan[]): void {
     (first, second) => first.stemSide - second.stemSide || first.heads[0].y - second.heads[0].y
   )
   chords.forEach((plan, index) => {
-    for (const placed of chords.slice(0, index)) {
-      const shift = getRequiredShift(placed, plan)
-      if (shift > 0 && plan.shiftX + getHeadWidth(plan) - 2 > placed.shiftX) {
-        plan.shiftX = Math.max(plan.shiftX, placed.shiftX + shift)
+    for (const previous of chords.slice(0, index)) {
+      const shift = getRequiredShift(previous, plan)
+      if (shift > 0 && plan.shiftX + getHeadWidth(plan) - 2 > previous.shiftX) {
+        plan.shiftX = Math.max(plan.shiftX, previous.shiftX + shift)
       }
     }
   })

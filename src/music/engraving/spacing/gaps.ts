@@ -64,14 +64,14 @@ export function sumGapWidths(gaps: readonly Gap[], stretch: number): number {
 export function findStretch(gaps: readonly Gap[], width: number): number {
   let stretch = Number.MAX_SAFE_INTEGER
   for (;;) {
-    let rigidWidth = 0
-    let elasticWidth = 0
+    let fixedWidth = 0
+    let stretchableWidth = 0
     for (const { idealWidth, minWidth } of gaps) {
-      if (idealWidth * stretch > minWidth) elasticWidth += idealWidth
-      else rigidWidth += minWidth
+      if (idealWidth * stretch > minWidth) stretchableWidth += idealWidth
+      else fixedWidth += minWidth
     }
-    if (elasticWidth === 0) return 0
-    const nextStretch = (width - rigidWidth) / elasticWidth
+    if (stretchableWidth === 0) return 0
+    const nextStretch = (width - fixedWidth) / stretchableWidth
     if (!(nextStretch < stretch)) return stretch
     stretch = nextStretch
   }

@@ -3,9 +3,9 @@ export interface BreakItem {
   idealWidth: number
   minWidth: number
   /** Signatures and barlines in the middle of a line. */
-  rigidWidth: number
+  fixedWidth: number
   /** The same, with the indent, when the measure starts a line. */
-  openingRigidWidth: number
+  openingFixedWidth: number
   /** Courtesy signatures, when the measure ends a line. */
   closingWidth: number
   isLineStartForced: boolean
@@ -33,17 +33,17 @@ export function chooseLineStarts(
   const costs = [0, ...items.map(() => Infinity)]
   const previousStarts = costs.map(() => 0)
   for (let startIndex = 0; startIndex < items.length; startIndex++) {
-    let rigidWidth = 0
+    let fixedWidth = 0
     let idealWidth = 0
     let minWidth = 0
     for (let index = startIndex; index < items.length; index++) {
       const item = items[index]
       const isFirst = index === startIndex
-      rigidWidth += isFirst ? item.openingRigidWidth : item.rigidWidth
+      fixedWidth += isFirst ? item.openingFixedWidth : item.fixedWidth
       idealWidth += item.idealWidth
       minWidth += item.minWidth
-      if (!isFirst && (item.isLineStartForced || rigidWidth + minWidth > lineWidth)) break
-      const availableWidth = lineWidth - rigidWidth - item.closingWidth
+      if (!isFirst && (item.isLineStartForced || fixedWidth + minWidth > lineWidth)) break
+      const availableWidth = lineWidth - fixedWidth - item.closingWidth
       if (!isFirst && minWidth > availableWidth) continue
       const isFinalLine = isScoreEnd && index === items.length - 1
       const cost = costs[startIndex] + getLineCost(availableWidth / idealWidth, isFinalLine)

@@ -11,7 +11,7 @@ export interface SpacedMeasure {
   gaps: Gap[]
 }
 
-export interface PlacedMeasure extends SpacedMeasure, MeasureSpan {
+export interface PositionedMeasure extends SpacedMeasure, MeasureSpan {
   columnXs: number[]
   /** The space for notes: after any signature and repeat sign, and before the barline. */
   contentLeft: number
@@ -29,16 +29,16 @@ function getOpeningWidth(plan: MeasurePlan, signatures: SignatureBlock): number 
 }
 
 /** Returns the width of the signatures and barlines of a measure, which does not stretch. */
-export function getRigidWidth(plan: MeasurePlan, signatures: SignatureBlock): number {
+export function getFixedWidth(plan: MeasurePlan, signatures: SignatureBlock): number {
   return getOpeningWidth(plan, signatures) + getBarlineWidth(listClosingStrokes(plan.lastMeasure))
 }
 
-function placeMeasure(measure: SpacedMeasure, x: number, stretch: number): PlacedMeasure {
+function positionMeasure(measure: SpacedMeasure, x: number, stretch: number): PositionedMeasure {
   const { plan, signatures, gaps } = measure
   const contentLeft = x + getOpeningWidth(plan, signatures)
   let contentRight = contentLeft
   const columnXs = gaps.map((gap) => (contentRight += getGapWidth(gap, stretch))).slice(0, -1)
-  const width = getRigidWidth(plan, signatures) + contentRight - contentLeft
+  const width = getFixedWidth(plan, signatures) + contentRight - contentLeft
   const anchors = plan.columns.flatMap(({ offsetBeats, order }, columnIndex) =>
     order === 0 ? [{ offsetBeats, x: columnXs[columnIndex] + HEAD_WIDTH / 2 }] : []
   )
@@ -49,20 +49,24 @@ function placeMeasure(measure: SpacedMeasure, x: number, stretch: number): Place
 }
 
 /** Sets `measures` side by side from `startX`. */
-export function placeMeasures(
+export function positionMeasures(
   measures: readonly SpacedMeasure[],
   startX: number,
   stretch: number
-): PlacedMeasure[] {
-  const placedMeasures: PlacedMeasure[] = []
+): PositionedMeasure[] {
+  const positionedMeasures: PositionedMeasure[] = []
   for (const measure of measures) {
-    const previous = placedMeasures.at(-1)
-    const placed = placeMeasure(measure, previous ? previous.x + previous.width : startX, stretch)
+    const previous = positionedMeasures.at(-1)
+    const positioned = positionMeasure(
+      measure,
+      previous ? previous.x + previous.width : startX,
+      stretch
+    )
     // The cursor crosses a barline without a jump.
-    if (previous) previous.anchors[previous.anchors.length - 1].x = placed.anchors[0].x
-    placedMeasures.push(placed)
+    if (previous) previous.anchors[previous.anchors.length - 1].x = positioned.anchors[0].x
+    positionedMeasures.push(positioned)
   }
-  return placedMeasures
+  return positionedMeasures
 }
 
 /** Converts the span of `measure` from path units to pixels. */
