@@ -8,6 +8,9 @@ import { Field } from "@/components/ui/text-field"
 import { normalizeDigits } from "@/localization/digits"
 import { ROOM_CODE_LENGTH } from "@protocol/fields"
 
+/** The input cuts text to this length before it reports it, so it leaves room for spaces and words. */
+const MAX_PASTE_LENGTH = 100
+
 interface RoomCodeFieldProps {
   code: string
   isUnknown: boolean
@@ -15,8 +18,8 @@ interface RoomCodeFieldProps {
   onFocus: () => void
 }
 
-function extractDigits(text: string): string {
-  return normalizeDigits(text).replace(/\D/g, "")
+function extractCode(text: string): string {
+  return normalizeDigits(text).replace(/\D/g, "").slice(0, ROOM_CODE_LENGTH)
 }
 
 export function RoomCodeField({
@@ -32,11 +35,11 @@ export function RoomCodeField({
       <LayoutDirection rtl={false}>
         <InputOTP
           value={code}
-          maxLength={ROOM_CODE_LENGTH}
+          maxLength={MAX_PASTE_LENGTH}
           isInvalid={isUnknown}
-          onChange={(text) => onChange(extractDigits(text))}
+          onChange={(text) => onChange(extractCode(text))}
           onFocus={onFocus}
-          pasteTransformer={extractDigits}
+          pasteTransformer={extractCode}
           textInputProps={{
             // The defaults are untranslated texts about passcodes.
             accessibilityLabel: label,

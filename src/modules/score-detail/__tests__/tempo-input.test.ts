@@ -5,6 +5,8 @@ it.each([
   ["300", 300],
   [" 96 ", 96],
   ["٨٠", 80],
+  ["۱۴۶", 146],
+  ["１２０", 120],
 ])("reads %j as %i BPM", (text, bpm) => {
   expect(parseTempoInput(text)).toEqual({ status: "valid", bpm })
 })
