@@ -2,6 +2,7 @@ import { screen } from "expo-router/testing-library"
 
 import { getSettingsStore } from "@/modules/settings/store"
 import type { FocusPlatform } from "@/services/focus-mode"
+import { createFakeDevice } from "@dev/fakes/device"
 import { createFakeFocusMode } from "@dev/fakes/focus-mode"
 import { createFakeServices } from "@dev/fakes/services"
 import { pressButton } from "@dev/testing/press-button"
@@ -57,4 +58,17 @@ it("sets focusSetupDone on Done", async () => {
   await pressButton("Done")
 
   expect(getSettingsStore(services).getState().focusSetupDone).toBe(true)
+})
+
+it.each([
+  ["ios", "おやすみモード"],
+  ["android", "サイレント モード"],
+] as const)("draws the Japanese name of Do Not Disturb on %s as %s", async (platform, expected) => {
+  const device = createFakeDevice({ languageTags: ["ja-JP"] })
+  const focusMode = createFakeFocusMode(platform)
+  await renderApp("/focus-setup", createFakeServices({ device, focusMode }))
+
+  for (let stepNumber = 1; stepNumber < 6; stepNumber++) await pressButton("次へ")
+
+  expect(screen.getByText(expected, { includeHiddenElements: true })).toBeOnTheScreen()
 })

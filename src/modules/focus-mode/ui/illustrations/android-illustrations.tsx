@@ -138,7 +138,7 @@ export function AndroidTestIllustration(): ReactNode {
       <Row className="mt-1 min-h-12 rounded-full bg-accent px-4">
         <Icon icon={Moon02Icon} size={18} color="accent-foreground" fillOpacity={1} />
         <Label className="flex-1 text-accent-foreground">
-          {t("focusSetup.labels.doNotDisturb")}
+          {t("focusSetup.labels.androidDoNotDisturb")}
         </Label>
         <Icon icon={Tick02Icon} size={18} color="accent-foreground" />
       </Row>
