@@ -10,17 +10,16 @@ const STORED_METHOD = 0
 const DEFLATE_METHOD = 8
 /** MusicXML deflates up to about 100 to 1, so one step yields at most about 100 KB of it. */
 const INPUT_STEP_BYTE_COUNT = 1024
+const CRC_STEP_BYTE_COUNT = 64 * 1024
 
 /** Returns the verified content of `entry`. Memory never grows past its declared size. */
 export async function extractEntry(entry: ZipEntry, checkpoint: Checkpoint): Promise<Uint8Array> {
   assertExpandedSize(entry, entry.declaredByteCount)
   const content = new Uint8Array(entry.declaredByteCount)
   let byteCount = 0
-  let crc32 = 0
   for (const { chunk, inputProgress } of inflateChunks(entry)) {
     if (byteCount + chunk.length <= content.length) {
       content.set(chunk, byteCount)
-      crc32 = updateCrc32(chunk, crc32)
     } else {
       // The entry is already invalid. Extrapolation tells a bomb from damage without inflating it.
       assertExpandedSize(entry, (byteCount + chunk.length) / inputProgress)
@@ -28,10 +27,20 @@ export async function extractEntry(entry: ZipEntry, checkpoint: Checkpoint): Pro
     byteCount += chunk.length
     await checkpoint()
   }
-  if (byteCount !== content.length || crc32 !== entry.crc32) {
+  if (byteCount !== content.length || (await calculateCrc32(content, checkpoint)) !== entry.crc32) {
     throw new ImportError("invalid_archive", `size or CRC-32 mismatch in ${entry.path}`)
   }
   return content
+}
+
+/** Takes almost as long as inflating, so it runs only once the size is known to be right. */
+async function calculateCrc32(content: Uint8Array, checkpoint: Checkpoint): Promise<number> {
+  let crc32 = 0
+  for (let offset = 0; offset < content.length; offset += CRC_STEP_BYTE_COUNT) {
+    crc32 = updateCrc32(content.subarray(offset, offset + CRC_STEP_BYTE_COUNT), crc32)
+    await checkpoint()
+  }
+  return crc32
 }
 
 /** Returns the first bytes of `entry`, unverified: enough to recognise its format. */
