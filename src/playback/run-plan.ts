@@ -15,10 +15,13 @@ export function getSpan({ span, timeline }: PlaybackRequest): PlayedSpan {
   return span ?? { startBeats: ZERO, endBeats: timeline.durationBeats }
 }
 
-export function createTracks(manifests: SampleManifests, options: TransportOptions): Track[] {
+export async function loadTracks(
+  manifests: SampleManifests,
+  options: TransportOptions
+): Promise<Track[]> {
   const partTracks = createPartTracks(
     manifests,
-    options.parts,
+    await options.loadParts(),
     toNumber(options.timeline.durationBeats)
   )
   if (options.hasBeatClicks !== true) return partTracks

@@ -12,8 +12,8 @@ export type TransportStopReason = "ended" | "backgrounded" | RevocationReason | 
 
 export interface PlaybackRequest {
   timeline: Timeline
-  /** The parts that sound. It can be empty. */
-  parts: readonly PlaybackPart[]
+  /** Resolves with the parts that sound, if any. It is called once, by the first run with sound. */
+  loadParts: () => Promise<readonly PlaybackPart[]>
   /** The effective tempo in quarter notes per minute. */
   bpm: number
   a4Hz: number

@@ -2,12 +2,14 @@ import { once } from "es-toolkit/function"
 
 import type { Unsubscribe } from "@/lib/emitter"
 import { toNumber } from "@/music/notation/fraction"
+import type { Pulse } from "@/music/timeline/types"
 import type { AudioGraphContext } from "@/services/audio-graph"
 import type { Services } from "@/services/services"
 
 import { type AudioLease, getAudioArbiter } from "./audio-arbiter"
+import type { Arrangement } from "./note-window"
 import { getAudioTimeAt, getPositionAt, type Playhead } from "./playhead"
-import { createTracks, getSpan, resolveStart } from "./run-plan"
+import { getSpan, loadTracks, resolveStart } from "./run-plan"
 import { getSampleCache } from "./sample-cache"
 import { createScheduler, loadInitialSamples, type Scheduler, TICK_INTERVAL_MS } from "./scheduler"
 import { createWoodblockTrack } from "./tracks"
@@ -25,7 +27,7 @@ export function createTransport(services: Services, options: TransportOptions): 
   const { timeline, a4Hz, tailSec = 0, onStop } = options
   const manifests = services.audioOutput.getSampleManifests()
   const sampleCache = getSampleCache(services)
-  const getTracks = once(() => createTracks(manifests, options))
+  const loadTracksOnce = once(() => loadTracks(manifests, options))
   const span = {
     startBeats: toNumber(getSpan(options).startBeats),
     endBeats: toNumber(getSpan(options).endBeats),
@@ -75,17 +77,22 @@ export function createTransport(services: Services, options: TransportOptions): 
     return lease
   }
 
+  async function loadArrangement(playhead: Playhead, countInPulses: Pulse[]): Promise<Arrangement> {
+    const arrangement = {
+      tracks: isMuted ? [] : await loadTracksOnce(),
+      countIn: createWoodblockTrack(manifests, isMuted ? [] : countInPulses),
+      startBeats: playhead.startBeats,
+      span,
+    }
+    await loadInitialSamples(sampleCache, arrangement, playhead)
+    return arrangement
+  }
+
   async function play(playOptions: PlayOptions = {}): Promise<boolean> {
     pause()
     const { startBeats, countInPulses } = resolveStart(options, playOptions, pausedBeats)
     pausedBeats = startBeats
     const lease = acquireResources()
-    const arrangement = {
-      tracks: isMuted ? [] : getTracks(),
-      countIn: createWoodblockTrack(manifests, isMuted ? [] : countInPulses),
-      startBeats,
-      span,
-    }
     const createPlayhead = (startTimeSec: number): Playhead => ({
       tempoMap: timeline.tempoMap,
       bpm,
@@ -94,12 +101,12 @@ export function createTransport(services: Services, options: TransportOptions): 
       loop,
     })
 
-    const [output, samples] = await Promise.allSettled([
+    const [output, arrangement] = await Promise.allSettled([
       lease.context,
-      loadInitialSamples(sampleCache, arrangement, createPlayhead(0)),
+      loadArrangement(createPlayhead(0), countInPulses),
     ])
     if (!lease.isActive()) return false
-    if (output.status === "rejected" || samples.status === "rejected") {
+    if (output.status === "rejected" || arrangement.status === "rejected") {
       stop(output.status === "rejected" ? "output_unavailable" : "sample_unavailable")
       return false
     }
@@ -113,7 +120,7 @@ export function createTransport(services: Services, options: TransportOptions): 
     const scheduler = createScheduler({
       context,
       sampleCache,
-      arrangement,
+      arrangement: arrangement.value,
       playhead: createPlayhead(context.currentTime + START_DELAY_SEC + countInSec),
       a4Hz,
       onLoadError: () => {

@@ -10,6 +10,7 @@ import type { OpenedScore } from "@/modules/scores/ui/score-gate"
 import { useCursorDelayMs } from "@/modules/settings/cursor-delay"
 import { getTunerSettingsStore } from "@/modules/settings/tuner-settings"
 import { toNumber } from "@/music/notation/fraction"
+import type { PlaybackPart } from "@/playback/tracks"
 import { useScorePlayer } from "@/playback/use-score-player"
 import { useServices } from "@/services/context"
 
@@ -55,15 +56,19 @@ export function useNoteCursor(
     setSelectedIndex(index)
   }
 
-  /** Plays the part alone, as it sounds on the chosen instrument. */
-  function startPlayback(): void {
-    const notes = music
-      .getPlaybackPart(activePart.id)
-      .notes.filter((note) => !note.isPercussion)
+  /** Resolves with the part alone, as it sounds on the chosen instrument. */
+  async function loadParts(): Promise<PlaybackPart[]> {
+    const [part] = await music.loadPlaybackParts([activePart.id])
+    const notes = part.notes
+      .filter((note) => !note.isPercussion)
       .map((note) => ({ ...note, midiPitch: note.midiPitch + transposeSemitones }))
+    return [{ instrument: chartInstrument, notes }]
+  }
+
+  function startPlayback(): void {
     const request = {
       timeline: music.timeline,
-      parts: [{ instrument: chartInstrument, notes }],
+      loadParts,
       bpm: getEffectiveTempo(score),
       a4Hz: getTunerSettingsStore(services).getState().a4Hz,
     }

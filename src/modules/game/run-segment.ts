@@ -63,7 +63,7 @@ export function createRunSegment(services: Services, options: SegmentOptions): R
 
   const transport = createTransport(services, {
     timeline: chart.setup.timeline,
-    parts: chart.setup.accompaniment,
+    loadParts: chart.setup.loadAccompaniment,
     bpm: chart.setup.bpm,
     a4Hz: getTunerSettingsStore(services).getState().a4Hz,
     span: chart.span,

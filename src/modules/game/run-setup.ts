@@ -19,8 +19,8 @@ export interface RunSetup {
   timeline: Timeline
   /** Of the user's part. */
   events: readonly NoteEvent[]
-  /** The other kept parts. */
-  accompaniment: readonly PlaybackPart[]
+  /** Resolves with the other kept parts. */
+  loadAccompaniment: () => Promise<PlaybackPart[]>
   bpm: number
   isRhythmOnly: boolean
   selection: MeasureSelection
@@ -33,6 +33,9 @@ export function createRunSetup(
 ): RunSetup {
   const events = music.getNoteEvents(activePart.id)
   const isUnpitched = events.every(({ pitches }) => pitches.length === 0)
+  const otherPartIds = getKeptParts(score)
+    .map(({ id }) => id)
+    .filter((id) => id !== activePart.id)
   return {
     scoreId: score.id,
     title: score.title,
@@ -42,9 +45,7 @@ export function createRunSetup(
     measureNumbers: music.notation.measures.map(({ number }) => number),
     timeline: music.timeline,
     events,
-    accompaniment: getKeptParts(score)
-      .filter(({ id }) => id !== activePart.id)
-      .map(({ id }) => music.getPlaybackPart(id)),
+    loadAccompaniment: () => music.loadPlaybackParts(otherPartIds),
     bpm: getEffectiveTempo(score),
     isRhythmOnly: score.rhythmOnly || activePart.isChordal || isUnpitched,
     selection,

@@ -62,9 +62,15 @@ export function useListenOnce(
   )
 
   function startPlayback(startBeats?: Fraction): void {
-    const parts = music.notation.parts.map((part) => music.getPlaybackPart(part.id))
-    const { a4Hz } = getTunerSettingsStore(services).getState()
-    void player.play({ timeline, parts, bpm, a4Hz, span, isLooping }, startBeats)
+    const request = {
+      timeline,
+      loadParts: () => music.loadPlaybackParts(music.notation.parts.map(({ id }) => id)),
+      bpm,
+      a4Hz: getTunerSettingsStore(services).getState().a4Hz,
+      span,
+      isLooping,
+    }
+    void player.play(request, startBeats)
   }
 
   // Running playback moves to a new selection, or stays in its measure when it is cleared.

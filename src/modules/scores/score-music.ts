@@ -1,7 +1,7 @@
 import { memoize } from "es-toolkit/function"
 
 import type { ScoreSource } from "@/music/engraving/types"
-import type { TaskOptions } from "@/music/musicxml/checkpoint"
+import { createCheckpoint, type TaskOptions } from "@/music/musicxml/checkpoint"
 import { parseScore } from "@/music/musicxml/parse-score"
 import type { Notation, Part, PartInfo } from "@/music/notation/notation"
 import { deriveNoteEvents } from "@/music/timeline/note-events"
@@ -23,7 +23,8 @@ export interface ScoreMusic {
   /** Decodes every measure of the part. */
   getWrittenPart: (partId: string) => Part
   getNoteEvents: (partId: string) => NoteEvent[]
-  getPlaybackPart: (partId: string) => PlaybackPart
+  /** Yields to the event loop between parts, so that an orchestra does not block the JS thread. */
+  loadPlaybackParts: (partIds: readonly string[]) => Promise<PlaybackPart[]>
 }
 
 type PartLabel = Pick<PartInfo, "id" | "name" | "instrument">
@@ -45,7 +46,8 @@ export async function rebuildNotation(
 /** `labels` has one entry for each of `notation.parts`, and overrides what the file says. */
 export function createScoreMusic(
   notation: Notation | CachedNotation,
-  labels: readonly PartLabel[]
+  labels: readonly PartLabel[],
+  options: TaskOptions
 ): ScoreMusic {
   const timeline = buildTimeline(notation)
   const parts = notation.parts.map((part, partIndex) => ({ ...part, ...labels[partIndex] }))
@@ -57,14 +59,26 @@ export function createScoreMusic(
     return { ...part, measures: Array.isArray(measures) ? measures : measures.toArray() }
   })
 
+  const getPlaybackPart = memoize((partId: string): PlaybackPart => {
+    const part = getWrittenPart(partId)
+    return { instrument: part.instrument, notes: deriveSoundingNotes(timeline, part) }
+  })
+
+  async function loadPlaybackParts(partIds: readonly string[]): Promise<PlaybackPart[]> {
+    const checkpoint = createCheckpoint(options)
+    const playbackParts: PlaybackPart[] = []
+    for (const partId of partIds) {
+      playbackParts.push(getPlaybackPart(partId))
+      await checkpoint()
+    }
+    return playbackParts
+  }
+
   return {
     notation: { measures: notation.measures, partGroups: notation.partGroups, parts },
     timeline,
     getWrittenPart,
     getNoteEvents: memoize((partId: string) => deriveNoteEvents(timeline, getWrittenPart(partId))),
-    getPlaybackPart: memoize((partId: string) => {
-      const part = getWrittenPart(partId)
-      return { instrument: part.instrument, notes: deriveSoundingNotes(timeline, part) }
-    }),
+    loadPlaybackParts,
   }
 }

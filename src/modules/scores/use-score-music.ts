@@ -53,8 +53,10 @@ export function useScoreMusic(score: Score): UseQueryResult<ScoreMusic> {
   }))
   return useQuery({
     queryKey: [QUERY_NAME, score.id, labels],
-    queryFn: async ({ signal }) =>
-      createScoreMusic(await loadNotation(services, score, signal), labels),
+    queryFn: async ({ signal }) => {
+      const notation = await loadNotation(services, score, signal)
+      return createScoreMusic(notation, labels, createTaskOptions(services.clock))
+    },
     structuralSharing: false,
     gcTime: RETENTION_MS,
   })

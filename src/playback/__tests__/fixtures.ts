@@ -33,7 +33,7 @@ export async function buildRequest(score: ScoreSpec): Promise<PlaybackRequest> {
     instrument: part.instrument,
     notes: deriveSoundingNotes(timeline, part),
   }))
-  return { timeline, parts, bpm: 120, a4Hz: 440 }
+  return { timeline, loadParts: async () => parts, bpm: 120, a4Hz: 440 }
 }
 
 /** The first sound of a run starts 60 ms after `play`. */

@@ -28,6 +28,20 @@ it("is loading until the first samples are decoded", async () => {
   expect([initialStatus, getPlayer().status]).toEqual(["loading", "playing"])
 })
 
+it("stays silent when it is stopped while the parts load", async () => {
+  const { services, request, getPlayer } = await createPlayer()
+  async function loadParts() {
+    await new Promise<void>((resolve) => services.clock.setTimeout(resolve, 1000))
+    return request.loadParts()
+  }
+  void getPlayer().play({ ...request, loadParts })
+
+  getPlayer().stop()
+  await services.clock.advanceTime(2000)
+
+  expect(services.audioOutput.getStartedSources()).toEqual([])
+})
+
 it("becomes idle at the end of the score", async () => {
   const { services, getPlayer } = await startPlayer()
 

@@ -6,7 +6,7 @@ import { openGame } from "./game-harness"
 /** Plays a loop for each of `playedSec`, with a pause of `pauseSec` after each. */
 async function listLoggedSessions(playedSec: number[], pauseSec: number) {
   const selection = { startMeasureIndex: 0, endMeasureIndex: 1 }
-  const { game, services, clock } = await openGame({ selection, accompaniment: [] })
+  const { game, services, clock } = await openGame({ selection, loadAccompaniment: async () => [] })
   const releaseActivity = getGameActivity(services).holdActivity()
   for (const durationSec of playedSec) {
     game.play()

@@ -30,6 +30,16 @@ it("ends on the result and releases the microphone", async () => {
   expect(services.microphone.isCapturing()).toBe(false)
 })
 
+it("shows that it is loading until the count-in can sound", async () => {
+  const services = createFakeServices()
+  services.audioOutput.decodeSample = () => new Promise(() => {})
+
+  await renderGame(services)
+
+  expect(screen.getByLabelText("Pause")).toBeOnTheScreen()
+  expect(screen.getByLabelText("Loading")).toBeOnTheScreen()
+})
+
 it("marks the score as played", async () => {
   const { services } = await renderGame()
 

@@ -1,8 +1,9 @@
 import NextIcon from "@hugeicons/core-free-icons/NextIcon"
 import { type ReactNode, useEffect } from "react"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
+import { ActivityIndicator, View } from "react-native"
 import Animated, {
+  FadeIn,
   ReduceMotion,
   type SharedValue,
   useAnimatedStyle,
@@ -13,6 +14,7 @@ import Animated, {
 
 import { IconButton } from "@/components/ui/icon-button"
 import { Text } from "@/components/ui/text"
+import { useColor } from "@/components/ui/use-color"
 import { useFormatters } from "@/localization/formatters"
 import type { NoteJudgment } from "@/music/judging/judge"
 
@@ -23,8 +25,20 @@ import { useCurrentIndex } from "../use-run-position"
 import { JUDGMENT_TEXT_CLASS_NAMES } from "./judgment-colors"
 
 const JUDGMENT_HOLD_MS = 600
+/** Most runs start sooner, and an indicator would only flicker. */
+const LOADING_DELAY_MS = 250
 /** Skipping has its own count-in, so it saves nothing in the last measure of a rest. */
 const MIN_SKIPPED_MEASURE_COUNT = 2
+
+function LoadingIndicator(): ReactNode {
+  const { t } = useTranslation()
+  const color = useColor("muted")
+  return (
+    <Animated.View entering={FadeIn.delay(LOADING_DELAY_MS)}>
+      <ActivityIndicator aria-label={t("common.loading")} color={color} />
+    </Animated.View>
+  )
+}
 
 interface CountInProps {
   chart: RunChart
@@ -102,6 +116,7 @@ function CurrentPrompt({ run, position }: RunPromptProps): ReactNode {
   const { chart, entryMeasureIndex, judgments } = run
   const { skipToMeasure } = useGameActions()
   const runMeasureIndex = useCurrentIndex(position, chart.measures)
+  if (run.phase === "starting") return <LoadingIndicator />
   if (runMeasureIndex < entryMeasureIndex) {
     return <CountIn chart={chart} entryMeasureIndex={entryMeasureIndex} position={position} />
   }
