@@ -1,8 +1,9 @@
 import Tick02Icon from "@hugeicons/core-free-icons/Tick02Icon"
-import type { ReactNode } from "react"
+import { type ReactNode, use } from "react"
 import { View } from "react-native"
 
 import { Icon } from "./icon"
+import { RevealRowContext } from "./sheet-scroll"
 import { Text } from "./text"
 import { Touchable } from "./touchable"
 
@@ -14,11 +15,15 @@ interface OptionRowProps {
 }
 
 export function OptionRow({ label, description, isSelected, onPress }: OptionRowProps): ReactNode {
+  const revealRow = use(RevealRowContext)
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
+      onLayout={(event) => {
+        if (isSelected) revealRow?.(event)
+      }}
       className="min-h-[52px] flex-row items-center gap-3 px-4 py-2"
     >
       <View className="flex-1">

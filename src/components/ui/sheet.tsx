@@ -2,9 +2,10 @@ import Cancel01Icon from "@hugeicons/core-free-icons/Cancel01Icon"
 import { BottomSheet, type BottomSheetRef } from "heroui-native/bottom-sheet"
 import { type ReactNode, useEffect, useRef } from "react"
 import { useTranslation } from "react-i18next"
-import { ScrollView, useWindowDimensions } from "react-native"
+import { type LayoutChangeEvent, ScrollView, useWindowDimensions } from "react-native"
 
 import { IconButton } from "./icon-button"
+import { RevealRowContext } from "./sheet-scroll"
 
 const MAX_BODY_HEIGHT_RATIO = 0.65
 
@@ -27,6 +28,7 @@ export function Sheet({ title, isOpen, onClose, onDismissed, children }: SheetPr
   const sheetRef = useRef<BottomSheetRef>(null)
   const scrollRef = useRef<ScrollView>(null)
   const isPresentedRef = useRef(false)
+  const maxBodyHeight = windowHeight * MAX_BODY_HEIGHT_RATIO
 
   useEffect(() => {
     if (isOpen === isPresentedRef.current) return
@@ -41,6 +43,11 @@ export function Sheet({ title, isOpen, onClose, onDismissed, children }: SheetPr
     onDismissed?.()
   }
 
+  function revealRow({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const y = Math.max(0, layout.y - (maxBodyHeight - layout.height) / 2)
+    scrollRef.current?.scrollTo({ y, animated: false })
+  }
+
   return (
     <BottomSheet ref={sheetRef} scrollableRef={scrollRef} onDidDismiss={handleDismiss}>
       <BottomSheet.Content className="px-0 pb-4">
@@ -53,10 +60,10 @@ export function Sheet({ title, isOpen, onClose, onDismissed, children }: SheetPr
         <ScrollView
           ref={scrollRef}
           keyboardShouldPersistTaps="handled"
-          style={{ maxHeight: windowHeight * MAX_BODY_HEIGHT_RATIO }}
+          style={{ maxHeight: maxBodyHeight }}
           contentContainerClassName="px-1"
         >
-          {children}
+          <RevealRowContext value={revealRow}>{children}</RevealRowContext>
         </ScrollView>
       </BottomSheet.Content>
     </BottomSheet>
