@@ -83,6 +83,29 @@ test("deletes a score after a swipe and a confirmation", async ({ page }) => {
   await expect(page.getByRole("heading", { name: "Import a MusicXML or zip file" })).toBeVisible()
 })
 
+test("closes a swiped row when another is swiped", async ({ page }) => {
+  await page.goto("/scores")
+  await importSampleScore(page, "Minuet in G")
+  await page.goto("/scores")
+  await importScoreFile(page, "duet.mxl", DUET)
+  await page.goto("/scores")
+  await swipeScoreRow(page, "Duet")
+
+  await swipeScoreRow(page, "Minuet in G")
+
+  await expect(getScoreRow(page, "Duet")).toBeInViewport({ ratio: 1 })
+  await expect(getScoreRow(page, "Minuet in G")).not.toBeInViewport({ ratio: 1 })
+})
+
+test("opens the instrument sheet at the current instrument", async ({ page }) => {
+  await page.goto("/scores")
+  await shareFile(page, "solo.mxl", buildMxl({ parts: [{ name: "Tuba", measures: ["C2:4"] }] }))
+
+  await page.getByRole("button", { name: "Instrument for Tuba" }).click()
+
+  await expect(page.getByRole("radio", { name: "Tuba" })).toBeInViewport()
+})
+
 test("shows a new title in the list", async ({ page }) => {
   await page.goto("/scores")
   await importScoreFile(page, "duet.mxl", DUET)

@@ -3,6 +3,7 @@ import { LegendList, type LegendListRef } from "@legendapp/list/react-native"
 import { type ReactNode, useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { Keyboard, View } from "react-native"
+import type { SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable"
 
 import { EmptyState } from "@/components/ui/empty-state"
 import { SearchField } from "@/components/ui/search-field"
@@ -24,6 +25,7 @@ interface OverlayState {
 export function ScoreList({ scores }: { scores: Score[] }): ReactNode {
   const { t } = useTranslation()
   const listRef = useRef<LegendListRef>(null)
+  const swipedRowRef = useRef<{ scoreId: string; row: SwipeableMethods | null }>(null)
   const [searchText, setSearchText] = useState("")
   const [{ score, openOverlay }, setOverlayState] = useState<OverlayState>({ score: scores[0] })
   const matchingScores = searchScores(scores, searchText, t)
@@ -32,6 +34,11 @@ export function ScoreList({ scores }: { scores: Score[] }): ReactNode {
   function changeSearchText(text: string): void {
     setSearchText(text)
     void listRef.current?.scrollToOffset({ offset: 0, animated: false })
+  }
+
+  function replaceSwipedRow(scoreId: string, row: SwipeableMethods | null): void {
+    if (swipedRowRef.current?.scoreId !== scoreId) swipedRowRef.current?.row?.close()
+    swipedRowRef.current = { scoreId, row }
   }
 
   function showOverlay(state: OverlayState): void {
@@ -71,6 +78,7 @@ export function ScoreList({ scores }: { scores: Score[] }): ReactNode {
           renderItem={({ item }) => (
             <SwipeableScoreRow
               score={item}
+              onSwipeStart={(row) => replaceSwipedRow(item.id, row)}
               onOpenMenu={() => showOverlay({ score: item, openOverlay: "menu" })}
               onRequestDelete={() => showOverlay({ score: item, openOverlay: "delete" })}
             />

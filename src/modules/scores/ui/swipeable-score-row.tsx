@@ -15,6 +15,7 @@ import { ScoreRow } from "./score-row"
 
 interface SwipeableScoreRowProps {
   score: Score
+  onSwipeStart: (row: SwipeableMethods | null) => void
   onOpenMenu: () => void
   onRequestDelete: () => void
 }
@@ -22,6 +23,7 @@ interface SwipeableScoreRowProps {
 /** A list row whose end reveals Delete on a swipe. Its menu button offers the same without one. */
 export function SwipeableScoreRow({
   score,
+  onSwipeStart,
   onOpenMenu,
   onRequestDelete,
 }: SwipeableScoreRowProps): ReactNode {
@@ -54,6 +56,7 @@ export function SwipeableScoreRow({
       ref={swipeableRef}
       overshootLeft={false}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => onSwipeStart(swipeableRef.current)}
       renderLeftActions={isRtl ? renderDeleteAction : undefined}
       renderRightActions={isRtl ? undefined : renderDeleteAction}
     >
