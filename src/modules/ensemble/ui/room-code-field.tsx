@@ -2,8 +2,8 @@ import { range } from "es-toolkit/math"
 import { InputOTP } from "heroui-native/input-otp"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { LayoutDirection } from "uniwind"
 
+import { DirectionalView } from "@/components/ui/directional-view"
 import { Field } from "@/components/ui/text-field"
 import { normalizeDigits } from "@/localization/digits"
 import { ROOM_CODE_LENGTH } from "@protocol/fields"
@@ -32,7 +32,7 @@ export function RoomCodeField({
   const label = t("ensemble.roomCode")
   return (
     <Field label={label} errorMessage={isUnknown ? t("ensemble.unknownCode") : undefined}>
-      <LayoutDirection rtl={false}>
+      <DirectionalView direction="ltr">
         <InputOTP
           value={code}
           maxLength={MAX_PASTE_LENGTH}
@@ -62,7 +62,7 @@ export function RoomCodeField({
             </InputOTP.Slot>
           ))}
         </InputOTP>
-      </LayoutDirection>
+      </DirectionalView>
     </Field>
   )
 }
