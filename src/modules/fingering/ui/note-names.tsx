@@ -3,9 +3,30 @@ import { useTranslation } from "react-i18next"
 import { cn } from "tailwind-variants"
 
 import { Text } from "@/components/ui/text"
-import { formatNoteName, formatNoteWithOctave } from "@/localization/note-names"
+import { formatNoteWithOctave, getNoteNameParts } from "@/localization/note-names"
 
 import type { Fingering } from "../types"
+
+/** A syllable such as "Sol" is smaller than a letter, so that it fits on one line. */
+const SIZE_CLASS_NAMES = {
+  regular: {
+    letter: { name: "text-[64px] leading-[72px]", octave: "text-[28px] leading-[72px]" },
+    syllable: {
+      name: "text-[38px] leading-[48px] tracking-[-1px]",
+      octave: "text-[20px] leading-[48px]",
+    },
+  },
+  compact: {
+    letter: {
+      name: "text-[34px] leading-[40px] tracking-normal",
+      octave: "text-[17px] leading-[40px]",
+    },
+    syllable: {
+      name: "text-[28px] leading-[40px] tracking-normal",
+      octave: "text-[17px] leading-[40px]",
+    },
+  },
+}
 
 interface NoteNamesProps {
   fingering: Fingering
@@ -22,19 +43,13 @@ export function NoteNames({ fingering, isCompact }: NoteNamesProps): ReactNode {
       </Text>
     )
   }
+  const { name, accidental } = getNoteNameParts(pitches[0], t)
+  const classNames =
+    SIZE_CLASS_NAMES[isCompact ? "compact" : "regular"][name.length > 1 ? "syllable" : "letter"]
   return (
-    <Text
-      variant="numeral"
-      className={cn("font-bold", isCompact && "text-[34px] leading-[40px] tracking-normal")}
-    >
-      {formatNoteName(pitches[0], t)}
-      <Text
-        variant="numeral"
-        className={cn(
-          "tracking-normal text-muted",
-          isCompact ? "text-[17px] leading-[40px]" : "text-[28px] leading-[72px]"
-        )}
-      >
+    <Text variant="numeral" className={cn("font-bold", classNames.name)}>
+      {name + accidental}
+      <Text variant="numeral" className={cn("tracking-normal text-muted", classNames.octave)}>
         {pitches[0].octave}
       </Text>
     </Text>

@@ -18,7 +18,7 @@ export function Chip({ label, icon, isChecked, ...touchableProps }: ChipProps): 
       {...touchableProps}
       aria-checked={isChecked}
       className={cn(
-        "min-h-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-full border px-3.5",
+        "min-h-11 max-w-full flex-row items-center justify-center gap-1 rounded-full border px-2.5 min-[380px]:gap-1.5 min-[380px]:px-3.5",
         isChecked ? "border-link" : "border-default bg-default"
       )}
     >
