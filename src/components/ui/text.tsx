@@ -1,6 +1,8 @@
-import type { ReactNode } from "react"
+import { Children, type ReactNode } from "react"
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native"
 import { tv, type VariantProps } from "tailwind-variants"
+
+import { Announcement, ChangeAnnouncement } from "./announcement"
 
 // React Native mirrors `text-left` in a right-to-left layout; the default alignment does not follow.
 const getTextClassName = tv({
@@ -14,23 +16,47 @@ const getTextClassName = tv({
       body: "text-[16px] leading-[22px]",
       label: "text-[14px] leading-[20px] font-semibold",
       detail: "text-[13px] leading-[18px] text-muted",
-      section: "text-[12px] leading-[16px] font-semibold text-muted uppercase",
+      section: "text-[12px] leading-[18px] font-semibold text-muted uppercase",
     },
   },
-  defaultVariants: { variant: "body" },
 })
 
-const MAX_FONT_SCALE = 2
+export const MAX_FONT_SCALE = 2
+
+/** Large text grows less than body text, as the system's own does, so that long words stay whole. */
+const VARIANT_MAX_FONT_SCALES: Partial<Record<string, number>> = {
+  numeral: 1,
+  headline: 1.4,
+  title: 1.6,
+}
+
+/** The letters of Arabic, Devanagari, Bengali and Thai, without their digits. */
+const COMPLEX_SCRIPT_PATTERN = /[\u0620-\u064a\u0671-\u06d3\u0904-\u0939\u0985-\u09b9\u0e01-\u0e2e]/
+
+/** A phone clips stacked marks that leave the line box, and letter spacing breaks joined letters. */
+const COMPLEX_SCRIPT_CLASS_NAME = "leading-[1.6] tracking-normal"
+
+function getPlainText(children: ReactNode): string {
+  return Children.toArray(children)
+    .filter((child) => typeof child === "string")
+    .join("")
+}
 
 type TextProps = NativeTextProps & VariantProps<typeof getTextClassName>
 
-/** All app text. A numeral is large already, so it ignores the system text size. */
-export function Text({ variant, className, ...props }: TextProps): ReactNode {
+/** All app text. With `role="alert"` or `aria-live`, screen readers speak it unprompted. */
+export function Text({ variant = "body", className, ...props }: TextProps): ReactNode {
+  const text = getPlainText(props.children)
+  const scriptClassName = COMPLEX_SCRIPT_PATTERN.test(text) && COMPLEX_SCRIPT_CLASS_NAME
   return (
-    <NativeText
-      maxFontSizeMultiplier={variant === "numeral" ? 1 : MAX_FONT_SCALE}
-      className={getTextClassName({ variant, className })}
-      {...props}
-    />
+    <>
+      <NativeText
+        maxFontSizeMultiplier={VARIANT_MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
+        className={getTextClassName({ variant, className: [className, scriptClassName] })}
+        {...props}
+      />
+      {props.role === "alert" && <Announcement message={text} />}
+      {props["aria-live"] !== undefined && <ChangeAnnouncement message={text} />}
+    </>
   )
 }

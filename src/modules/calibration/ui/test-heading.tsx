@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { cn } from "tailwind-variants"
 
+import { Announcement } from "@/components/ui/announcement"
 import { Icon } from "@/components/ui/icon"
 import { Text } from "@/components/ui/text"
 
@@ -34,7 +35,7 @@ export function TestOutcome({
   const { t } = useTranslation()
   const isSaved = status === "saved"
   return (
-    <View role="alert" aria-live="polite" className="grow items-center justify-center gap-4">
+    <View className="grow items-center justify-center gap-4">
       <View className={cn("rounded-full p-5", isSaved ? "bg-success/12" : "bg-warning/15")}>
         <Icon
           icon={isSaved ? CheckmarkCircle02Icon : Alert02Icon}
@@ -43,12 +44,17 @@ export function TestOutcome({
         />
       </View>
       {status === "output_unavailable" ? (
-        <Text className="text-center">{t("playback.failure.output_unavailable")}</Text>
+        <Text role="alert" className="text-center">
+          {t("playback.failure.output_unavailable")}
+        </Text>
       ) : (
-        <TestHeading
-          title={t(`calibration.${status}.title`)}
-          hint={t(`calibration.${status}.hint`)}
-        />
+        <>
+          <Announcement message={t(`calibration.${status}.title`)} />
+          <TestHeading
+            title={t(`calibration.${status}.title`)}
+            hint={t(`calibration.${status}.hint`)}
+          />
+        </>
       )}
     </View>
   )

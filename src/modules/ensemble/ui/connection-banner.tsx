@@ -15,14 +15,10 @@ export function ConnectionBanner(): ReactNode {
   const isConnected = useEnsemble((ensemble) => ensemble.isConnected)
   if (!isLeaderLost) return null
   return (
-    <View
-      role="alert"
-      aria-live="assertive"
-      className="mx-4 mb-2 flex-row items-center gap-3 rounded-2xl bg-warning/15 px-4 py-3"
-    >
+    <View className="mx-4 mb-2 flex-row items-center gap-3 rounded-2xl bg-warning/15 px-4 py-3">
       <Icon icon={WifiDisconnected01Icon} color="warning" />
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text variant="strong" className="shrink">
+        <Text role="alert" variant="strong" className="shrink">
           {t("ensemble.connectionLost")}
         </Text>
         <Text variant="detail" className="shrink text-foreground">

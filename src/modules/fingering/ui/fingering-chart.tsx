@@ -1,12 +1,18 @@
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { ScrollView, View } from "react-native"
+import { ScrollView, useWindowDimensions, View } from "react-native"
 import { cn } from "tailwind-variants"
 
+import { ChangeAnnouncement } from "@/components/ui/announcement"
+
+import { describeBriefly } from "../description"
 import type { PartFingering } from "../part-fingering"
 import type { NoteCursor } from "../use-note-cursor"
 import { NeckDiagram } from "./diagram/neck-diagram"
 import { FingeringSummary } from "./fingering-summary"
+
+/** From this system text size on, the words get more of the width than the diagram. */
+const LARGE_FONT_SCALE = 1.3
 
 interface FingeringChartProps {
   partFingering: PartFingering
@@ -21,6 +27,7 @@ export function FingeringChart({
   className,
 }: FingeringChartProps): ReactNode {
   const { t } = useTranslation()
+  const { fontScale } = useWindowDimensions()
   const { chartInstrument, instrument, fingerings } = partFingering
   const fingering = fingerings[cursor.eventIndex]
   return (
@@ -30,7 +37,7 @@ export function FingeringChart({
         instrument={instrument}
         fingering={fingering}
         isHorizontal={false}
-        className="w-[58%]"
+        className={fontScale < LARGE_FONT_SCALE ? "w-[58%]" : "w-[42%]"}
       />
       <ScrollView
         className="flex-1"
@@ -44,6 +51,11 @@ export function FingeringChart({
           className="gap-1"
         >
           <FingeringSummary instrument={instrument} fingering={fingering} />
+          {!cursor.isPlaying && (
+            <ChangeAnnouncement
+              message={describeBriefly(instrument, fingering, t).join(t("scores.listSeparator"))}
+            />
+          )}
         </View>
       </ScrollView>
     </View>

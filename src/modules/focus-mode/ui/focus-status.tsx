@@ -9,6 +9,7 @@ import { View } from "react-native"
 import { cn } from "tailwind-variants"
 import { useStore } from "zustand"
 
+import { ChangeAnnouncement } from "@/components/ui/announcement"
 import { Icon } from "@/components/ui/icon"
 import { StatusPill } from "@/components/ui/status-pill"
 import { Text } from "@/components/ui/text"
@@ -49,6 +50,7 @@ export function FocusStatus({ isPractising }: { isPractising: boolean }): ReactN
   const status = isPractising ? practiceStatus : "ready"
   return (
     <View aria-live="polite">
+      <ChangeAnnouncement message={t(`focusSetup.status.${status}`)} />
       <StatusPill
         icon={Moon02Icon}
         label={t(`focusSetup.status.${status}`)}
@@ -71,7 +73,7 @@ function GuideBanner({ title, message, isWarning = false }: GuideBannerProps): R
     <Touchable
       accessibilityHint={t("focusSetup.openGuide")}
       onPress={() => router.navigate("/focus-setup")}
-      className="flex-row items-center gap-3 rounded-2xl border border-border bg-surface p-3.5"
+      className="flex-row items-center gap-3 rounded-2xl border border-border bg-surface px-3.5 py-2.5 min-[360px]:py-3.5"
     >
       <View
         className={cn(
@@ -85,7 +87,9 @@ function GuideBanner({ title, message, isWarning = false }: GuideBannerProps): R
         />
       </View>
       <View className="flex-1">
-        <Text variant="strong">{title}</Text>
+        <Text role={isWarning ? "alert" : undefined} variant="strong">
+          {title}
+        </Text>
         <Text variant="detail">{message}</Text>
       </View>
       <Icon icon={ArrowRight01Icon} size={18} color="muted" isDirectional />

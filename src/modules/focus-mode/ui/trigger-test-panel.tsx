@@ -27,7 +27,7 @@ export function TriggerTestPanel({ children }: PropsWithChildren): ReactNode {
 
   return (
     <>
-      <View aria-live="polite" className="grow gap-2.5">
+      <View className="grow gap-2.5">
         {outcomes?.start ? <OutcomeRow trigger="start" outcome={outcomes.start} /> : children}
         {outcomes?.stop && <OutcomeRow trigger="stop" outcome={outcomes.stop} />}
       </View>
@@ -60,7 +60,9 @@ function OutcomeRow({ trigger, outcome }: OutcomeRowProps): ReactNode {
       />
       <View className="flex-1">
         <Text variant="strong">{t(`common.${trigger}`)}</Text>
-        <Text variant="detail">{formatOutcome(trigger, outcome, t)}</Text>
+        <Text role="alert" variant="detail">
+          {formatOutcome(trigger, outcome, t)}
+        </Text>
       </View>
     </View>
   )

@@ -2,6 +2,7 @@ import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
+import { Announcement } from "@/components/ui/announcement"
 import { Text } from "@/components/ui/text"
 import { useFormatters } from "@/localization/formatters"
 import { truncateAccuracy } from "@/modules/results/game-result"
@@ -50,7 +51,8 @@ export function RunStatistics({
 
   if (unscoredReason !== undefined) {
     return (
-      <View aria-live="polite" className="min-h-[62px] justify-center">
+      <View className="min-h-[62px] justify-center">
+        <Announcement message={t("game.practiceOnly")} />
         <PracticeOnlyPill reason={unscoredReason} />
       </View>
     )
