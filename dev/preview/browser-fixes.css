@@ -8,6 +8,13 @@
   --font-bold: "Inter_700Bold", system-ui, sans-serif;
 }
 
+/* The fallback font takes the weight of the Inter file on a phone. */
+.font-semibold,
+.font-bold {
+  font-weight: 600 !important;
+  font-synthesis: none;
+}
+
 /* React Native mirrors left and right alignment in a right-to-left layout. */
 :dir(rtl) > .text-left {
   text-align: right;
@@ -15,6 +22,11 @@
 
 :dir(rtl) > .text-right {
   text-align: left;
+}
+
+/* An input takes the layout's direction on a phone, and that of its text in a browser. */
+input[dir="auto"] {
+  direction: inherit;
 }
 
 /* Reanimated leaves the dialog's entering wrapper absolutely positioned, outside the viewport. */

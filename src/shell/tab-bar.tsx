@@ -31,7 +31,7 @@ export function TabBar({ activeRouteName, onSelect }: TabBarProps): ReactNode {
   const insets = useSafeAreaInsets()
   return (
     <View className="border-t border-border bg-background" style={{ paddingBottom: insets.bottom }}>
-      <View role="tablist" className="w-full max-w-[640px] flex-row self-center px-1">
+      <View role="tablist" className="w-full max-w-[640px] flex-row self-center min-[360px]:px-1">
         {TABS.map(({ routeName, labelKey, icon }) => {
           const isActive = routeName === activeRouteName
           return (
@@ -50,9 +50,10 @@ export function TabBar({ activeRouteName, onSelect }: TabBarProps): ReactNode {
               />
               <Text
                 numberOfLines={1}
+                adjustsFontSizeToFit
                 maxFontSizeMultiplier={1.15}
                 className={cn(
-                  "text-[11px] leading-[16px] font-semibold",
+                  "text-[10px] leading-[16px] font-semibold min-[360px]:text-[11px]",
                   !isActive && "text-muted"
                 )}
               >

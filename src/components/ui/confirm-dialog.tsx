@@ -1,9 +1,12 @@
 import { Dialog } from "heroui-native/dialog"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
+import { ScrollView, useWindowDimensions, View } from "react-native"
 
 import { Button } from "./button"
+
+/** Longer text scrolls, so that the buttons stay on screen at any text size. */
+const MAX_TEXT_HEIGHT_RATIO = 0.5
 
 interface ConfirmDialogProps {
   isOpen: boolean
@@ -29,13 +32,30 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps): ReactNode {
   const { t } = useTranslation()
+  const { height: windowHeight } = useWindowDimensions()
   return (
     <Dialog isOpen={isOpen} onOpenChange={onCancel} className="absolute">
       <Dialog.Portal>
         <Dialog.Overlay isCloseOnPress={false} />
         <Dialog.Content isSwipeable={false} className="w-full max-w-[420px] gap-2 self-center">
-          <Dialog.Title className="font-semibold">{title}</Dialog.Title>
-          <Dialog.Description className="font-normal">{message}</Dialog.Description>
+          <ScrollView
+            alwaysBounceVertical={false}
+            contentContainerClassName="gap-2"
+            style={{ maxHeight: windowHeight * MAX_TEXT_HEIGHT_RATIO }}
+          >
+            <Dialog.Title
+              maxFontSizeMultiplier={1.4}
+              className="text-left leading-[1.6] font-semibold"
+            >
+              {title}
+            </Dialog.Title>
+            <Dialog.Description
+              maxFontSizeMultiplier={2}
+              className="text-left leading-[1.6] font-normal"
+            >
+              {message}
+            </Dialog.Description>
+          </ScrollView>
           <View className="mt-4 flex-row flex-wrap-reverse gap-3">
             <Button
               label={cancelLabel ?? t("common.cancel")}

@@ -16,6 +16,7 @@ interface SegmentedControlProps<Value> {
   className?: string
 }
 
+/** Scrolls sideways when its labels do not fit. */
 export function SegmentedControl<Value extends string | number>({
   label,
   options,
@@ -35,25 +36,28 @@ export function SegmentedControl<Value extends string | number>({
   return (
     <Tabs value={String(value)} onValueChange={selectTab} className={className}>
       <Tabs.List aria-label={label} className="gap-0 self-stretch rounded-full">
-        <Tabs.Indicator className="rounded-full shadow-sm" />
-        {options.map((option) => (
-          <Tabs.Trigger
-            key={option.value}
-            value={String(option.value)}
-            hitSlop={{ top: 3, bottom: 3 }}
-            className="min-h-[38px] min-w-11 shrink grow px-2"
-          >
-            <Text
-              variant="label"
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.3}
-              className={cn("shrink", option.value !== value && "text-muted")}
+        <Tabs.ScrollView alwaysBounceHorizontal={false} contentContainerClassName="px-0">
+          <Tabs.Indicator className="rounded-full shadow-sm" />
+          {options.map((option) => (
+            <Tabs.Trigger
+              key={option.value}
+              value={String(option.value)}
+              hitSlop={{ top: 3, bottom: 3 }}
+              className="min-h-[38px] min-w-11 grow px-1.5 min-[360px]:px-2"
             >
-              {option.label}
-            </Text>
-          </Tabs.Trigger>
-        ))}
+              <Text
+                variant="label"
+                maxFontSizeMultiplier={1.3}
+                className={cn(
+                  "text-[13px] leading-[20px] min-[360px]:text-[14px]",
+                  option.value !== value && "text-muted"
+                )}
+              >
+                {option.label}
+              </Text>
+            </Tabs.Trigger>
+          ))}
+        </Tabs.ScrollView>
       </Tabs.List>
     </Tabs>
   )

@@ -52,7 +52,11 @@ export function Sheet({ title, isOpen, onClose, onDismissed, children }: SheetPr
     <BottomSheet ref={sheetRef} scrollableRef={scrollRef} onDidDismiss={handleDismiss}>
       <BottomSheet.Content className="px-0 pb-4">
         <BottomSheet.Header className="flex-row items-center ps-5 pe-2">
-          <BottomSheet.Title numberOfLines={2} className="flex-1 font-semibold">
+          <BottomSheet.Title
+            numberOfLines={2}
+            className="flex-1 text-left leading-[1.6] font-semibold"
+            maxFontSizeMultiplier={1.4}
+          >
             {title}
           </BottomSheet.Title>
           <IconButton icon={Cancel01Icon} label={t("common.close")} onPress={onClose} />

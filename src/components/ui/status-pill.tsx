@@ -3,7 +3,7 @@ import { View } from "react-native"
 import { cn } from "tailwind-variants"
 
 import { Icon, type IconData } from "./icon"
-import { Text } from "./text"
+import { MAX_FONT_SCALE, Text } from "./text"
 
 const TONES = {
   neutral: { background: "bg-foreground/10", text: "text-foreground", iconColor: "foreground" },
@@ -59,7 +59,12 @@ export function StatusPill({
       />
       <Text
         variant="label"
-        className={cn("shrink", isLarge && "text-[18px] leading-[24px] tabular-nums", text)}
+        maxFontSizeMultiplier={isLarge ? 1.4 : MAX_FONT_SCALE}
+        className={cn(
+          "shrink",
+          isLarge && "text-center text-[15px] leading-[24px] tabular-nums min-[360px]:text-[18px]",
+          text
+        )}
       >
         {label}
       </Text>

@@ -57,12 +57,12 @@ function FigureCard({ icon, iconColor = "link", label, value }: FigureCardProps)
       accessible
       role="group"
       aria-label={t("log.figure", { label, value })}
-      className="max-w-full min-w-[31%] grow px-3 py-2.5"
+      className="max-w-full min-w-[27%] grow px-2 py-2.5 min-[360px]:px-3"
     >
       <View className="self-start pt-0.5 pb-1">
         <Icon icon={icon} size={20} color={iconColor} />
       </View>
-      <Text variant="title" className="text-[17px] leading-[26px] min-[360px]:text-[20px]">
+      <Text variant="title" className="text-[15px] leading-[26px] min-[360px]:text-[18px]">
         {value}
       </Text>
       <Text variant="detail" className="text-[12px] min-[360px]:text-[13px]">

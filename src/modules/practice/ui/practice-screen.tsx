@@ -42,7 +42,7 @@ export function PracticeScreen(): ReactNode {
     <Screen>
       <RunningBackdrop isVisible={isRunning} />
       <TabHeader title={t("tabs.practice")} />
-      <ScreenContent>
+      <ScreenContent className="gap-2.5 pt-0 pb-2.5 min-[360px]:gap-4 min-[360px]:pt-2 min-[360px]:pb-4">
         <FocusStatus isPractising={isRunning} />
         <View className="grow items-center justify-evenly gap-3">
           {isRunning ? <RunningDial size={dialSize} /> : <IdleDial size={dialSize} />}

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next"
 import { StyleSheet, View } from "react-native"
 
 import { DialControl } from "@/components/ui/dial-control"
+import { DirectionalView } from "@/components/ui/directional-view"
 import { Stepper } from "@/components/ui/stepper"
 import { Text } from "@/components/ui/text"
 import { useFormatters } from "@/localization/formatters"
@@ -47,7 +48,9 @@ export function IdleDial({ size }: DialProps): ReactNode {
         <TimerRing size={size} progress={timerMin / TIMER_RANGE_MIN.max} hasKnob />
       </DialControl>
       <Readout size={size} caption={t("practice.timer")} durationSec={timerMin * secondsInMinute}>
-        <Stepper {...control} />
+        <DirectionalView direction="ltr">
+          <Stepper {...control} />
+        </DirectionalView>
       </Readout>
     </View>
   )

@@ -37,10 +37,10 @@ export function ResultRow({ result, heading = "title" }: ResultRowProps): ReactN
         </Text>
       </View>
       <View className="flex-1">
-        <Text variant="strong" numberOfLines={1}>
+        <Text variant="strong" numberOfLines={2}>
           {heading === "title" ? result.title : formatDate(playedAt, "date")}
         </Text>
-        <Text variant="detail" numberOfLines={1}>
+        <Text variant="detail" numberOfLines={2}>
           {details.join(" · ")}
         </Text>
       </View>

@@ -64,10 +64,11 @@ export function InstrumentPicker(): ReactNode {
   return (
     <View className="flex-1">
       <Touchable
+        accessibilityHint={t("tuner.instrument")}
         onPress={openSheet}
         className="min-h-11 flex-row items-center gap-2 rounded-full bg-default ps-4 pe-3"
       >
-        <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.3} className="flex-1">
+        <Text variant="label" numberOfLines={2} maxFontSizeMultiplier={1.3} className="flex-1">
           {instrumentName}
           {tuningName !== undefined && (
             <Text
