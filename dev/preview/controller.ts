@@ -16,6 +16,8 @@ export interface PreviewController {
   setSwitches: (changes: Partial<Switches>) => void
   /** Delivers `files` as another app's share does. */
   shareFiles: (files: File[]) => void
+  /** Opens `path` in the running app, as a deep link does. */
+  openLink: (path: string) => void
   actions: readonly PreviewAction[]
   runAction: (name: string, value?: string) => Promise<string | void>
   /** Takes the audio session away from the app, as an incoming call does. */
@@ -49,6 +51,7 @@ export function createPreviewController(
       if ("os" in changes || "ensembleUrl" in changes) location.reload()
     },
     shareFiles: (files) => router.navigate(getImportPath(services.incomingFiles.stageShare(files))),
+    openLink: (path) => router.navigate(path),
     actions: PREVIEW_ACTIONS,
     runAction: async (name, value) => {
       const action = PREVIEW_ACTIONS.find((candidate) => candidate.name === name)
