@@ -36,6 +36,9 @@ const COMPLEX_SCRIPT_PATTERN = /[\u0620-\u064a\u0671-\u06d3\u0904-\u0939\u0985-\
 /** A phone clips stacked marks that leave the line box, and letter spacing breaks joined letters. */
 const COMPLEX_SCRIPT_CLASS_NAME = "leading-[1.6] tracking-normal"
 
+/** With a `lineHeight`, a rounding error in the view's height makes iOS shrink text to 4 points. */
+const FITTED_TEXT_STYLE = { lineHeight: undefined }
+
 function getPlainText(children: ReactNode): string {
   return Children.toArray(children)
     .filter((child) => typeof child === "string")
@@ -45,7 +48,7 @@ function getPlainText(children: ReactNode): string {
 type TextProps = NativeTextProps & VariantProps<typeof getTextClassName>
 
 /** All app text. With `role="alert"` or `aria-live`, screen readers speak it unprompted. */
-export function Text({ variant = "body", className, ...props }: TextProps): ReactNode {
+export function Text({ variant = "body", className, style, ...props }: TextProps): ReactNode {
   const text = getPlainText(props.children)
   const scriptClassName = COMPLEX_SCRIPT_PATTERN.test(text) && COMPLEX_SCRIPT_CLASS_NAME
   return (
@@ -53,6 +56,7 @@ export function Text({ variant = "body", className, ...props }: TextProps): Reac
       <NativeText
         maxFontSizeMultiplier={VARIANT_MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
         className={getTextClassName({ variant, className: [className, scriptClassName] })}
+        style={[style, props.adjustsFontSizeToFit && FITTED_TEXT_STYLE]}
         {...props}
       />
       {props.role === "alert" && <Announcement message={text} />}

@@ -35,3 +35,13 @@ test("live text is spoken on iOS only when it changes", () => {
 
   expect(announceMessage.mock.calls).toEqual([["65 min"]])
 })
+
+test("removes the line height of text that shrinks to fit", () => {
+  render(
+    <Text adjustsFontSizeToFit style={{ lineHeight: 44 }}>
+      91%
+    </Text>
+  )
+
+  expect(screen.getByText("91%")).not.toHaveStyle({ lineHeight: 44 })
+})
