@@ -22,11 +22,12 @@ export function SearchField({ label, clearLabel, value, onChange }: SearchFieldP
           <Icon icon={Search01Icon} size={20} color="muted" />
         </HeroSearchField.SearchIcon>
         <HeroSearchField.Input
+          variant="secondary"
           role="searchbox"
           accessibilityLabel={label}
           placeholder={label}
           autoCorrect={false}
-          className="min-h-[46px] min-w-0 flex-1 rounded-full bg-default ps-[42px] pe-11 font-normal text-[16px] shadow-none dark:bg-surface"
+          className="min-h-[46px] min-w-0 flex-1 rounded-full bg-default ps-[42px] pe-11 font-normal text-[16px] dark:bg-surface"
         />
         {value !== "" && (
           <Touchable

@@ -39,9 +39,12 @@ export function TextField({ label, errorMessage, suffix, ...props }: TextFieldPr
       <View className="justify-center">
         <Input
           aria-label={label}
+          variant="secondary"
           isInvalid={errorMessage !== undefined}
           className={cn(
-            "min-h-[52px] rounded-2xl border border-border px-4 font-normal text-[16px] shadow-none",
+            "min-h-[52px] rounded-2xl border border-border bg-field px-4 font-normal text-[16px]",
+            // HeroUI's `android:border-transparent` outranks a class without that prefix.
+            errorMessage === undefined && "android:border-border",
             suffix !== undefined && "pe-16"
           )}
           {...props}
