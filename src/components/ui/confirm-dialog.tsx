@@ -1,7 +1,7 @@
 import { Dialog } from "heroui-native/dialog"
-import type { ReactNode } from "react"
+import { type ReactNode, useEffect } from "react"
 import { useTranslation } from "react-i18next"
-import { ScrollView, useWindowDimensions, View } from "react-native"
+import { Keyboard, ScrollView, useWindowDimensions, View } from "react-native"
 
 import { Button } from "./button"
 
@@ -33,6 +33,11 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactNode {
   const { t } = useTranslation()
   const { height: windowHeight } = useWindowDimensions()
+
+  useEffect(() => {
+    if (isOpen) Keyboard.dismiss()
+  }, [isOpen])
+
   return (
     <Dialog isOpen={isOpen} onOpenChange={onCancel} className="absolute">
       <Dialog.Portal>

@@ -2,7 +2,7 @@ import Cancel01Icon from "@hugeicons/core-free-icons/Cancel01Icon"
 import { BottomSheet, type BottomSheetRef } from "heroui-native/bottom-sheet"
 import { type ReactNode, useEffect, useRef } from "react"
 import { useTranslation } from "react-i18next"
-import { type LayoutChangeEvent, ScrollView, useWindowDimensions } from "react-native"
+import { type LayoutChangeEvent, Keyboard, ScrollView, useWindowDimensions } from "react-native"
 
 import { IconButton } from "./icon-button"
 import { RevealRowContext } from "./sheet-scroll"
@@ -33,6 +33,7 @@ export function Sheet({ title, isOpen, onClose, onDismissed, children }: SheetPr
   useEffect(() => {
     if (isOpen === isPresentedRef.current) return
     isPresentedRef.current = isOpen
+    Keyboard.dismiss()
     void (isOpen ? sheetRef.current?.present() : sheetRef.current?.dismiss())
   }, [isOpen])
 

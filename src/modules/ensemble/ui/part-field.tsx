@@ -1,7 +1,6 @@
 import ArrowDown01Icon from "@hugeicons/core-free-icons/ArrowDown01Icon"
 import { type ReactNode, useState } from "react"
 import { useTranslation } from "react-i18next"
-import { Keyboard } from "react-native"
 
 import { Icon } from "@/components/ui/icon"
 import { OptionSheet } from "@/components/ui/option-sheet"
@@ -20,16 +19,11 @@ export function PartField({ score, activePart }: OpenedScore): ReactNode {
   const [isOpen, setIsOpen] = useState(false)
   const label = t("scoreDetail.yourPart")
 
-  function openSheet(): void {
-    Keyboard.dismiss()
-    setIsOpen(true)
-  }
-
   return (
     <Field label={label}>
       <Touchable
         accessibilityHint={label}
-        onPress={openSheet}
+        onPress={() => setIsOpen(true)}
         className="min-h-[52px] flex-row items-center gap-3 rounded-2xl border border-border bg-field px-4 py-2"
       >
         <Text numberOfLines={2} className="flex-1">

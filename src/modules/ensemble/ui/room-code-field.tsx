@@ -41,6 +41,10 @@ export function RoomCodeField({
           onFocus={onFocus}
           pasteTransformer={extractCode}
           textInputProps={{
+            inputAccessoryViewButtonLabel: t("common.done"),
+            // The defaults make the system offer codes from text messages.
+            autoComplete: "off",
+            textContentType: "none",
             // The defaults are untranslated texts about passcodes.
             accessibilityLabel: label,
             accessibilityHint: undefined,

@@ -6,7 +6,7 @@ import { router } from "expo-router"
 import type { TFunction } from "i18next"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
+import { Keyboard, View } from "react-native"
 import { cn } from "tailwind-variants"
 
 import { Button } from "@/components/ui/button"
@@ -68,7 +68,7 @@ export function ScoreActions(props: ScoreActionsProps): ReactNode {
   const { scoreId, isCompact, onListen } = props
   const { startMeasureIndex, endMeasureIndex } = props.selection
   const actions: Action[] = [
-    { icon: VolumeHighIcon, label: t("scoreDetail.listenOnce"), onPress: onListen },
+    { icon: VolumeHighIcon, label: t("scoreDetail.listenOnce"), onPress: startListening },
     {
       icon: GuitarIcon,
       label: t("scoreDetail.fingering"),
@@ -82,6 +82,11 @@ export function ScoreActions(props: ScoreActionsProps): ReactNode {
   ]
   const ActionButton = isCompact ? IconButton : CaptionedAction
   const practiceLabel = getPracticeLabel(t, props)
+
+  function startListening(): void {
+    Keyboard.dismiss()
+    onListen()
+  }
 
   function openGame(): void {
     const params = { scoreId, startMeasureIndex, endMeasureIndex }

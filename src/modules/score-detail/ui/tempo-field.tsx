@@ -94,8 +94,8 @@ export function TempoField({ originalBpm, overrideBpm, onChange }: TempoFieldPro
               onBlur={endEditing}
               inputMode="numeric"
               enterKeyHint="done"
+              inputAccessoryViewButtonLabel={t("common.done")}
               selectTextOnFocus
-              disableFullscreenUI
               maxFontSizeMultiplier={MAX_FONT_SCALE}
               className="-my-px min-h-11 p-0 outline-0 outline-solid text-center font-semibold text-[18px] text-foreground"
               style={{ width: INPUT_WIDTH * clamp(fontScale, 1, MAX_FONT_SCALE) }}

@@ -2,7 +2,7 @@ import Search01Icon from "@hugeicons/core-free-icons/Search01Icon"
 import { LegendList, type LegendListRef } from "@legendapp/list/react-native"
 import { type ReactNode, useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
-import { Keyboard, View } from "react-native"
+import { View } from "react-native"
 import type { SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable"
 
 import { EmptyState } from "@/components/ui/empty-state"
@@ -41,11 +41,6 @@ export function ScoreList({ scores }: { scores: Score[] }): ReactNode {
     swipedRowRef.current = { scoreId, row }
   }
 
-  function showOverlay(state: OverlayState): void {
-    Keyboard.dismiss()
-    setOverlayState(state)
-  }
-
   return (
     <View className="w-full max-w-[640px] flex-1 self-center">
       <View className="px-4 pt-2 pb-3">
@@ -79,8 +74,8 @@ export function ScoreList({ scores }: { scores: Score[] }): ReactNode {
             <SwipeableScoreRow
               score={item}
               onSwipeStart={(row) => replaceSwipedRow(item.id, row)}
-              onOpenMenu={() => showOverlay({ score: item, openOverlay: "menu" })}
-              onRequestDelete={() => showOverlay({ score: item, openOverlay: "delete" })}
+              onOpenMenu={() => setOverlayState({ score: item, openOverlay: "menu" })}
+              onRequestDelete={() => setOverlayState({ score: item, openOverlay: "delete" })}
             />
           )}
         />
