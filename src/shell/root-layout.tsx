@@ -11,6 +11,9 @@ import { StorageFaultNotices } from "./storage-fault-notices"
 import { UiProviders } from "./ui-providers"
 import { useAppStartup } from "./use-app-startup"
 
+/** iOS 26 otherwise takes a drag anywhere, also along the staff or the tap pad, for a swipe back. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false }
+
 export function RootLayout(): ReactNode {
   const services = useServices()
   const isReady = useAppStartup()
@@ -20,7 +23,7 @@ export function RootLayout(): ReactNode {
     <I18nextProvider i18n={i18n}>
       <QueryClientProvider client={getQueryClient(services)}>
         <UiProviders>
-          <Stack screenOptions={{ headerShown: false }} />
+          <Stack screenOptions={SCREEN_OPTIONS} />
           <StorageFaultNotices />
         </UiProviders>
       </QueryClientProvider>

@@ -7,11 +7,16 @@ const GUTTER = 16
 
 type LayoutProps = PropsWithChildren<{ className?: string }>
 
+/** Returns one inset for both sides, because a right-to-left layout swaps left and right. */
+export function useSideInset(): number {
+  const { left, right } = useSafeAreaInsets()
+  return Math.max(left, right)
+}
+
 /** A screen's root. It keeps content clear of the status bar and of a notch in landscape. */
 export function Screen({ className, children }: LayoutProps): ReactNode {
   const insets = useSafeAreaInsets()
-  // Equal padding on both sides, because a right-to-left layout swaps left and right.
-  const paddingHorizontal = Math.max(insets.left, insets.right)
+  const paddingHorizontal = useSideInset()
   return (
     <View
       className={cn("flex-1 bg-background", className)}

@@ -1,9 +1,9 @@
 import ArrowRight01Icon from "@hugeicons/core-free-icons/ArrowRight01Icon"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { ScrollView } from "react-native"
 
 import { Icon } from "@/components/ui/icon"
+import { ScreenContent } from "@/components/ui/screen"
 import { Touchable } from "@/components/ui/touchable"
 import type { FoundScore } from "@/music/musicxml/find-scores"
 
@@ -20,7 +20,7 @@ interface SampleChooserProps {
 export function SampleChooser({ scanResult, onChoose }: SampleChooserProps): ReactNode {
   const { t } = useTranslation()
   return (
-    <ScrollView contentContainerClassName="w-full max-w-[640px] self-center pb-safe">
+    <ScreenContent hasBottomInset className="gap-0 px-0 pt-0">
       <ChooserSection title={t("scores.trySample")}>
         {scanResult.newScores.map((sample) => (
           <Touchable
@@ -34,6 +34,6 @@ export function SampleChooser({ scanResult, onChoose }: SampleChooserProps): Rea
         ))}
       </ChooserSection>
       <OtherFiles scanResult={scanResult} />
-    </ScrollView>
+    </ScreenContent>
   )
 }
