@@ -10,6 +10,7 @@ interface DirectionalViewProps extends ViewProps {
 export function DirectionalView({ direction, style, ...props }: DirectionalViewProps): ReactNode {
   // LayoutDirection sets `direction` on a `display: contents` node, where Yoga ignores it.
   return (
+    // oxlint-disable-next-line react/forbid-elements -- It still selects the `rtl:` class variants.
     <LayoutDirection rtl={direction === "rtl"}>
       <View style={[{ direction }, style]} {...props} />
     </LayoutDirection>
