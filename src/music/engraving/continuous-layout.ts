@@ -1,6 +1,7 @@
 import { takeWhile } from "es-toolkit/array"
 
 import { engraveHeader, engraveTile, type LineSettings } from "./engrave-tile"
+import { fitLineHeight } from "./line-height"
 import { hasSameStaves, planMeasure } from "./plan/measure-plan"
 import { planSignatureChanges } from "./plan/signatures"
 import { cacheRecentResults } from "./recent-cache"
@@ -82,17 +83,21 @@ export function createContinuousLayout(
   const tiles = listTiles(measures, tileWidth, pathScale)
   const lastTile = tiles[tiles.length - 1]
   const { staffTops, height } = estimateVerticalLayout(plans)
-  const settings: LineSettings = {
+  const estimatedSettings: LineSettings = {
     score,
     stretch: LINE_STRETCH,
     pathScale,
     staffTops: staffTops.map((top) => top + MEASURE_NUMBER_HEIGHT),
     height: height + MEASURE_NUMBER_HEIGHT,
   }
+  const tileMeasures = tiles.map((tile) =>
+    measures.slice(tile.firstMeasureIndex, tile.lastMeasureIndex + 1)
+  )
+  const settings = fitLineHeight(estimatedSettings, tileMeasures)
 
   function createTile(tileIndex: number): EngravedSystem {
     const endIndex = tiles[tileIndex].lastMeasureIndex + 1
-    const ownMeasures = measures.slice(tiles[tileIndex].firstMeasureIndex, endIndex)
+    const ownMeasures = tileMeasures[tileIndex]
     const lastCurveIndex = findLastCurveMeasureIndex(ownMeasures)
     const followingMeasures = takeWhile(
       measures.slice(endIndex, endIndex + MAX_FOLLOWING_MEASURE_COUNT),

@@ -19,6 +19,7 @@ export const PIXELS_PER_UNIT = 0.66
 export type Side = -1 | 1
 export const ABOVE = -1
 export const BELOW = 1
+export const SIDES = [ABOVE, BELOW] as const
 
 export function getOppositeSide(side: Side): Side {
   return side === ABOVE ? BELOW : ABOVE

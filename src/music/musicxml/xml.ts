@@ -16,10 +16,12 @@ type OrderedNode = Record<string, OrderedNode[]> & {
 }
 
 const MAX_CACHED_FRAGMENT_COUNT = 4096
-/** Indentation and page coordinates are never read, and make equal notes differ as text. */
+/** Indentation and page coordinates make equal notes differ as text. */
 const INDENTATION_PATTERN = />\s+</g
 const LAYOUT_ATTRIBUTE_PATTERN =
   / (?:(?:default|relative|bezier)-[xy]|color)="[^"<>]*"(?=[^<>]{0,500}>)/g
+/** The only elements whose coordinates are read. */
+const POSITIONED_ELEMENT_PATTERN = /<(?:words|dashes)/
 const NO_ATTRIBUTES = {}
 const PARSER_OPTIONS = {
   preserveOrder: true,
@@ -50,10 +52,8 @@ export function parseElements(xml: string): XmlElement[] {
 export function createCachingParser(): CachingParser {
   const cache = new Map<string, XmlElement[]>()
   return (sourceXml) => {
-    const xml = sourceXml
-      .trim()
-      .replace(INDENTATION_PATTERN, "><")
-      .replace(LAYOUT_ATTRIBUTE_PATTERN, "")
+    let xml = sourceXml.trim().replace(INDENTATION_PATTERN, "><")
+    if (!POSITIONED_ELEMENT_PATTERN.test(xml)) xml = xml.replace(LAYOUT_ATTRIBUTE_PATTERN, "")
     const elements = cache.get(xml) ?? parseElements(xml)
     if (cache.size === MAX_CACHED_FRAGMENT_COUNT) cache.clear()
     cache.set(xml, elements)

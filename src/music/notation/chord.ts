@@ -34,6 +34,8 @@ export interface Chord {
   tuplets?: Tuplet[]
   slurs?: SlurEndpoint[]
   marks?: ChordMark[]
+  /** Alter the auxiliary notes of a trill, turn or mordent. */
+  ornamentAccidentals?: { accidental: Accidental; placement?: Placement }[]
   tremolo?: { type: "single" | "start" | "stop"; strokeCount: number }
   lyrics?: Lyric[]
 }
@@ -52,6 +54,7 @@ export const ACCIDENTALS = [
   "three-quarters-sharp",
   "three-quarters-flat",
 ] as const
+export type Accidental = (typeof ACCIDENTALS)[number]
 
 export const NOTEHEADS = [
   "x",
@@ -73,13 +76,20 @@ export interface Note extends FingeringMarks {
   /** Present when the transposition has changed since the start of the measure. */
   transposeSemitones?: number
   /** As printed in the file. Some exporters print none, and leave it to `pitch` and the key. */
-  accidental?: (typeof ACCIDENTALS)[number]
+  accidental?: Accidental
   hasAccidentalParentheses?: boolean
   notehead?: (typeof NOTEHEADS)[number]
+  /** The finger of a guitarist's plucking hand: p, i, m or a. */
+  pluckingFinger?: string
+  /** A ghost note, or an optional one. */
+  hasHeadParentheses?: boolean
   /** Neither played nor judged. */
   isCue?: boolean
   hasTieStart?: boolean
   hasTieStop?: boolean
+  /** A glissando or slide leads to the next chord of the voice. */
+  hasGlissandoStart?: boolean
+  hasGlissandoStop?: boolean
 }
 
 export interface FingeringMarks {
@@ -135,14 +145,19 @@ export const CHORD_MARK_KINDS = [
   "trill-mark",
   "mordent",
   "inverted-mordent",
+  "shake",
   "turn",
   "inverted-turn",
+  "delayed-turn",
+  "delayed-inverted-turn",
   "arpeggiate",
 ] as const
 
 export interface ChordMark {
   kind: (typeof CHORD_MARK_KINDS)[number]
   placement?: Placement
+  /** An arpeggio that starts from its top note. */
+  isDownward?: boolean
 }
 
 export interface Lyric {

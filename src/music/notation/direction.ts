@@ -21,6 +21,10 @@ export type LineContent =
   /** `octaveCount` is 1 for 8va (notes are drawn an octave below `pitch`), -1 for 8vb, 2 for 15ma. */
   | { kind: "octave-shift"; octaveCount: number }
   | { kind: "pedal" }
+  /** The wavy line that extends a trill. */
+  | { kind: "trill" }
+  /** Extends words such as "cresc.". */
+  | { kind: "dashes" }
 
 type PointContent =
   /** `text` holds only the letters p, m, f, r, s, z and n. */

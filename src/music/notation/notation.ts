@@ -67,6 +67,7 @@ export interface ScoreMeasure {
   timeSignature: TimeSignature
   /** The closing barline, when it is not a regular one. */
   barline?: (typeof BARLINE_STYLES)[number]
+  hasBarlineFermata?: boolean
   hasRepeatStart?: boolean
   /** Present at a closing repeat sign: how often the section is played in total. */
   repeatPlayCount?: number

@@ -1,3 +1,5 @@
+import { buildDirectionXml } from "@dev/fixtures/musicxml"
+
 import { createContinuousLayout } from "../continuous-layout"
 import { getPositionX } from "../positions"
 import { buildScore, findCurves, findGlyphs, repeatMeasure } from "./fixtures"
@@ -25,6 +27,13 @@ it("keeps the staff at one height in every tile and header", async () => {
   const systems = [getTile(0), getTile(1), getHeader(1)]
 
   expect(new Set(systems.map(({ staves }) => staves[0].y)).size).toBe(1)
+})
+
+it("makes the line high enough for a stack of words", async () => {
+  const wordsXml = buildDirectionXml("<words>sempre molto espressivo</words>")
+  const { getTile } = await createLine([QUARTERS, `${wordsXml} C5:1 `.repeat(4)])
+
+  expect(Math.min(...getTile(1).texts.map(({ y }) => y))).toBeGreaterThanOrEqual(0)
 })
 
 it("reports the x at which a tile later draws the note", async () => {

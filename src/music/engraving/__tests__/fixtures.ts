@@ -1,3 +1,5 @@
+import { maxBy } from "es-toolkit/array"
+
 import { buildNotation } from "@dev/fixtures/musicxml"
 import { engraveAllSystems } from "@dev/tools/score-svg"
 
@@ -27,7 +29,7 @@ export async function engraveMeasures(...measures: string[]) {
 }
 
 /** Returns each shape with its origin in path units, y counting from the first staff's top line. */
-function listShapes({ drawings, staves, pathScale }: EngravedSystem) {
+export function listShapes({ drawings, staves, pathScale }: EngravedSystem) {
   const pathData = drawings.map(({ paths }) => paths.symbols).join("")
   return [...pathData.matchAll(/M(\S+) ([-\d.]+)([^M]*)/g)].map(([, x, y, path]) => ({
     x: Number(x),
@@ -50,6 +52,16 @@ export function findCurves(system: EngravedSystem) {
     const width = /^v[\d.]+c(?:\S+ ){4}(\S+)/.exec(path)?.[1]
     if (width === undefined) return []
     return { left: x * system.pathScale, right: (x + Number(width)) * system.pathScale, y }
+  })
+}
+
+/** Returns each sloped straight line with its rise from left to right, in whole path units. */
+export function findSlopedLines(system: EngravedSystem) {
+  return listShapes(system).flatMap(({ path }) => {
+    if (!/^(l[-\d.]+ [-\d.]+){3}z$/.test(path)) return []
+    const edges = [...path.matchAll(/l([-\d.]+) ([-\d.]+)/g)].map((edge) => edge.map(Number))
+    const [, width, height] = maxBy(edges, ([, x]) => Math.abs(x)) ?? []
+    return { rise: Math.round(-height * Math.sign(width)) }
   })
 }
 

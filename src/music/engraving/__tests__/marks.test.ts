@@ -8,11 +8,13 @@ import {
   findCurves,
   findGlyphs,
   listGlyphYs,
+  listShapes,
   listTexts,
   repeatMeasure,
 } from "./fixtures"
 
 const TUPLET_SCALE = 0.8
+const TUPLET_HOOK_PATH = "v6.6h1.3v-6.6z"
 const HALF_LINE_OF_NOTES = "C5:1/8 ".repeat(16)
 
 function buildSyllableXml(name: string, text: string) {
@@ -42,6 +44,13 @@ describe("tuplets", () => {
     const system = await engraveMeasures(`${notes} r:3`)
 
     expect(findGlyphs(system, glyphName, TUPLET_SCALE)).toHaveLength(1)
+  })
+
+  it("brackets a beamed group", async () => {
+    const system = await engraveMeasures("C5:1/3 C5:1/3 C5:1/3 r:3")
+
+    const hooks = listShapes(system).filter(({ path }) => path === TUPLET_HOOK_PATH)
+    expect(hooks).toHaveLength(2)
   })
 
   it("stacks an outer tuplet beyond the one nested in it", async () => {

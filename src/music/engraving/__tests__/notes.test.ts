@@ -167,3 +167,11 @@ describe("TAB", () => {
     expect(listTexts(system)).toEqual(["Capo 2"])
   })
 })
+
+it("turns the lower of two up stems down where their flags would cross", async () => {
+  const system = await engraveMeasures(
+    `${buildNoteXml("A4", 0.5, "<stem>up</stem>")} backup:0.5 ${buildNoteXml("D4", 0.5, "<stem>up</stem>")}`
+  )
+
+  expect(findGlyphs(system, "flag8thDown")).toHaveLength(1)
+})

@@ -1,17 +1,17 @@
 import type { ChordMark } from "@/music/notation/chord"
 
-import { createNumeralRun, getGlyph, type Glyph, type GlyphName } from "../fonts/glyphs"
-import { measureText, TEXT_STYLES } from "../fonts/text-metrics"
+import { getGlyph, type Glyph, type GlyphName } from "../fonts/glyphs"
+import { getAccidentalGlyphName } from "../plan/accidentals"
 import { getOuterHeadY } from "../plan/chords"
 import {
   ABOVE,
   BELOW,
   convertPlacementToSide,
   getOppositeSide,
-  getOuterY,
   STAFF_SPACE,
   type Side,
 } from "../units"
+import { drawFingerings } from "./fingerings"
 import type { DrawnChord } from "./types"
 
 type MarkGlyphNames = Partial<Record<ChordMark["kind"], [above: GlyphName, below?: GlyphName]>>
@@ -29,7 +29,7 @@ const ARTICULATIONS: MarkGlyphNames = {
   spiccato: ["articStaccatissimoAbove", "articStaccatissimoBelow"],
 }
 
-/** Inside a slur that passes over it, and outside one that ends on its note. */
+/** Inside a slur that passes over it, and outside a slur or tie that ends on its note. */
 const ACCENTS: MarkGlyphNames = { accent: ["articAccentAbove", "articAccentBelow"] }
 
 /** Outside slurs, and above the staff unless they belong to a lower voice. */
@@ -39,11 +39,21 @@ const OUTER_MARKS: MarkGlyphNames = {
   "open-string": ["stringsHarmonic"],
   stopped: ["brassMuteClosed"],
   "snap-pizzicato": ["pluckedSnapPizzicatoAbove", "pluckedSnapPizzicatoBelow"],
+}
+
+/** Trills, which can have a line, are in trills.ts. */
+const ORNAMENTS: MarkGlyphNames = {
   mordent: ["ornamentMordent"],
   "inverted-mordent": ["ornamentShortTrill"],
+  shake: ["ornamentTremblement"],
   turn: ["ornamentTurn"],
   "inverted-turn": ["ornamentTurnInverted"],
-  "trill-mark": ["ornamentTrill"],
+  "delayed-turn": ["ornamentTurn"],
+  "delayed-inverted-turn": ["ornamentTurnInverted"],
+}
+
+/** Outside ornaments and trills. */
+const OUTERMOST_MARKS: MarkGlyphNames = {
   "up-bow": ["stringsUpBow"],
   "down-bow": ["stringsDownBow"],
   fermata: ["fermataAbove", "fermataBelow"],
@@ -53,8 +63,21 @@ const OUTER_MARKS: MarkGlyphNames = {
 const PAUSE_MARKS: MarkGlyphNames = { "breath-mark": ["breathMarkComma"], caesura: ["caesura"] }
 
 const MARK_GAP = 4
-const OUTER_MARK_SCALE = 0.9
-const FINGERING_HEIGHT = 10
+const CLOSE_MARK_GAP = 3
+/** From the right edge of a chord to the centre of a mark that follows it. */
+const TRAILING_MARK_OFFSET_X = 8
+export const OUTER_MARK_SCALE = 0.9
+export const ORNAMENT_ACCIDENTAL_SCALE = 0.6
+
+export function hasMark({ plan }: DrawnChord, kind: ChordMark["kind"]): boolean {
+  return plan.chord.marks?.some((mark) => mark.kind === kind) ?? false
+}
+
+function hasCurveEnd({ plan: { chord } }: DrawnChord): boolean {
+  return (
+    chord.slurs !== undefined || chord.notes.some((note) => note.hasTieStart ?? note.hasTieStop)
+  )
+}
 
 function listMarkGlyphs(chord: DrawnChord, table: MarkGlyphNames, side: Side, scale = 1): Glyph[] {
   const { marks = [] } = chord.plan.chord
@@ -99,7 +122,7 @@ export function drawArticulations(chord: DrawnChord): void {
   for (const glyph of listMarkGlyphs(chord, CLOSE_MARKS, side)) {
     const halfHeight = (glyph.bottom - glyph.top) / 2
     const edgeY = markEdges[side] ?? (isAtStem ? chord.stemTipY + side : headEdge)
-    let centreY = edgeY + side * (3 + halfHeight)
+    let centreY = edgeY + side * (CLOSE_MARK_GAP + halfHeight)
     if (centreY > -MARK_GAP && centreY < canvas.staffHeight + MARK_GAP) {
       // Inside the staff, a mark takes the next free space between two lines.
       centreY = side * (Math.ceil((side * centreY) / STAFF_SPACE - 0.5) + 0.5) * STAFF_SPACE
@@ -110,35 +133,48 @@ export function drawArticulations(chord: DrawnChord): void {
   for (const glyph of listMarkGlyphs(chord, ARTICULATIONS, side)) {
     markEdges[side] = drawMarkOutsideStaff(chord, glyph, centreX, side)
   }
-  if (plan.chord.slurs === undefined) drawAccent(chord)
+  if (!hasCurveEnd(chord)) drawAccent(chord)
 }
 
-function drawFingerings({ plan, canvas, centreX }: DrawnChord): void {
-  const side = plan.voiceSide ?? (plan.staff.indexInPart > 0 ? BELOW : ABOVE)
-  const fingerings = plan.heads.flatMap((head) => head.note.fingering ?? [])
-  for (const text of side === ABOVE ? fingerings.reverse() : fingerings) {
-    const run = /^\d+$/.test(text) ? createNumeralRun("fingering", text) : undefined
-    const width = run?.width ?? measureText(text, TEXT_STYLES.annotation)
-    const left = Math.max(0, Math.min(centreX - width / 2, canvas.width - width))
-    const nearY = canvas.getOuterEdge(side, left - 2, left + width + 2) + side * 3
-    const baselineY = getOuterY(BELOW, nearY, nearY + side * FINGERING_HEIGHT)
-    if (run) canvas.drawGlyphRun(run, left, baselineY)
-    else canvas.drawText(text, TEXT_STYLES.annotation, left, baselineY, "center")
+/** An accidental above the sign alters the upper auxiliary note, and one below it the lower. */
+function drawOrnaments(chord: DrawnChord, side: Side): void {
+  const glyphs = listMarkGlyphs(chord, ORNAMENTS, side, OUTER_MARK_SCALE)
+  const accidentals = hasMark(chord, "trill-mark") ? [] : chord.plan.chord.ornamentAccidentals
+  const defaultSide = hasMark(chord, "mordent") ? BELOW : ABOVE
+  for (const { accidental, placement } of accidentals ?? []) {
+    const glyph = getGlyph(getAccidentalGlyphName(accidental), ORNAMENT_ACCIDENTAL_SCALE)
+    if ((convertPlacementToSide(placement) ?? defaultSide) === side) glyphs.push(glyph)
+    else glyphs.unshift(glyph)
   }
+  const isDelayed = hasMark(chord, "delayed-turn") || hasMark(chord, "delayed-inverted-turn")
+  const x = isDelayed ? chord.right + TRAILING_MARK_OFFSET_X : chord.centreX
+  for (const glyph of glyphs) drawMarkOutsideStaff(chord, glyph, x, side)
 }
 
+/** Draws the marks that lie outside slurs and inside trills. */
 export function drawOuterMarks(chord: DrawnChord): void {
-  const { plan, centreX, right } = chord
+  const { plan, centreX } = chord
   if (!plan.staff.hasRhythm) return
-  if (plan.chord.slurs !== undefined) drawAccent(chord)
-  if (plan.heads.some((head) => head.note.fingering)) drawFingerings(chord)
-  if (plan.chord.marks === undefined) return
-  const fermata = plan.chord.marks.find((mark) => mark.kind === "fermata")
-  const side = plan.voiceSide ?? convertPlacementToSide(fermata?.placement) ?? ABOVE
+  const { marks, ornamentAccidentals } = plan.chord
+  if (marks && hasCurveEnd(chord)) drawAccent(chord)
+  drawFingerings(chord)
+  if (!marks && !ornamentAccidentals) return
+  const side = plan.voiceSide ?? ABOVE
   for (const glyph of listMarkGlyphs(chord, OUTER_MARKS, side, OUTER_MARK_SCALE)) {
     drawMarkOutsideStaff(chord, glyph, centreX, side)
   }
+  drawOrnaments(chord, side)
+}
+
+export function drawOutermostMarks(chord: DrawnChord): void {
+  const { plan, centreX, right } = chord
+  if (plan.chord.marks === undefined || !plan.staff.hasRhythm) return
+  const fermata = plan.chord.marks.find((mark) => mark.kind === "fermata")
+  const side = plan.voiceSide ?? convertPlacementToSide(fermata?.placement) ?? ABOVE
+  for (const glyph of listMarkGlyphs(chord, OUTERMOST_MARKS, side, OUTER_MARK_SCALE)) {
+    drawMarkOutsideStaff(chord, glyph, centreX, side)
+  }
   for (const glyph of listMarkGlyphs(chord, PAUSE_MARKS, ABOVE, OUTER_MARK_SCALE)) {
-    drawMarkOutsideStaff(chord, glyph, right + 8, ABOVE)
+    drawMarkOutsideStaff(chord, glyph, right + TRAILING_MARK_OFFSET_X, ABOVE)
   }
 }

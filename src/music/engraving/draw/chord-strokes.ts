@@ -12,6 +12,10 @@ const STROKE_SPACING = 6
 const BEAM_SPACING = 7.5
 const MAX_STROKE_COUNT = 5
 const MAX_HALF_RISE = 3
+const ARPEGGIO_GAP = 3
+const ARPEGGIO_OVERHANG = 7
+const ARROW_HALF_WIDTH = 4
+const ARROW_LENGTH = 10
 
 /** Draws parallel strokes, centred on the line from `start` to `end`. */
 function drawStrokes(canvas: StaffCanvas, start: Point, end: Point, strokeCount: number): void {
@@ -73,10 +77,20 @@ export function drawStemLink(frame: SystemFrame, { plan, canvas }: DrawnChord): 
 }
 
 export function drawArpeggio({ plan, canvas, left }: DrawnChord): void {
-  if (!plan.chord.marks?.some((mark) => mark.kind === "arpeggiate")) return
+  const arpeggio = plan.chord.marks?.find((mark) => mark.kind === "arpeggiate")
+  if (arpeggio === undefined) return
   const glyph = getGlyph("wiggleArpeggiatoUp")
-  const topY = getOuterHeadY(plan, ABOVE) - 3
-  for (let y = getOuterHeadY(plan, BELOW) + 7; y > topY; y -= glyph.advance) {
-    canvas.drawOutline(glyph, left - plan.shiftX - 3, y)
-  }
+  const x = left - plan.shiftX - ARPEGGIO_GAP
+  const topY = getOuterHeadY(plan, ABOVE) - ARPEGGIO_GAP
+  const bottomY = getOuterHeadY(plan, BELOW) + ARPEGGIO_OVERHANG
+  for (let y = bottomY; y > topY; y -= glyph.advance) canvas.drawOutline(glyph, x, y)
+  if (!arpeggio.isDownward) return
+  const centreX = x + (glyph.left + glyph.right) / 2
+  canvas.drawShape(
+    createPolygon([
+      { x: centreX - ARROW_HALF_WIDTH, y: bottomY },
+      { x: centreX + ARROW_HALF_WIDTH, y: bottomY },
+      { x: centreX, y: bottomY + ARROW_LENGTH },
+    ])
+  )
 }

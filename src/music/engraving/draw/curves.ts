@@ -72,7 +72,16 @@ export function fitCurve(start: Point, end: Point, side: Side, skyline: Skyline)
   }
 }
 
-export function drawCurve(canvas: StaffCanvas, { start, end, side, height }: Curve): void {
+/** Returns points along `curve`, from just after its start to its end. */
+export function listCurvePoints({ start, end, side, height }: Curve): Point[] {
+  return sampleCurve(end.x - start.x).map(({ progress, bulge }) => ({
+    x: start.x + progress * (end.x - start.x),
+    y: start.y + progress * (end.y - start.y) + side * height * bulge,
+  }))
+}
+
+export function drawCurve(canvas: StaffCanvas, curve: Curve): void {
+  const { start, end, side, height } = curve
   const width = end.x - start.x
   const rise = end.y - start.y
   if (width <= 0) return
@@ -91,9 +100,7 @@ export function drawCurve(canvas: StaffCanvas, { start, end, side, height }: Cur
   canvas.symbols.push({ ...start, outline })
 
   let previous = start
-  for (const { progress, bulge } of sampleCurve(width)) {
-    const x = start.x + progress * width
-    const y = start.y + progress * rise + side * height * bulge
+  for (const { x, y } of listCurvePoints(curve)) {
     const top = Math.min(previous.y, y) - CONTROL_THICKNESS / 2
     const bottom = Math.max(previous.y, y) + CONTROL_THICKNESS / 2 + END_THICKNESS
     canvas.skyline.addBounds(previous.x, top, x, bottom)

@@ -1,13 +1,15 @@
-import { groupBy, uniq, uniqBy } from "es-toolkit/array"
+import { groupBy, sortBy, uniq, uniqBy, uniqWith } from "es-toolkit/array"
 
 import type { Direction } from "@/music/notation/direction"
 
 import type { StaffCanvas } from "../canvas/staff-canvas"
 import { TEXT_STYLES, type TextStyle } from "../fonts/text-metrics"
+import { getDirectionSide, isVocalStaff } from "../plan/direction-side"
 import { createDynamicRun } from "../plan/extents"
-import { ABOVE, BELOW, convertPlacementToSide, HEAD_WIDTH, type Side } from "../units"
+import { ABOVE, BELOW, getOppositeSide, HEAD_WIDTH, SIDES, type Side } from "../units"
 import { createGlyphLabel, createTextLabel, joinLabels, positionLabel } from "./labels"
 import {
+  createDashesItem,
   createHairpinItem,
   createOctaveItem,
   createPedalItem,
@@ -17,6 +19,7 @@ import {
 } from "./lines"
 import { drawLyrics } from "./lyrics"
 import { drawRow, type RowItem } from "./rows"
+import { isCrossed, type StaffCrossing } from "./staff-crossings"
 import type { StaffFrame, SystemFrame } from "./types"
 
 interface PositionedDirection {
@@ -63,35 +66,66 @@ function trimLine(line: Line, phrases: readonly RowItem[]): Line {
   return right - left < MIN_HAIRPIN_LENGTH ? line : { ...line, left, right }
 }
 
-/** Dynamics go below the staff, except on a vocal staff, where the lyrics are. */
-function drawExpressionMarks(
+/** Files repeat a hairpin for each voice, so one that lies inside an equal one is left out. */
+function removeDuplicateLines(lines: readonly Line[]): Line[] {
+  const getShape = ({ content }: Line): string =>
+    content.kind === "hairpin" ? content.type : content.kind
+  const isInside = (inner: Line, outer: Line): boolean =>
+    outer.left <= inner.left && inner.right <= outer.right
+  return uniqWith(
+    sortBy(lines, [(line) => line.left - line.right]),
+    (first, second) =>
+      getShape(first) === getShape(second) && (isInside(first, second) || isInside(second, first))
+  )
+}
+
+function listExpressionItems(
   { canvas, chords, plan }: StaffFrame,
   directions: readonly PositionedDirection[],
   lines: readonly Line[],
   side: Side
-): void {
-  const isVocal = plan.part.instrument === "voice" || chords.some((item) => item.plan.chord.lyrics)
-  const isOnSide = ({ kind, placement }: Direction): boolean => {
-    const defaultSide = kind === "words" ? ABOVE : BELOW
-    return (isVocal ? ABOVE : (convertPlacementToSide(placement) ?? defaultSide)) === side
-  }
+): RowItem[] {
+  const isVocal = isVocalStaff(
+    plan.part,
+    chords.map((chord) => chord.plan)
+  )
+  const isOnSide = (direction: Direction): boolean => getDirectionSide(direction, isVocal) === side
   const sideDirections = directions.filter(({ direction }) => isOnSide(direction))
   const phrases = Object.values(groupBy(sideDirections, ({ x }) => x)).flatMap((phrase) =>
     createPhraseItems(canvas, phrase)
   )
-  const hairpins = lines.flatMap((line) =>
-    line.content.kind === "hairpin" && isOnSide(line.content)
-      ? createHairpinItem(canvas, trimLine(line, phrases), line.content.type === "crescendo")
-      : []
-  )
-  drawRow(canvas, [...phrases, ...hairpins], side, ALIGN_DISTANCE)
+  const sideLines = removeDuplicateLines(lines.filter(({ content }) => isOnSide(content)))
+  const lineItems = sideLines.flatMap((line) => {
+    const { content } = line
+    if (content.kind === "dashes") return createDashesItem(canvas, trimLine(line, phrases))
+    if (content.kind !== "hairpin") return []
+    return createHairpinItem(canvas, trimLine(line, phrases), content.type === "crescendo")
+  })
+  return [...phrases, ...lineItems]
+}
+
+/** A mark moves to the other side of its staff where one of `crossings` would run through it. */
+function drawExpressionMarks(
+  staff: StaffFrame,
+  directions: readonly PositionedDirection[],
+  lines: readonly Line[],
+  crossings: readonly StaffCrossing[]
+): void {
+  const rows: Record<Side, RowItem[]> = { [ABOVE]: [], [BELOW]: [] }
+  for (const side of SIDES) {
+    for (const item of listExpressionItems(staff, directions, lines, side)) {
+      const isMoved = isCrossed(crossings, staff.plan.indexInSystem, side, item)
+      rows[isMoved ? getOppositeSide(side) : side].push(item)
+    }
+  }
+  for (const side of SIDES) drawRow(staff.canvas, rows[side], side, ALIGN_DISTANCE)
 }
 
 function drawOctaveLines(canvas: StaffCanvas, lines: readonly Line[]): void {
   for (const line of lines) {
     if (line.content.kind !== "octave-shift") continue
-    const { octaveCount } = line.content
-    drawRow(canvas, [createOctaveItem(canvas, line, octaveCount)], octaveCount > 0 ? ABOVE : BELOW)
+    const item = createOctaveItem(canvas, line, line.content.octaveCount)
+    drawRow(canvas, [item], getDirectionSide(line.content))
   }
 }
 
@@ -114,7 +148,11 @@ function drawChordSymbols(canvas: StaffCanvas, directions: readonly PositionedDi
 }
 
 /** Draws what belongs to one staff rather than to a chord, from the staff outwards. */
-export function drawDirections(frame: SystemFrame, staff: StaffFrame): void {
+export function drawDirections(
+  frame: SystemFrame,
+  staff: StaffFrame,
+  crossings: readonly StaffCrossing[]
+): void {
   const { canvas, plan } = staff
   const directions = frame.measures.flatMap((measure) =>
     measure.plan.staves[plan.indexInSystem].directions.map((direction) => ({
@@ -124,10 +162,7 @@ export function drawDirections(frame: SystemFrame, staff: StaffFrame): void {
   )
   const lines = listLines(frame.measures, plan.indexInSystem)
   drawOctaveLines(canvas, lines)
-  if (directions.length > 0) {
-    drawExpressionMarks(staff, directions, lines, ABOVE)
-    drawExpressionMarks(staff, directions, lines, BELOW)
-  }
+  if (directions.length > 0) drawExpressionMarks(staff, directions, lines, crossings)
   drawLyrics(frame, staff)
   drawPedalLines(canvas, lines)
   drawChordSymbols(canvas, directions)

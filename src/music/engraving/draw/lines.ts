@@ -10,7 +10,7 @@ import type { PositionedMeasure } from "../spacing/position-measures"
 import { HEAD_WIDTH } from "../units"
 import type { RowItem } from "./rows"
 
-/** The portion of a hairpin, 8va line or pedal line in one system. */
+/** The portion of a hairpin or other line in one system. */
 export interface Line {
   content: DirectionPosition & LineContent & LineSegment
   left: number
@@ -20,12 +20,14 @@ export interface Line {
 }
 
 const HAIRPIN_HALF_OPENING = 5.5
-/** Puts the hairpin's axis at half the x-height of the dynamics beside it. */
-const HAIRPIN_RISE = 4.5
+/** Puts a line's axis at half the x-height of the words and dynamics beside it. */
+const AXIS_RISE = 4.5
 const HOOK_LENGTH = 8
 const DASH_LENGTH = 5
 const END_GAP = 4
 const MIN_LINE_LENGTH = 16
+const OCTAVE_SIGN_SCALE = 0.75
+const PEDAL_SIGN_SCALE = 0.7
 
 const OCTAVE_GLYPH_NAMES: [higher: GlyphName, lower: GlyphName][] = [
   ["ottavaAlta", "ottavaBassaVb"],
@@ -74,37 +76,48 @@ export function createHairpinItem(canvas: StaffCanvas, line: Line, isCrescendo: 
   const wide = ((isCrescendo ? hasEnd : hasStart) ? 1 : 0.7) * HAIRPIN_HALF_OPENING
   const [startOpening, endOpening] = isCrescendo ? [narrow, wide] : [wide, narrow]
   const draw = (baselineY: number): void => {
-    const y = baselineY - HAIRPIN_RISE
+    const y = baselineY - AXIS_RISE
     canvas.drawLine({ x: left, y: y - startOpening }, { x: right, y: y - endOpening })
     canvas.drawLine({ x: left, y: y + startOpening }, { x: right, y: y + endOpening })
   }
-  const ascent = HAIRPIN_HALF_OPENING + HAIRPIN_RISE
-  return { left, right, ascent, descent: HAIRPIN_HALF_OPENING - HAIRPIN_RISE, draw }
+  const ascent = HAIRPIN_HALF_OPENING + AXIS_RISE
+  return { left, right, ascent, descent: HAIRPIN_HALF_OPENING - AXIS_RISE, draw }
 }
 
+/** The last dash ends exactly at `right`, where a hook can join it. */
+function drawDashes(canvas: StaffCanvas, left: number, right: number, y: number): void {
+  for (let x = right; x - DASH_LENGTH >= left; x -= 2 * DASH_LENGTH) {
+    canvas.drawLine({ x: x - DASH_LENGTH, y }, { x, y })
+  }
+}
+
+export function createDashesItem(canvas: StaffCanvas, { left, right }: Line): RowItem {
+  const draw = (baselineY: number): void => drawDashes(canvas, left, right, baselineY - AXIS_RISE)
+  return { left, right, ascent: AXIS_RISE, descent: 0, draw }
+}
+
+/** Even a line over one note has its end hook, which tells the player to return to pitch. */
 export function createOctaveItem(canvas: StaffCanvas, line: Line, octaveCount: number): RowItem {
   const names = OCTAVE_GLYPH_NAMES[clamp(Math.abs(octaveCount), 1, 3) - 1]
-  const glyph = getGlyph(names[octaveCount > 0 ? 0 : 1], 0.75)
-  const left = Math.min(line.left, canvas.width - glyph.right)
-  const dashesLeft = left + glyph.right + 3
-  const { right } = line
+  const glyph = getGlyph(names[octaveCount > 0 ? 0 : 1], OCTAVE_SIGN_SCALE)
+  const minWidth = glyph.right + END_GAP + DASH_LENGTH
+  const right = Math.min(Math.max(line.right, line.left + minWidth - HEAD_WIDTH), canvas.width - 1)
+  const left = Math.min(line.left, right - minWidth)
   const draw = (baselineY: number): void => {
     const y = octaveCount > 0 ? baselineY + glyph.top + 3 : baselineY - 1
     canvas.drawOutline(glyph, left, baselineY)
-    for (let x = right; x - DASH_LENGTH > dashesLeft; x -= 2 * DASH_LENGTH) {
-      canvas.drawLine({ x: x - DASH_LENGTH, y }, { x, y })
-    }
-    if (line.hasEnd && right - DASH_LENGTH > dashesLeft) {
+    drawDashes(canvas, left + glyph.right + END_GAP / 2, right, y)
+    if (line.hasEnd) {
       canvas.drawLine({ x: right, y }, { x: right, y: y + Math.sign(octaveCount) * HOOK_LENGTH })
     }
   }
-  return { left, right: Math.max(right, dashesLeft), ascent: -glyph.top, descent: 1, draw }
+  return { left, right, ascent: -glyph.top, descent: 1, draw }
 }
 
 /** Draws a bracket, which opens with "Ped." when `hasSign` and the sign fits. */
 export function createPedalItem(canvas: StaffCanvas, line: Line, hasSign: boolean): RowItem {
   const { left, right, hasStart, hasEnd } = line
-  const glyph = getGlyph("keyboardPedalPed", 0.7)
+  const glyph = getGlyph("keyboardPedalPed", PEDAL_SIGN_SCALE)
   const isSignDrawn = hasSign && hasStart && left + glyph.right + DASH_LENGTH < right
   const draw = (y: number): void => {
     if (isSignDrawn) canvas.drawOutline(glyph, left, y)

@@ -3,14 +3,17 @@ import { partition } from "es-toolkit/array"
 import type { PositionedMeasure } from "../spacing/position-measures"
 import type { FormattedNotes } from "../vexflow/notes"
 import { drawBarlines } from "./barlines"
-import { drawArticulations, drawOuterMarks } from "./chord-marks"
+import { drawArticulations, drawOuterMarks, drawOutermostMarks } from "./chord-marks"
 import { drawArpeggio, drawStemLink, drawTremolo } from "./chord-strokes"
-import { drawChords, drawCrossStaffBeam, type BeamedGroup } from "./chords"
+import { drawChords, drawCrossStaffBeam, listDrawnChords, type BeamedGroup } from "./chords"
 import { drawDirections } from "./directions"
+import { drawGlissandos } from "./glissandos"
 import { isCrossStaffSlur, listSlurs } from "./slur-spans"
 import { drawSlur } from "./slurs"
+import { listStaffCrossings } from "./staff-crossings"
 import { drawMeasureSigns, drawStaffLines } from "./staves"
 import { drawTies } from "./ties"
+import { drawTrills } from "./trills"
 import { drawTuplets } from "./tuplets"
 import type { DrawnChord, SystemFrame } from "./types"
 
@@ -51,14 +54,26 @@ export function drawMusic(
   drawTies(frame, chords)
   for (const slur of slurs) drawSlur(frame, slur)
   chords.forEach(drawOuterMarks)
-  for (const staff of frame.staves) drawDirections(frame, staff)
+  for (const staff of frame.staves) drawTrills(frame, staff)
+  chords.forEach(drawOutermostMarks)
+  const crossings = listStaffCrossings([
+    ...crossStaffBeams.map(({ group }) => listDrawnChords(frame, group)),
+    ...crossStaffSlurs.map((slur) => slur.chords),
+    ...chords.flatMap(({ plan }) =>
+      plan.stemOwner ? [listDrawnChords(frame, [plan, plan.stemOwner])] : []
+    ),
+  ])
+  for (const staff of frame.staves) drawDirections(frame, staff, crossings)
 
   const staffTops = getStaffTops()
   frame.staves.forEach(({ canvas }, staffIndex) => {
     canvas.top = staffTops[staffIndex]
   })
   for (const beam of crossStaffBeams) drawCrossStaffBeam(frame, beam, notes)
-  for (const chord of chords) drawStemLink(frame, chord)
+  for (const chord of chords) {
+    drawStemLink(frame, chord)
+    drawGlissandos(frame, chord)
+  }
   for (const slur of crossStaffSlurs) drawSlur(frame, slur)
   drawBarlines(frame)
 }

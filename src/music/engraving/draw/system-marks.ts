@@ -1,3 +1,5 @@
+import { uniqBy } from "es-toolkit/array"
+
 import type { NavigationMark, TempoMark } from "@/music/notation/notation"
 import type { NoteValue } from "@/music/notation/note-value"
 
@@ -7,6 +9,7 @@ import { TEXT_STYLES } from "../fonts/text-metrics"
 import { isOpeningMark } from "../plan/multi-measure-rests"
 import type { PositionedMeasure } from "../spacing/position-measures"
 import { ABOVE } from "../units"
+import { OUTER_MARK_SCALE } from "./chord-marks"
 import { drawEndings } from "./endings"
 import { createGlyphLabel, createTextLabel, joinLabels, positionLabel, type Label } from "./labels"
 import { getOffsetX } from "./lines"
@@ -71,7 +74,8 @@ function listHeadingItems(canvas: StaffCanvas, measure: PositionedMeasure): RowI
   const items =
     labels.length > 0 ? [positionLabel(canvas, joinLabels(labels, LABEL_GAP), startX)] : []
   const minTempoX = items.length > 0 ? items[0].right + LABEL_GAP : Math.max(startX, measure.x)
-  for (const mark of tempoMarks) {
+  // A gradual change of tempo is often written as copies of one mark.
+  for (const mark of uniqBy(tempoMarks, formatTempoMark)) {
     const label = createTextLabel(formatTempoMark(mark), TEXT_STYLES.heading, maxWidth)
     const x = mark.offsetBeats.num === 0 ? minTempoX : getOffsetX(measure, mark.offsetBeats)
     if (label.width > 0) items.push(positionLabel(canvas, label, x))
@@ -79,12 +83,25 @@ function listHeadingItems(canvas: StaffCanvas, measure: PositionedMeasure): RowI
   return items
 }
 
+/** Returns the jumps at the closing barline, and the count of a section played more than twice. */
 function listJumpItems(canvas: StaffCanvas, measure: PositionedMeasure): RowItem[] {
-  const { navigationMarks = [] } = measure.plan.lastMeasure
-  return navigationMarks
+  const { navigationMarks = [], repeatPlayCount = 0, ending } = measure.plan.lastMeasure
+  const maxWidth = canvas.width - LABEL_GAP
+  const labels = navigationMarks
     .filter((mark) => !isOpeningMark(mark))
-    .map((mark) => createNavigationLabel(mark, canvas.width - LABEL_GAP))
-    .map((label) => positionLabel(canvas, label, measure.x + measure.width - label.width))
+    .map((mark) => createNavigationLabel(mark, maxWidth))
+  if (repeatPlayCount > 2 && ending === undefined) {
+    labels.unshift(createTextLabel(`${repeatPlayCount}×`, TEXT_STYLES.heading, maxWidth))
+  }
+  return labels.map((label) =>
+    positionLabel(canvas, label, measure.x + measure.width - label.width)
+  )
+}
+
+function listFermataItems(canvas: StaffCanvas, measure: PositionedMeasure): RowItem[] {
+  if (!measure.plan.lastMeasure.hasBarlineFermata) return []
+  const label = createGlyphLabel(createGlyphRun([getGlyph("fermataAbove", OUTER_MARK_SCALE)]))
+  return [positionLabel(canvas, label, measure.contentRight - label.width / 2)]
 }
 
 /** A system numbers its first measure, and a tile every measure. */
@@ -101,8 +118,10 @@ function listMeasureNumberItems({ measures, isTile }: SystemFrame, canvas: Staff
 export function drawSystemMarks(frame: SystemFrame): void {
   const { measures } = frame
   const { canvas } = frame.staves[0]
+  const fermataItems = measures.flatMap((measure) => listFermataItems(canvas, measure))
   const jumpItems = measures.flatMap((measure) => listJumpItems(canvas, measure))
   const headingItems = measures.flatMap((measure) => listHeadingItems(canvas, measure))
+  drawRow(canvas, fermataItems, ABOVE, 0)
   drawRow(canvas, listMeasureNumberItems(frame, canvas), ABOVE, 0)
   drawRow(canvas, jumpItems, ABOVE, 0)
   drawEndings(canvas, measures)

@@ -5,6 +5,7 @@ import type { Tuplet } from "@/music/notation/chord"
 
 import type { StaffCanvas } from "../canvas/staff-canvas"
 import { createNumeralRun, type GlyphRun } from "../fonts/glyphs"
+import { isRest } from "../plan/chords"
 import type { ChordPlan } from "../plan/types"
 import type { PositionedMeasure } from "../spacing/position-measures"
 import { ABOVE, BELOW, convertPlacementToSide, getOuterY, type Side } from "../units"
@@ -16,6 +17,9 @@ const NUMBER_HALF_HEIGHT = 6
 const NUMBER_GAP = 3.5
 const HOOK_LENGTH = 6
 const MAX_BRACKET_SLOPE = 0.2
+/** From the centre of an outer head to the end of the bracket. */
+const BRACKET_OVERHANG = 7
+const SAMPLE_WIDTH = 4
 
 function getTupletSide(tuplet: Tuplet, chords: readonly DrawnChord[]): Side {
   const side = convertPlacementToSide(tuplet.placement) ?? chords[0].plan.voiceSide
@@ -29,26 +33,45 @@ function createLabelRun({ label, actual, normal }: Tuplet): GlyphRun {
   return createNumeralRun("tuplet", text, NUMBER_SCALE)
 }
 
-/** Draws a bracket with a gap of `labelWidth`, and returns its y at the gap. */
-function drawBracket(
+/** Returns the y, midway between `left` and `right`, of a line of `slope` that touches the ink. */
+function findTangentY(
   canvas: StaffCanvas,
   left: number,
   right: number,
   side: Side,
+  slope: number
+): number {
+  let tangentY = -side * Infinity
+  for (let x = left; x < right; x += SAMPLE_WIDTH) {
+    const edgeY = canvas.getOuterEdge(side, x, Math.min(x + SAMPLE_WIDTH, right))
+    tangentY = getOuterY(side, tangentY, edgeY - slope * (x - (left + right) / 2))
+  }
+  return tangentY
+}
+
+/** A bracket follows the outer notes of its group. Rests do not tilt it. */
+function getBracketSlope(canvas: StaffCanvas, chords: readonly DrawnChord[], side: Side): number {
+  const notes = chords.filter(({ plan }) => !isRest(plan))
+  if (notes.length < 2) return 0
+  const [start, end] = [notes[0], notes[notes.length - 1]].map(({ centreX }) => ({
+    x: centreX,
+    y: canvas.getOuterEdge(side, centreX - BRACKET_OVERHANG, centreX + BRACKET_OVERHANG),
+  }))
+  return clamp((end.y - start.y) / (end.x - start.x), -MAX_BRACKET_SLOPE, MAX_BRACKET_SLOPE)
+}
+
+/** Draws a bracket with a gap of `labelWidth`, and returns its y at the gap. */
+function drawBracket(
+  canvas: StaffCanvas,
+  chords: readonly DrawnChord[],
+  side: Side,
   labelWidth: number
 ): number {
+  const left = chords[0].centreX - BRACKET_OVERHANG
+  const right = chords[chords.length - 1].centreX + BRACKET_OVERHANG
   const centreX = (left + right) / 2
-  const rise =
-    canvas.getOuterEdge(side, right - 14, right) - canvas.getOuterEdge(side, left, left + 14)
-  const slope = clamp(rise / (right - left), -MAX_BRACKET_SLOPE, MAX_BRACKET_SLOPE)
-  let edgeY = -side * Infinity
-  for (let x = left; x < right + 4; x += 4) {
-    edgeY = getOuterY(
-      side,
-      edgeY,
-      canvas.getOuterEdge(side, x - 2, Math.min(x + 2, right)) - slope * (x - centreX)
-    )
-  }
+  const slope = getBracketSlope(canvas, chords, side)
+  const edgeY = findTangentY(canvas, left, right, side, slope)
   const centreY = edgeY + side * (NUMBER_GAP + NUMBER_HALF_HEIGHT)
   const halfGap = labelWidth > 0 ? labelWidth / 2 + NUMBER_GAP : 0
   for (const endX of [left, right]) {
@@ -65,18 +88,18 @@ function drawBracket(
   return centreY
 }
 
-function drawTuplet(tuplet: Tuplet, chords: readonly DrawnChord[], isNested: boolean): void {
+function drawTuplet(tuplet: Tuplet, chords: readonly DrawnChord[]): void {
   const first = chords[0]
   const last = chords[chords.length - 1]
   const side = getTupletSide(tuplet, chords)
   const { canvas } = maxBy(chords, ({ plan }) => plan.staff.indexInPart * side) ?? first
   const isBeamed = first.plan.beam !== undefined && first.plan.beam === last.plan.beam
-  const needsBracket = tuplet.label !== "none" && chords.length > 1 && (!isBeamed || isNested)
+  const hasBracket = tuplet.hasBracket ?? (tuplet.label !== "none" && chords.length > 1)
   const run = createLabelRun(tuplet)
   let centreX = (first.centreX + last.centreX) / 2
   let centreY: number
-  if (tuplet.hasBracket ?? needsBracket) {
-    centreY = drawBracket(canvas, first.centreX - 7, last.centreX + 7, side, run.width)
+  if (hasBracket) {
+    centreY = drawBracket(canvas, chords, side, run.width)
   } else {
     if (isBeamed && first.plan.stemSide === side) centreX = (first.stemX + last.stemX) / 2
     const edgeY = canvas.getOuterEdge(side, centreX - run.width / 2, centreX + run.width / 2)
@@ -94,12 +117,7 @@ function drawVoiceTuplets(frame: SystemFrame, voice: readonly ChordPlan[]): void
   spans.reverse().sort((first, second) => first.tuplet.chordCount - second.tuplet.chordCount)
   for (const span of spans) {
     const chords = listDrawnChords(frame, mainChords.slice(span.startIndex, span.endIndex))
-    const isNested = spans.some(
-      (other) =>
-        other !== span && other.startIndex < span.endIndex && other.endIndex > span.startIndex
-    )
-    if (chords.length > 0 && chords[0].plan.staff.hasRhythm)
-      drawTuplet(span.tuplet, chords, isNested)
+    if (chords.length > 0 && chords[0].plan.staff.hasRhythm) drawTuplet(span.tuplet, chords)
   }
 }
 

@@ -55,7 +55,7 @@ const PUNCTUATION_SUFFIXES: Partial<Record<string, string>> = { ":": "Colon", "+
 
 /** Sets `text` in a SMuFL numeral family, without the characters that the family lacks. */
 export function createNumeralRun(
-  family: "timeSig" | "tuplet" | "fingering",
+  family: "timeSig" | "tuplet" | "fingering" | "guitarString",
   text: string,
   scale = 1
 ): GlyphRun {

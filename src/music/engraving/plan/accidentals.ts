@@ -1,6 +1,6 @@
 import { clamp } from "es-toolkit/math"
 
-import type { Note } from "@/music/notation/chord"
+import type { Accidental } from "@/music/notation/chord"
 import type { KeySignature } from "@/music/notation/notation"
 import type { PitchClass, Step } from "@/music/notation/pitch"
 
@@ -11,7 +11,7 @@ const SHARP_ORDER: Step[] = ["F", "C", "G", "D", "A", "E", "B"]
 const SHARPS = SHARP_ORDER.map((step) => ({ step, alter: 1 }))
 const FLATS = SHARP_ORDER.map((step) => ({ step, alter: -1 })).reverse()
 
-const ACCIDENTAL_ALTERS: Record<NonNullable<Note["accidental"]>, number> = {
+const ACCIDENTAL_ALTERS: Record<Accidental, number> = {
   "flat-flat": -2,
   "three-quarters-flat": -1.5,
   flat: -1,
@@ -40,6 +40,10 @@ export function getAlterationGlyphName(alter: number): GlyphName {
   return ALTERATION_GLYPH_NAMES[Math.round((clamp(alter, -2, 2) + 2) * 2)]
 }
 
+export function getAccidentalGlyphName(accidental: Accidental): GlyphName {
+  return getAlterationGlyphName(ACCIDENTAL_ALTERS[accidental])
+}
+
 export function listKeyAccidentals({ fifths, customAccidentals }: KeySignature): PitchClass[] {
   return customAccidentals ?? (fifths > 0 ? SHARPS : FLATS).slice(0, Math.abs(fifths))
 }
@@ -60,9 +64,9 @@ export function assignAccidentals({ staff, chords, isTab }: StaffPlan): void {
       const isRequired = pitch.alter !== impliedAlter && !hasTieStop
       const isPrintedByOtherVoice = sign?.offsetBeats === offsetBeats && sign.order === graceOrder
       if (!isRequired && (accidental === undefined || isPrintedByOtherVoice)) continue
-      head.accidental = getAlterationGlyphName(
-        accidental === undefined ? pitch.alter : ACCIDENTAL_ALTERS[accidental]
-      )
+      head.accidental = accidental
+        ? getAccidentalGlyphName(accidental)
+        : getAlterationGlyphName(pitch.alter)
       printedSigns.set(position, { alter: pitch.alter, offsetBeats, order: graceOrder })
     }
   }

@@ -62,15 +62,17 @@ function planTabHeads(notes: readonly Note[], staff: Staff, scale: number): Head
     })
 }
 
-/** Returns the heads from the top down. */
+/** Returns the heads from the top down. Hidden ones remain only where the stem has no other. */
 export function planHeads(
   notes: readonly Note[],
   plan: StaffPlan,
   offsetBeats: number,
   scale: number
 ): HeadPlan[] {
+  const visibleNotes = notes.filter((note) => note.notehead !== "none")
+  const drawnNotes = visibleNotes.length > 0 ? visibleNotes : notes
   const heads = plan.isTab
-    ? planTabHeads(notes, plan.staff, scale)
-    : notes.map((note) => ({ note, y: getDisplayedPitchY(note.pitch, plan, offsetBeats) }))
+    ? planTabHeads(drawnNotes, plan.staff, scale)
+    : drawnNotes.map((note) => ({ note, y: getDisplayedPitchY(note.pitch, plan, offsetBeats) }))
   return heads.length > 1 ? heads.sort((first, second) => first.y - second.y) : heads
 }

@@ -38,6 +38,7 @@ function hasOpeningLandmark(measure: ScoreMeasure): boolean {
 function hasClosingLandmark(measure: ScoreMeasure): boolean {
   return Boolean(
     measure.barline ||
+    measure.hasBarlineFermata ||
     measure.repeatPlayCount !== undefined ||
     measure.ending?.isLastMeasure ||
     measure.navigationMarks?.some((mark) => !isOpeningMark(mark))

@@ -9,6 +9,9 @@ import { getClefY, getPitchY, getStaffHeight, STEP_HEIGHT } from "./staff-geomet
 export const EMPTY_RUN: GlyphRun = { width: 0, glyphs: [] }
 
 const OCTAVE_HEIGHT = 7 * STEP_HEIGHT
+/** Also between naturals. Flats need less, as their outlines are narrow at the top. */
+const SHARP_GAP = 1.8
+const FLAT_GAP = 0.8
 
 /** Indexed by `octaveChange` + 2. */
 const CLEF_GLYPH_NAMES: Record<"G" | "F" | "C", GlyphName[]> = {
@@ -62,7 +65,7 @@ export function createKeyRun(staff: Staff, previousKey?: KeySignature): GlyphRun
   for (const accidental of isCancellation ? listKeyAccidentals(previousKey) : accidentals) {
     const glyph = getGlyph(getAlterationGlyphName(isCancellation ? 0 : accidental.alter))
     run.glyphs.push({ glyph, x: run.width, y: getKeyAccidentalY(accidental, staff) })
-    run.width += glyph.advance + (isCancellation ? 2.5 : 0.8)
+    run.width += glyph.advance + (isCancellation || accidental.alter > 0 ? SHARP_GAP : FLAT_GAP)
   }
   return run
 }

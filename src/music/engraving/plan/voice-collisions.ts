@@ -1,8 +1,11 @@
+import { sortBy } from "es-toolkit/array"
+
 import {
   ABOVE,
   BELOW,
   getOuterY,
   MIDDLE_LINE_Y,
+  SIDES,
   STAFF_SPACE,
   STEM_LENGTH,
   THIN_LINE_WIDTH,
@@ -103,7 +106,21 @@ function getRequiredShift(previous: ChordPlan, plan: ChordPlan): number {
   return gap > 0 && hasStems && !isSameSide ? headWidth - THIN_LINE_WIDTH : headWidth + 2
 }
 
+/** Turns the flagged stem of the outermost chord on `side` away from the voices that it would cross. */
+function turnStemOutwards(chords: readonly ChordPlan[], side: Side): void {
+  const [outer, neighbour] = sortBy(chords, [(plan) => -side * getOuterHeadY(plan, side)])
+  const inwardSide = getOppositeSide(side)
+  const hasFlag = outer.beam === undefined && getFlagCount(outer.chord) > 0
+  const areStemsInward = outer.stemSide === inwardSide && neighbour.stemSide === inwardSide
+  const headDistance = (getOuterHeadY(outer, inwardSide) - getOuterHeadY(neighbour, side)) * side
+  if (hasFlag && areStemsInward && headDistance < STEM_LENGTH) {
+    outer.stemSide = side
+    outer.voiceSide = side
+  }
+}
+
 function separateChords(chords: ChordPlan[]): void {
+  for (const side of SIDES) turnStemOutwards(chords, side)
   chords.sort(
     (first, second) => first.stemSide - second.stemSide || first.heads[0].y - second.heads[0].y
   )

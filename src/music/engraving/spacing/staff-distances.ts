@@ -1,16 +1,18 @@
 import { maxBy } from "es-toolkit/array"
 
 import type { StaffCanvas } from "../canvas/staff-canvas"
-import { getOuterHeadY } from "../plan/chords"
+import { getFlagCount, getOuterHeadY, isRest } from "../plan/chords"
+import { getDirectionSide, isVocalStaff } from "../plan/direction-side"
 import { getStaffHeight } from "../plan/staff-geometry"
-import type { MeasurePlan, StaffPlan } from "../plan/types"
-import { ABOVE, BELOW, convertPlacementToSide, STEM_LENGTH, type Side } from "../units"
+import type { ChordPlan, MeasurePlan, StaffPlan } from "../plan/types"
+import { ABOVE, BELOW, STEM_LENGTH, type Side } from "../units"
 
 const MIN_GAP_IN_PART = 50
 const MIN_GAP_BETWEEN_PARTS = 52
 const INK_CLEARANCE = 12
 
 const HEAD_REACH = 10
+const FLAG_SPACING = 6
 const MARK_ROW_HEIGHT = 24
 
 /** Clear space above and below a system, and the least distance from its edge to a staff. */
@@ -51,6 +53,14 @@ export function stackStaves(staves: readonly { canvas: StaffCanvas; plan: StaffP
   return staffTops
 }
 
+/** Returns how far a stem, rest or head extends towards `side` from the outermost head's centre. */
+function estimateStemReach(plan: ChordPlan, side: Side): number {
+  if (isRest(plan)) return HEAD_REACH + getFlagCount(plan.chord) * FLAG_SPACING
+  if (!plan.hasStem || plan.stemSide !== side) return HEAD_REACH
+  const strokeCount = getFlagCount(plan.chord) + (plan.chord.tremolo?.strokeCount ?? 0)
+  return STEM_LENGTH + Math.max(0, strokeCount - 2) * FLAG_SPACING
+}
+
 function estimateChordReach(staff: StaffPlan, side: Side): number {
   const edgeY = side === ABOVE ? 0 : getStaffHeight(staff.staff)
   let reach = 0
@@ -58,9 +68,8 @@ function estimateChordReach(staff: StaffPlan, side: Side): number {
   for (const plan of staff.chords) {
     const { marks, tuplets, slurs, lyrics } = plan.chord
     const headReach = staff.isTab ? 0 : (getOuterHeadY(plan, side) - edgeY) * side
-    const stemReach = plan.hasStem && plan.stemSide === side ? STEM_LENGTH : HEAD_REACH
     const markReach = (marks ?? tuplets ?? slurs) ? MARK_ROW_HEIGHT * 0.75 : 0
-    reach = Math.max(reach, Math.max(0, headReach + stemReach) + markReach)
+    reach = Math.max(reach, Math.max(0, headReach + estimateStemReach(plan, side)) + markReach)
     if (lyrics && side === BELOW) verseCount = Math.max(verseCount, lyrics.length)
   }
   return verseCount > 0 ? Math.max(reach, MARK_ROW_HEIGHT) + verseCount * MARK_ROW_HEIGHT : reach
@@ -68,14 +77,20 @@ function estimateChordReach(staff: StaffPlan, side: Side): number {
 
 function countMarkRows(plan: MeasurePlan, staff: StaffPlan, side: Side): number {
   const kinds = new Set<string>()
-  for (const { kind, placement } of staff.directions) {
-    const defaultSide = kind === "words" || kind === "chord-symbol" ? ABOVE : BELOW
-    if ((convertPlacementToSide(placement) ?? defaultSide) !== side) continue
-    kinds.add(kind === "hairpin" ? "dynamic" : kind)
+  const isVocal = staff.directions.length > 0 && isVocalStaff(staff.part, staff.chords)
+  for (const direction of staff.directions) {
+    if (getDirectionSide(direction, isVocal) !== side) continue
+    kinds.add(direction.kind === "hairpin" ? "dynamic" : direction.kind)
   }
   if (side === BELOW || staff.indexInSystem > 0) return kinds.size
-  const { tempoMarks, rehearsalMark, ending, navigationMarks } = plan.firstMeasure
-  return kinds.size + [tempoMarks ?? rehearsalMark, ending, navigationMarks].filter(Boolean).length
+  const measure = plan.firstMeasure
+  const systemRows = [
+    measure.tempoMarks ?? measure.rehearsalMark,
+    measure.ending ?? (measure.repeatPlayCount ?? 0) > 2,
+    measure.navigationMarks,
+    measure.hasBarlineFermata,
+  ]
+  return kinds.size + systemRows.filter(Boolean).length
 }
 
 function estimateReach(plan: MeasurePlan, staffIndex: number, side: Side): number {

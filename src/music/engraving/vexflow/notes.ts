@@ -1,4 +1,11 @@
-import { Accidental, Dot, type StaveNote, type StaveNoteStruct } from "vexflow/core"
+import {
+  Accidental,
+  Dot,
+  Modifier,
+  Parenthesis,
+  type StaveNote,
+  type StaveNoteStruct,
+} from "vexflow/core"
 
 import type { Note } from "@/music/notation/chord"
 import { NOTE_VALUES } from "@/music/notation/note-value"
@@ -57,6 +64,10 @@ function listKeys(plan: ChordPlan): string[] {
 function addHeadModifiers(note: StaveNote, plan: ChordPlan): void {
   plan.heads.forEach((head, headIndex) => {
     if (head.note.notehead === "none") hideNotehead(note, headIndex, getHeadWidth(plan))
+    if (head.note.hasHeadParentheses) {
+      note.addModifier(new Parenthesis(Modifier.Position.LEFT), headIndex)
+      note.addModifier(new Parenthesis(Modifier.Position.RIGHT), headIndex)
+    }
     if (head.accidental === undefined) return
     const accidental = new Accidental(getGlyph(head.accidental).character)
     if (head.note.hasAccidentalParentheses) accidental.setAsCautionary()
@@ -64,8 +75,16 @@ function addHeadModifiers(note: StaveNote, plan: ChordPlan): void {
   })
 }
 
+function addDots(note: StaveNote, plan: ChordPlan): void {
+  const isHeadless = plan.heads.at(0)?.note.notehead === "none"
+  if (plan.isCentred || isHeadless) return
+  for (let dotIndex = 0; dotIndex < plan.chord.dotCount; dotIndex++) {
+    Dot.buildAndAttach([note], { all: true })
+  }
+}
+
 function createNote(plan: ChordPlan): StaveNote {
-  const { value, grace, dotCount } = plan.chord
+  const { value, grace } = plan.chord
   const struct: StaveNoteStruct = {
     keys: listKeys(plan),
     duration: getDurationCode(plan),
@@ -80,9 +99,7 @@ function createNote(plan: ChordPlan): StaveNote {
   if (!plan.hasStem) note.getStem()?.setVisibility(false)
   if (!plan.staff.isTab) addHeadModifiers(note, plan)
   else if (!isRest(plan)) hideNotehead(note, 0, 0)
-  for (let dotIndex = 0; dotIndex < dotCount && !plan.isCentred; dotIndex++) {
-    Dot.buildAndAttach([note], { all: true })
-  }
+  addDots(note, plan)
   return note
 }
 

@@ -121,3 +121,36 @@ it("reads a hyphenated syllable of a later verse", async () => {
     { verseIndex: 1, text: "茉", hasHyphen: true },
   ])
 })
+
+describe("words", () => {
+  it.each([
+    [-80, "below"],
+    [20, "above"],
+  ])("takes a default-y of %i as the placement %s", async (yTenths, expectedPlacement) => {
+    const [measure] = await readMeasures(
+      `${buildDirectionXml(`<words default-y="${yTenths}">cresc.</words>`)} C4:4`
+    )
+
+    expect(measure.directions).toMatchObject([{ placement: expectedPlacement }])
+  })
+
+  it("reads dashes as a line", async () => {
+    const [start, stop] = ["start", "stop"].map((type) =>
+      buildDirectionXml(`<dashes type="${type}"/>`)
+    )
+
+    const [measure] = await readMeasures(`${start} C4:3 ${stop} C4:1`)
+
+    expect(measure.directions).toMatchObject([{ kind: "dashes", endOffsetBeats: { num: 3 } }])
+  })
+
+  it("joins different tempo words at one offset", async () => {
+    const wordsXml = ["Tempo di minuetto", "Allegro", "allegro"].map((text) =>
+      buildDirectionXml(`<words>${text}</words>`)
+    )
+
+    const { measures } = await readScore(`${wordsXml.join("")} C4:4`)
+
+    expect(measures[0].tempoMarks).toMatchObject([{ text: "Tempo di minuetto Allegro" }])
+  })
+})

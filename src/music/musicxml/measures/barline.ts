@@ -11,6 +11,7 @@ export function readBarline(barline: XmlElement, state: MeasureState): void {
   for (const element of barline.children) {
     if (element.name === "bar-style" && isClosing)
       marks.barline = parseEnum(element.text, BARLINE_STYLES)
+    if (element.name === "fermata" && isClosing) marks.hasBarlineFermata = true
     if (element.name === "repeat") readRepeat(element, barline, state)
     if (element.name === "ending") readEnding(element, marks)
   }

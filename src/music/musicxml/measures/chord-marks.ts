@@ -1,5 +1,5 @@
-import { BEAM_STATES, type Chord, CHORD_MARK_KINDS } from "../../notation/chord"
-import { createFraction, toNumber } from "../../notation/fraction"
+import { ACCIDENTALS, BEAM_STATES, type Chord, CHORD_MARK_KINDS } from "../../notation/chord"
+import { addFractions, createFraction, toNumber } from "../../notation/fraction"
 import {
   collapseWhitespace,
   findChild,
@@ -16,6 +16,8 @@ import type { MeasureState } from "./reader-state"
 const STEMS = ["up", "down", "none"] as const
 const ENDPOINT_TYPES = ["start", "stop"] as const
 const MAX_VERSE_COUNT = 20
+/** One for the upper auxiliary note and one for the lower. */
+const MAX_ORNAMENT_ACCIDENTAL_COUNT = 2
 /** Sorts a grace chord before the main chord that shares its offset. */
 const GRACE_SORT_OFFSET = -1e-3
 const GRACE_SORT_STEP = 1e-9
@@ -54,8 +56,14 @@ export function readChordNotation(element: XmlElement, chord: Chord, state: Meas
     case "articulations":
     case "ornaments":
     case "technical":
-      for (const child of element.children) readMark(child, chord)
+      for (const child of element.children) readChordNotation(child, chord, state)
       return
+    case "tremolo":
+      return readTremolo(element, chord)
+    case "wavy-line":
+      return readTrillLine(element, chord, state)
+    case "accidental-mark":
+      return readOrnamentAccidental(element, chord)
     default:
       return readMark(element, chord)
   }
@@ -111,12 +119,35 @@ function readSlur(
   })
 }
 
+/** The line covers the whole duration of the chord on which it stops. */
+function readTrillLine(element: XmlElement, chord: Chord, state: MeasureState): void {
+  const type = parseEnum(element.attributes.type, ENDPOINT_TYPES)
+  if (type === undefined) return
+  const offsetBeats =
+    type === "start" ? chord.offsetBeats : addFractions(chord.offsetBeats, chord.durationBeats)
+  state.partState.lineEndpoints.push({
+    type,
+    key: `${element.name} ${readSpanNumber(element)}`,
+    measureIndex: state.measureIndex,
+    sortOffset: toNumber(offsetBeats),
+    position: { offsetBeats, staffIndex: chord.staffIndex, placement: readPlacement(element) },
+    content: { kind: "trill" },
+  })
+}
+
+function readOrnamentAccidental(element: XmlElement, chord: Chord): void {
+  const accidental = parseEnum(element.text, ACCIDENTALS)
+  const accidentals = chord.ornamentAccidentals ?? []
+  if (accidental === undefined || accidentals.length === MAX_ORNAMENT_ACCIDENTAL_COUNT) return
+  chord.ornamentAccidentals = [...accidentals, { accidental, placement: readPlacement(element) }]
+}
+
 function readMark(element: XmlElement, chord: Chord): void {
-  if (element.name === "tremolo") return readTremolo(element, chord)
   const kind = parseEnum(element.name, CHORD_MARK_KINDS)
   if (kind === undefined || chord.marks?.some((mark) => mark.kind === kind)) return
   const placement = element.attributes.type === "inverted" ? "below" : readPlacement(element)
-  chord.marks = [...(chord.marks ?? []), { kind, placement }]
+  const isDownward = element.attributes.direction === "down" || undefined
+  chord.marks = [...(chord.marks ?? []), { kind, placement, isDownward }]
 }
 
 function readTremolo(element: XmlElement, chord: Chord): void {

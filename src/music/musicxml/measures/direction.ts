@@ -1,3 +1,4 @@
+import type { Placement } from "../../notation/chord"
 import type { DirectionPosition, LineContent } from "../../notation/direction"
 import {
   addFractions,
@@ -6,7 +7,7 @@ import {
   toNumber,
   ZERO,
 } from "../../notation/fraction"
-import { collapseWhitespace, findChild, findChildren, type XmlElement } from "../xml"
+import { collapseWhitespace, findChild, findChildren, parseNumber, type XmlElement } from "../xml"
 import { isPrinted, readPlacement, readSpanNumber, readStaffIndex } from "./common-attributes"
 import { readBeats } from "./duration"
 import { readDynamics } from "./dynamics"
@@ -17,10 +18,13 @@ import { readTempoMark } from "./tempo-mark"
 /** Glyphs of the exporter's music font, which no text font has. */
 const PRIVATE_USE_PATTERN = /[\ue000-\uf8ff]/g
 const OCTAVE_COUNTS: Partial<Record<number, number>> = { 15: 2, 22: 3 }
+/** `default-y` counts tenths of a staff space upwards from the top line. */
+const MIDDLE_LINE_TENTHS = -20
 
 export function readDirection(direction: XmlElement, state: MeasureState): void {
   const elements = findChildren(direction, "direction-type").flatMap(({ children }) => children)
   const position = readDirectionPosition(direction, state)
+  position.placement ??= inferPlacement(elements)
   for (const element of elements) readDirectionType(element, position, state)
 
   const words = elements.filter((element) => element.name === "words" && isPrinted(element))
@@ -36,12 +40,13 @@ export function readDirection(direction: XmlElement, state: MeasureState): void 
   state.marks.navigationMarks.push(...navigationMarks)
 
   const remainingText = navigationMarks.some((mark) => mark.text !== undefined) ? "" : text
-  const tempoMark = readTempoMark(elements, sound, remainingText)
+  const isBold = words.at(0)?.attributes["font-weight"] === "bold"
+  const isHeading = isBold && direction.attributes.directive === "yes"
+  const tempoMark = readTempoMark(elements, sound, remainingText, isHeading)
   if (tempoMark !== undefined) {
     state.marks.tempoMarks.push({ offsetBeats: readSoundOffset(direction, state), ...tempoMark })
   } else if (remainingText !== "") {
     const isItalic = words[0].attributes["font-style"] === "italic"
-    const isBold = words[0].attributes["font-weight"] === "bold"
     state.directions.push({ ...position, kind: "words", text, isItalic, isBold })
   }
 }
@@ -53,6 +58,14 @@ export function readDirectionPosition(element: XmlElement, state: MeasureState):
     staffIndex: readStaffIndex(element, state.partState),
     placement: readPlacement(element),
   }
+}
+
+/** Sibelius writes no `placement`, so the vertical position of words gives their side. */
+function inferPlacement(elements: readonly XmlElement[]): Placement | undefined {
+  const element = elements.find(({ name }) => name === "words" || name === "dashes")
+  const yTenths = parseNumber(element?.attributes["default-y"])
+  if (yTenths === undefined) return undefined
+  return yTenths > MIDDLE_LINE_TENTHS ? "above" : "below"
 }
 
 function readOffset(element: XmlElement, { cursor, partState }: MeasureState): Fraction {
@@ -82,6 +95,7 @@ function readDirectionType(
     case "wedge":
     case "octave-shift":
     case "pedal":
+    case "dashes":
       for (const type of getEndpointTypes(element.attributes.type)) {
         state.partState.lineEndpoints.push({
           type,
@@ -102,7 +116,7 @@ function getEndpointTypes(lineType: string | undefined): SpanEndpoint["type"][] 
 }
 
 function readLineContent({ name, attributes }: XmlElement): LineContent {
-  if (name === "pedal") return { kind: "pedal" }
+  if (name === "pedal" || name === "dashes") return { kind: name }
   if (name === "wedge")
     return { kind: "hairpin", type: attributes.type === "diminuendo" ? "diminuendo" : "crescendo" }
   // MusicXML names the direction in which the noteheads move: "down" is 8va.

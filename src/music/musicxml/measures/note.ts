@@ -57,6 +57,11 @@ function readNoteProperty(element: XmlElement, note: Note): void {
       if (attributes.type === "start") note.hasTieStart = true
       if (attributes.type === "stop") note.hasTieStop = true
       return
+    case "glissando":
+    case "slide":
+      if (attributes.type === "start") note.hasGlissandoStart = true
+      if (attributes.type === "stop") note.hasGlissandoStop = true
+      return
     case "cue":
       note.isCue = true
       return
@@ -67,11 +72,13 @@ function readNoteProperty(element: XmlElement, note: Note): void {
       return
     case "notehead":
       note.notehead = text === "cross" ? "x" : parseEnum(text, NOTEHEADS)
+      if (attributes.parentheses === "yes") note.hasHeadParentheses = true
       return
     case "technical":
       note.stringNumber ??= parseInteger(getChildText(element, "string"), 1, 16)
       note.fret ??= parseInteger(getChildText(element, "fret"), 0, 36)
       note.fingering ??= getChildText(element, "fingering") || undefined
+      note.pluckingFinger ??= getChildText(element, "pluck") || undefined
   }
 }
 

@@ -65,7 +65,10 @@ export interface PartTempoMark extends TempoMark {
 export interface MeasureMarks
   extends
     EndingMarks,
-    Pick<ScoreMeasure, "barline" | "hasRepeatStart" | "repeatPlayCount" | "rehearsalMark"> {
+    Pick<
+      ScoreMeasure,
+      "barline" | "hasBarlineFermata" | "hasRepeatStart" | "repeatPlayCount" | "rehearsalMark"
+    > {
   durationBeats: Fraction
   /** Present only where the metre is stated. */
   timeSignature?: TimeSignature

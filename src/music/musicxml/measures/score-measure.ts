@@ -13,6 +13,7 @@ export function mergeMeasureMarks(partMarks: readonly MeasureMarks[]): MeasureMa
     durationBeats: partMarks.map((marks) => marks.durationBeats).reduce(getMaxFraction, ZERO),
     timeSignature: findFirst("timeSignature"),
     barline: findFirst("barline"),
+    hasBarlineFermata: findFirst("hasBarlineFermata"),
     hasRepeatStart: findFirst("hasRepeatStart"),
     repeatPlayCount: findFirst("repeatPlayCount"),
     endingStart: findFirst("endingStart"),
@@ -41,6 +42,7 @@ export function createScoreMeasure(
       marks.durationBeats.num > 0 ? marks.durationBeats : getFullMeasureBeats(timeSignature),
     timeSignature,
     barline: marks.barline,
+    hasBarlineFermata: marks.hasBarlineFermata,
     hasRepeatStart: marks.hasRepeatStart,
     repeatPlayCount: marks.repeatPlayCount,
     rehearsalMark: marks.rehearsalMark,
@@ -64,10 +66,16 @@ function mergeTempoMarks(marks: MeasureMarks["tempoMarks"]): MeasureMarks["tempo
       merged.bpm = mark.bpm
       merged.isFromSound = mark.isFromSound
     }
-    merged.text ??= mark.text
+    merged.text = joinTempoWords(merged.text, mark.text)
     merged.metronome ??= mark.metronome
   }
   return mergedMarks
+}
+
+/** Every part repeats the same words, but "Menuetto" and "Allegro" can also share an offset. */
+function joinTempoWords(first = "", second = ""): string | undefined {
+  if (first.toLowerCase().includes(second.toLowerCase())) return first || undefined
+  return second.toLowerCase().includes(first.toLowerCase()) ? second : `${first} ${second}`
 }
 
 /** Keeps one mark of each kind, because its words, its sign and its <sound> can come separately. */

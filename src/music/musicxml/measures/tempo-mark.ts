@@ -21,18 +21,22 @@ const MAX_BPM = 2000
 const TEMPO_WORDS_PATTERN =
   /^((molto|poco|un poco|più|piu|meno) )?(a tempo|tempo|adagi|allegr|andant|grave|larg[oh]|lento|moderato|prest[oi]|vivace|vivo|mosso|accel|rall|rit\b|ritard|riten)/i
 
-/** Reads the tempo of one direction. <sound> takes precedence over the printed metronome mark. */
+/**
+ * Reads the tempo of one direction. <sound> takes precedence over the printed metronome mark.
+ * With `isHeading`, `text` counts as tempo words in any language.
+ */
 export function readTempoMark(
   elements: readonly XmlElement[],
   sound: XmlElement | undefined,
-  text: string
+  text: string,
+  isHeading: boolean
 ): Omit<PartTempoMark, "offsetBeats"> | undefined {
   const metronomeElement = elements.find(({ name }) => name === "metronome")
   const metronome = metronomeElement && readMetronome(metronomeElement)
   const soundBpm = normalizeBpm(parseDecimal(sound?.attributes.tempo))
   const bpm = soundBpm ?? normalizeBpm(metronome && getMetronomeBpm(metronome))
-  if (bpm === undefined && metronome === undefined && !TEMPO_WORDS_PATTERN.test(text))
-    return undefined
+  const hasTempoWords = (isHeading && text !== "") || TEMPO_WORDS_PATTERN.test(text)
+  if (bpm === undefined && metronome === undefined && !hasTempoWords) return undefined
   return {
     bpm,
     isFromSound: soundBpm !== undefined,
