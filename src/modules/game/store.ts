@@ -23,7 +23,10 @@ import {
 
 export interface Game {
   run?: Run
-  /** Replaces any run with a ready one. The returned function abandons it, which stores nothing. */
+  /**
+   * Opens a ready run. The returned function abandons it, which stores nothing. A run that is still
+   * open on a covered screen is paused until then.
+   */
   openRun: (chart: RunChart) => Unsubscribe
   /** Starts or resumes with a count-in. */
   play: () => void
@@ -45,6 +48,7 @@ export interface Game {
 function createGameStore(services: Services): StoreApi<Game> {
   const pitches = createEmitter<number | null>()
   let segment: RunSegment | undefined
+  let coveredRuns: Run[] = []
 
   const getRun = (): Run | undefined => store.getState().run
   const getPlayingSegment = (): RunSegment | undefined =>
@@ -119,18 +123,22 @@ function createGameStore(services: Services): StoreApi<Game> {
     }
   }
 
-  const store: StoreApi<Game> = createStore<Game>(() => ({
-    openRun: (chart) => {
+  function openRun(chart: RunChart): Unsubscribe {
+    pause()
+    coveredRuns = coveredRuns.concat(getRun() ?? [])
+    store.setState({ run: createRun(chart) })
+    const unsubscribe = services.audioRoute.subscribe((outputType) => handleRouteChange(outputType))
+    return () => {
+      unsubscribe()
+      coveredRuns = coveredRuns.filter((run) => run.chart !== chart)
+      if (getRun()?.chart !== chart) return
       stopSegment()
-      store.setState({ run: createRun(chart) })
-      const unsubscribe = services.audioRoute.subscribe(handleRouteChange)
-      return () => {
-        unsubscribe()
-        if (getRun()?.chart !== chart) return
-        stopSegment()
-        store.setState({ run: undefined })
-      }
-    },
+      store.setState({ run: coveredRuns.pop() })
+    }
+  }
+
+  const store: StoreApi<Game> = createStore<Game>(() => ({
+    openRun,
     play: () => {
       const run = getRun()
       if (run === undefined || isRunActive(run) || run.phase === "finished") return

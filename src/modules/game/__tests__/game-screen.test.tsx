@@ -62,6 +62,19 @@ it("pauses a scored run instead of discarding it when it is closed", async () =>
   expect(screen.getByText("Paused")).toBeVisible()
 })
 
+it("can resume after another score was played on top of it", async () => {
+  const { services } = await renderGame()
+  const sharedScore = await act(() => addScoreFixture(services))
+  act(() => router.push(`/score/${sharedScore.id}/game`))
+  await advanceTime(50)
+  await advanceTime(50)
+
+  act(() => router.back())
+  await advanceTime(100)
+
+  expect(screen.getByRole("button", { name: "Resume" })).toBeVisible()
+})
+
 it("stays paused on return from the background", async () => {
   const { services } = await renderGame()
 
