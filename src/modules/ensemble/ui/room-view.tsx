@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next"
 import { KeyboardAvoidingView } from "react-native"
 
 import { ConfirmDialog } from "@/components/ui/confirm-dialog"
+import { DoubleTapGuard } from "@/components/ui/double-tap-guard"
 import { StackHeader } from "@/components/ui/header"
 import { IconButton } from "@/components/ui/icon-button"
 import { ScreenContent } from "@/components/ui/screen"
@@ -97,14 +98,16 @@ export function RoomView({ openedScore, room }: RoomViewProps): ReactNode {
         ) : (
           <Lobby room={room} />
         )}
-        {run !== undefined && (
-          <RunFooter run={run} role={role} status={status} measures={measures} />
-        )}
-        {run === undefined && role === "member" && <WaitingFooter />}
-        {isStartable && isScoreShown && <StartPanel draft={draft} measures={measures} />}
-        {isStartable && !isScoreShown && (
-          <StartFooter draft={draft} onShowOptions={() => setIsScoreShown(true)} />
-        )}
+        <DoubleTapGuard contentKey={run !== undefined} className="shrink">
+          {run !== undefined && (
+            <RunFooter run={run} role={role} status={status} measures={measures} />
+          )}
+          {run === undefined && role === "member" && <WaitingFooter />}
+          {isStartable && isScoreShown && <StartPanel draft={draft} measures={measures} />}
+          {isStartable && !isScoreShown && (
+            <StartFooter draft={draft} onShowOptions={() => setIsScoreShown(true)} />
+          )}
+        </DoubleTapGuard>
       </KeyboardAvoidingView>
       <ConfirmDialog
         isOpen={isExitRequested}

@@ -23,7 +23,7 @@ async function renderAfterSetup() {
     await advanceTime(10)
   }
 
-  return { ...app, scoreId: score.id, skipMinutes }
+  return { ...app, clock, scoreId: score.id, skipMinutes }
 }
 
 it("links to Focus Setup until it is done", async () => {
@@ -61,10 +61,21 @@ it("shows the elapsed and the remaining time", async () => {
   expect(screen.getByRole("timer")).toHaveTextContent(/24:00.*36:00 left/)
 })
 
+it("keeps running after a double tap on Start", async () => {
+  await renderApp("/")
+
+  await pressButton("Start")
+  await advanceTime(200)
+  await pressButton("Stop")
+
+  expect(screen.getByRole("timer")).toBeOnTheScreen()
+})
+
 it("says that a stop within a minute was too short to log", async () => {
   await renderApp("/")
 
   await pressButton("Start")
+  await advanceTime(1000)
   await pressButton("Stop")
 
   expect(screen.getByText("Too short to log")).toBeOnTheScreen()
@@ -81,8 +92,9 @@ it("reports a missing Shortcut instead of saying that Do Not Disturb is on", asy
 })
 
 it("warns when the stop trigger fails", async () => {
-  const { services } = await renderAfterSetup()
+  const { services, clock } = await renderAfterSetup()
   await pressButton("Start")
+  await act(() => clock.advanceTime(1000))
   services.focusMode.setOutcome("shortcut_missing")
 
   await pressButton("Stop")
@@ -91,12 +103,14 @@ it("warns when the stop trigger fails", async () => {
 })
 
 it("holds the stop trigger and the summary back until the game is left", async () => {
-  const { services, scoreId, skipMinutes } = await renderAfterSetup()
+  const { services, clock, scoreId, skipMinutes } = await renderAfterSetup()
   await pressButton("Start")
+  await skipMinutes(59.98)
   act(() => router.navigate(`/score/${scoreId}/game`))
-  await skipMinutes(1)
+  await act(() => clock.advanceTime(500))
+  await advanceTime(10)
 
-  await skipMinutes(60)
+  await act(() => clock.advanceTime(2000))
   expect(services.focusMode.isDoNotDisturbOn()).toBe(true)
   expect(screen.queryByText("Time is up", { includeHiddenElements: true })).toBeNull()
 

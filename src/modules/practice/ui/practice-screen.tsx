@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next"
 import { useWindowDimensions, View } from "react-native"
 
 import { Button } from "@/components/ui/button"
+import { DoubleTapGuard } from "@/components/ui/double-tap-guard"
 import { TabHeader } from "@/components/ui/header"
 import { Screen, ScreenContent } from "@/components/ui/screen"
 import { Text } from "@/components/ui/text"
@@ -48,14 +49,16 @@ export function PracticeScreen(): ReactNode {
           {isRunning ? <RunningDial size={dialSize} /> : <IdleDial size={dialSize} />}
           {hasWeekStrip && <WeekStrip />}
         </View>
-        <Button
-          label={t(isRunning ? "common.stop" : "common.start")}
-          icon={isRunning ? StopIcon : PlayIcon}
-          isIconFilled
-          variant={isRunning ? "secondary" : "primary"}
-          onPress={isRunning ? stopPractice : startPractice}
-          className="min-h-16"
-        />
+        <DoubleTapGuard contentKey={isRunning}>
+          <Button
+            label={t(isRunning ? "common.stop" : "common.start")}
+            icon={isRunning ? StopIcon : PlayIcon}
+            isIconFilled
+            variant={isRunning ? "secondary" : "primary"}
+            onPress={isRunning ? stopPractice : startPractice}
+            className="min-h-16"
+          />
+        </DoubleTapGuard>
         {lastScore && (
           <View>
             <Text role="heading" variant="title">

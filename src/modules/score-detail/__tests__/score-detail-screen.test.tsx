@@ -131,9 +131,19 @@ describe("Listen Once", () => {
     expect(thirdOnsetMs - secondOnsetMs).toBe(500)
   })
 
+  it("keeps playing when the second tap of a double tap lands on Stop", async () => {
+    await openScore(SOLO_SPEC)
+
+    await pressControl("Listen Once")
+    await pressControl("Stop")
+
+    expect(screen.getByRole("button", { name: "Pause" })).toBeOnTheScreen()
+  })
+
   it("is silent after Pause", async () => {
     const services = await openScore(SOLO_SPEC)
     await pressControl("Listen Once")
+    await advanceTime(500)
 
     await pressControl("Pause")
     await advanceTime(500)

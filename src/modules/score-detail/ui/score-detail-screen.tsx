@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next"
 import { KeyboardAvoidingView, View } from "react-native"
 
 import { WrappedStaff } from "@/components/staff/wrapped-staff"
+import { DoubleTapGuard } from "@/components/ui/double-tap-guard"
 import { StackHeader } from "@/components/ui/header"
 import { IconButton } from "@/components/ui/icon-button"
 import { Screen } from "@/components/ui/screen"
@@ -41,16 +42,20 @@ function ScoreDetail(openedScore: OpenedScore): ReactNode {
   // A musician who plays from the page does not touch the screen.
   useFocusEffect(services.device.keepScreenAwake)
 
-  const actions = isListening ? (
-    <TransportButtons listenOnce={listenOnce} isCompact={isCompact} />
-  ) : (
-    <ScoreActions
-      scoreId={score.id}
-      measures={measures}
-      selection={selection}
-      isCompact={isCompact}
-      onListen={listenOnce.play}
-    />
+  const actions = (
+    <DoubleTapGuard contentKey={isListening}>
+      {isListening ? (
+        <TransportButtons listenOnce={listenOnce} isCompact={isCompact} />
+      ) : (
+        <ScoreActions
+          scoreId={score.id}
+          measures={measures}
+          selection={selection}
+          isCompact={isCompact}
+          onListen={listenOnce.play}
+        />
+      )}
+    </DoubleTapGuard>
   )
   const controlsToggle = (
     <IconButton

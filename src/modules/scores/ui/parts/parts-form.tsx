@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { Button } from "@/components/ui/button"
+import { DoubleTapGuard } from "@/components/ui/double-tap-guard"
 import { ScreenContent, ScreenFooter } from "@/components/ui/screen"
 import { Text } from "@/components/ui/text"
 import { ImportError } from "@/music/musicxml/import-error"
@@ -59,26 +60,28 @@ export function PartsForm({
         </Text>
       </ScreenContent>
       {saveTask.error !== null && <SaveError error={saveTask.error} />}
-      {saveTask.isRunning ? (
-        <SaveProgress progress={saveTask.progress} onCancel={saveTask.cancel} />
-      ) : (
-        <ScreenFooter>
-          {onSkip && (
+      <DoubleTapGuard contentKey={saveTask.isRunning}>
+        {saveTask.isRunning ? (
+          <SaveProgress progress={saveTask.progress} onCancel={saveTask.cancel} />
+        ) : (
+          <ScreenFooter>
+            {onSkip && (
+              <Button
+                label={t("import.skip")}
+                variant="secondary"
+                onPress={onSkip}
+                className="max-w-[50%] min-w-[104px]"
+              />
+            )}
             <Button
-              label={t("import.skip")}
-              variant="secondary"
-              onPress={onSkip}
-              className="max-w-[50%] min-w-[104px]"
+              label={saveLabel}
+              isDisabled={keptCount === 0}
+              onPress={() => onSave(choices)}
+              className="flex-1"
             />
-          )}
-          <Button
-            label={saveLabel}
-            isDisabled={keptCount === 0}
-            onPress={() => onSave(choices)}
-            className="flex-1"
-          />
-        </ScreenFooter>
-      )}
+          </ScreenFooter>
+        )}
+      </DoubleTapGuard>
     </>
   )
 }
