@@ -12,6 +12,8 @@ import { advanceTime, renderApp } from "@dev/testing/render-app"
 
 jest.useFakeTimers()
 
+/** Longer than the interval within a double tap. */
+const TAP_INTERVAL_MS = 400
 const SHARE_URL = "content://chat/attachment%3A1"
 const DUET = buildMxl(DUET_SPEC)
 const SCALE = buildMxl({ title: "Scale", parts: [{ name: "", measures: ["C4:4"] }] })
@@ -31,7 +33,7 @@ async function launchWithFile(content: Uint8Array | string, services = createFak
 async function pressButton(name: string | RegExp) {
   fireEvent.press(screen.getByRole("button", { name }))
   await advanceTime(10)
-  await advanceTime(10)
+  await advanceTime(TAP_INTERVAL_MS)
 }
 
 function toggleCheckbox(name: string | RegExp) {
@@ -169,6 +171,30 @@ it("imports the other scores of a zip after one fails to parse", async () => {
 
   expect(getPathname()).toBe("/scores")
   expect(screen.getAllByText(/^(Duet|Gigue|Scale)$/)).toHaveLength(2)
+})
+
+it("saves nothing when the second tap of a double tap on Next lands on Save", async () => {
+  const { services } = await launchWithFile(zipSync({ "1.mxl": DUET, "2.mxl": SCALE }))
+  await pressButton("Select all")
+
+  fireEvent.press(screen.getByRole("button", { name: "Next" }))
+  await pressButton("Save 2 parts")
+
+  expect(await readScores(services)).toEqual([])
+})
+
+it.each(["game", "ensemble"])("returns to the %s that a shared zip covered", async (routeName) => {
+  const services = createFakeServices()
+  const score = await addScoreFixture(services, { parts: [{ measures: ["G4:4"] }] })
+  const zip = createFakeIncomingFile("shared", zipSync({ "1.mxl": DUET, "2.mxl": SCALE }))
+  services.incomingFiles.setReceivedFiles(SHARE_URL, [zip])
+  const { getPathname } = await renderApp(`/score/${score.id}/${routeName}`, services)
+  act(() => router.navigate(getImportPath(SHARE_URL)))
+  await advanceTime(10)
+
+  for (const name of ["Select all", "Next", "Save 2 parts", "Save 1 part"]) await pressButton(name)
+
+  expect(getPathname()).toBe(`/score/${score.id}/${routeName}`)
 })
 
 it("starts again when another file is shared", async () => {

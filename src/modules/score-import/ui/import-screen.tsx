@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from "expo-router"
 import { type ReactNode, useEffect, useEffectEvent, useState } from "react"
 
+import { DoubleTapGuard } from "@/components/ui/double-tap-guard"
 import { Screen } from "@/components/ui/screen"
 import { useGoBack } from "@/components/ui/use-go-back"
 import { SAMPLE_SCORES_URL } from "@/modules/scores/import-sources"
@@ -64,17 +65,22 @@ function ImportFlow({ url }: { url: string }): ReactNode {
   const scanResult = scanTask.error === null ? scanTask.result : FAILED_SCAN
   const isSingleNewScore = scanResult?.newScores.length === 1 && countFiles(scanResult) === 1
   const queuedScores = isSingleNewScore ? scanResult.newScores : chosenScores
-  if (queuedScores !== undefined) return <ImportQueue foundScores={queuedScores} />
 
   return (
-    <>
-      <ImportHeader />
-      {scanResult === undefined ? (
-        <ScanProgress progress={scanTask.progress} />
+    <DoubleTapGuard contentKey={chosenScores !== undefined} className="flex-1">
+      {queuedScores === undefined ? (
+        <>
+          <ImportHeader />
+          {scanResult === undefined ? (
+            <ScanProgress progress={scanTask.progress} />
+          ) : (
+            <ScanOutcome url={url} scanResult={scanResult} onChoose={setChosenScores} />
+          )}
+        </>
       ) : (
-        <ScanOutcome url={url} scanResult={scanResult} onChoose={setChosenScores} />
+        <ImportQueue foundScores={queuedScores} />
       )}
-    </>
+    </DoubleTapGuard>
   )
 }
 
