@@ -1,4 +1,5 @@
 import { noop } from "es-toolkit/function"
+import { useIsFocused } from "expo-router"
 import { useEffect, useSyncExternalStore } from "react"
 
 import type { Timeline } from "@/music/timeline/types"
@@ -47,9 +48,11 @@ export function useRunStatus({ run, role }: Room, timeline: Timeline): RunStatus
     () => schedule !== undefined && getRunEpochMs(0) >= schedule.endAtEpochMs
   )
 
+  // A covered screen can hold another piece than the one that the room now plays.
+  const isFocused = useIsFocused()
   useEffect(() => {
-    if (isFinished && role === "leader") endRun()
-  }, [isFinished, role, endRun])
+    if (isFinished && isFocused && role === "leader") endRun()
+  }, [isFinished, isFocused, role, endRun])
 
   return { schedule, countdownSec, isFinished, getRunEpochMs }
 }

@@ -91,6 +91,22 @@ describe("hosting", () => {
     expect(screen.getByRole("button", { name: "Start at 96 BPM" })).toBeOnTheScreen()
   })
 
+  it("plays a longer piece to its end when it was opened on top of the room", async () => {
+    const services = await openForm()
+    await pressControl("Open a room")
+    const measures = Array.from({ length: 20 }, () => "C4:4")
+    const longScore = await act(() => addScoreFixture(services, { parts: [{ measures }] }))
+    act(() => router.push(`/score/${longScore.id}/ensemble`))
+    await advanceTime(10)
+    await advanceTime(10)
+    await pressControl("Start at 120 BPM")
+
+    await advanceTime(12_000)
+    await advanceTime(50)
+
+    expect(screen.getByRole("button", { name: "Stop" })).toBeOnTheScreen()
+  })
+
   it("asks before the back button closes the room", async () => {
     await openForm()
     await pressControl("Open a room")
