@@ -24,6 +24,14 @@
   text-align: left;
 }
 
+/* Text shrinks below its longest word on a phone, which breaks the word. */
+@layer base {
+  [dir="auto"] {
+    min-width: 0;
+    max-width: 100%;
+  }
+}
+
 /* An input takes the layout's direction on a phone, and that of its text in a browser. */
 input[dir="auto"] {
   direction: inherit;
@@ -33,6 +41,8 @@ input[dir="auto"] {
 div:has(> div > .dialog__content) {
   position: relative !important;
   inset: auto !important;
+  width: auto !important;
+  height: auto !important;
 }
 
 /* The thumb is animated through `start`, which is not a CSS property. */

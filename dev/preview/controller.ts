@@ -16,7 +16,7 @@ export interface PreviewController {
   setSwitches: (changes: Partial<Switches>) => void
   /** Delivers `files` as another app's share does. */
   shareFiles: (files: File[]) => void
-  /** Opens `path` in the running app, as a deep link does. */
+  /** Closes every screen above the tabs and opens `path`, without a restart. */
   openLink: (path: string) => void
   actions: readonly PreviewAction[]
   runAction: (name: string, value?: string) => Promise<string | void>
@@ -51,7 +51,10 @@ export function createPreviewController(
       if ("os" in changes || "ensembleUrl" in changes) location.reload()
     },
     shareFiles: (files) => router.navigate(getImportPath(services.incomingFiles.stageShare(files))),
-    openLink: (path) => router.navigate(path),
+    openLink: (path) => {
+      if (router.canDismiss()) router.dismissAll()
+      router.navigate(path)
+    },
     actions: PREVIEW_ACTIONS,
     runAction: async (name, value) => {
       const action = PREVIEW_ACTIONS.find((candidate) => candidate.name === name)

@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { cn } from "tailwind-variants"
 
 import { Icon } from "@/components/ui/icon"
+import { TAB_LIST_ROLE_PROPS } from "@/components/ui/tab-list-role"
 import { Text } from "@/components/ui/text"
 import { Touchable } from "@/components/ui/touchable"
 
@@ -31,7 +32,10 @@ export function TabBar({ activeRouteName, onSelect }: TabBarProps): ReactNode {
   const insets = useSafeAreaInsets()
   return (
     <View className="border-t border-border bg-background" style={{ paddingBottom: insets.bottom }}>
-      <View role="tablist" className="w-full max-w-[640px] flex-row self-center min-[360px]:px-1">
+      <View
+        {...TAB_LIST_ROLE_PROPS}
+        className="w-full max-w-[640px] flex-row self-center min-[360px]:px-1"
+      >
         {TABS.map(({ routeName, labelKey, icon }) => {
           const isActive = routeName === activeRouteName
           return (

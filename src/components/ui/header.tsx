@@ -70,9 +70,9 @@ export function StackHeader({
         <Text
           role="heading"
           variant="strong"
-          numberOfLines={1}
+          numberOfLines={subtitle === undefined ? 2 : 1}
           maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-          className="text-center text-[17px] leading-[24px]"
+          className="text-center text-[17px] leading-[22px]"
         >
           {title}
         </Text>

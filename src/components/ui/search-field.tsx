@@ -4,6 +4,7 @@ import { SearchField as HeroSearchField } from "heroui-native/search-field"
 import type { ReactNode } from "react"
 
 import { Icon } from "./icon"
+import { MAX_FONT_SCALE } from "./text"
 import { Touchable } from "./touchable"
 
 interface SearchFieldProps {
@@ -27,6 +28,7 @@ export function SearchField({ label, clearLabel, value, onChange }: SearchFieldP
           accessibilityLabel={label}
           placeholder={label}
           autoCorrect={false}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           className="min-h-[46px] min-w-0 flex-1 rounded-full bg-default ps-[42px] pe-11 font-normal text-[16px] dark:bg-surface"
         />
         {value !== "" && (

@@ -5,6 +5,7 @@ import { cn } from "tailwind-variants"
 import { useServices } from "@/services/context"
 
 import type { Option } from "./option"
+import { TAB_LIST_ROLE_PROPS } from "./tab-list-role"
 import { Text } from "./text"
 
 interface SegmentedControlProps<Value> {
@@ -35,7 +36,11 @@ export function SegmentedControl<Value extends string | number>({
 
   return (
     <Tabs value={String(value)} onValueChange={selectTab} className={className}>
-      <Tabs.List aria-label={label} className="gap-0 self-stretch rounded-full">
+      <Tabs.List
+        {...TAB_LIST_ROLE_PROPS}
+        aria-label={label}
+        className="gap-0 self-stretch rounded-full"
+      >
         <Tabs.ScrollView alwaysBounceHorizontal={false} contentContainerClassName="px-0">
           <Tabs.Indicator className="rounded-full shadow-sm" />
           {options.map((option) => (

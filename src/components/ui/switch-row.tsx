@@ -22,7 +22,8 @@ export function ToggleSwitch({ label, isOn, onChange, isDisabled }: ToggleSwitch
   return (
     <Switch
       aria-label={label}
-      aria-valuetext={undefined}
+      // HeroUI's default is "on" or "off" in English.
+      aria-valuetext=""
       isSelected={isOn}
       isDisabled={isDisabled}
       onSelectedChange={handleChange}

@@ -3,7 +3,7 @@ import type { ReactNode } from "react"
 import { type TextInputProps, View } from "react-native"
 import { cn } from "tailwind-variants"
 
-import { Text } from "./text"
+import { MAX_FONT_SCALE, Text } from "./text"
 
 interface FieldProps {
   label: string
@@ -39,6 +39,7 @@ export function TextField({ label, errorMessage, suffix, ...props }: TextFieldPr
       <View className="justify-center">
         <Input
           aria-label={label}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           variant="secondary"
           isInvalid={errorMessage !== undefined}
           className={cn(
@@ -50,9 +51,11 @@ export function TextField({ label, errorMessage, suffix, ...props }: TextFieldPr
           {...props}
         />
         {suffix !== undefined && (
-          <Text variant="detail" maxFontSizeMultiplier={1.3} className="absolute end-4">
-            {suffix}
-          </Text>
+          <View className="absolute end-4">
+            <Text variant="detail" maxFontSizeMultiplier={1.3}>
+              {suffix}
+            </Text>
+          </View>
         )}
       </View>
     </Field>

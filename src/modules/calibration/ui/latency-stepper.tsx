@@ -34,7 +34,7 @@ export function LatencyStepper({ target }: { target: LatencyTarget }): ReactNode
       >
         <View className="flex-1">
           <Text
-            variant="headline"
+            variant={latencyMs === undefined ? "strong" : "headline"}
             aria-live="polite"
             className="text-center leading-[36px] tabular-nums"
           >

@@ -17,7 +17,12 @@ function MemberRow({ nickname, part, index }: Member & { index: number }): React
   const { t } = useTranslation()
   const isLeader = index === 0
   return (
-    <View role="listitem" className="min-h-14 flex-row items-center gap-3 py-1">
+    <View
+      accessible
+      focusable
+      role="listitem"
+      className="min-h-14 flex-row items-center gap-3 py-1"
+    >
       <View
         aria-hidden
         testID="member-avatar"

@@ -55,7 +55,7 @@ function CaptionedAction({ icon, label, onPress }: Action): ReactNode {
       <Text
         variant="label"
         maxFontSizeMultiplier={1.3}
-        className="text-center text-[12px] leading-[16px]"
+        className="text-center text-[11px] leading-[16px] min-[360px]:text-[12px]"
       >
         {label}
       </Text>
@@ -94,8 +94,8 @@ export function ScoreActions(props: ScoreActionsProps): ReactNode {
   }
 
   return (
-    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
-      <View className={cn("max-w-full flex-row", isCompact ? "gap-1" : "grow gap-2")}>
+    <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 min-[360px]:gap-x-3">
+      <View className={cn("max-w-full flex-row", isCompact ? "gap-1" : "grow gap-1.5")}>
         {actions.map((action) => (
           <ActionButton key={action.label} {...action} />
         ))}
@@ -105,7 +105,11 @@ export function ScoreActions(props: ScoreActionsProps): ReactNode {
         icon={practiceLabel === undefined ? PlayIcon : undefined}
         isIconFilled
         onPress={openGame}
-        className={isCompact ? "min-h-11 max-w-[220px]" : "grow-2 basis-[92px] px-2 py-1"}
+        className={
+          isCompact
+            ? "min-h-11 max-w-[220px]"
+            : cn("grow-2 gap-1 px-2.5 py-1 min-[360px]:gap-2", practiceLabel && "basis-[112px]")
+        }
       />
     </View>
   )

@@ -105,13 +105,14 @@ export function TempoField({ originalBpm, overrideBpm, onChange }: TempoFieldPro
         <Touchable
           isDisabled={(overrideBpm ?? originalBpm) === originalBpm && !hasError}
           onPress={() => replaceTempo(undefined)}
-          className="min-h-11 grow basis-[80px] flex-row items-center justify-end gap-1.5"
+          aria-label={t("scoreDetail.restoreOriginal")}
+          className="min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 min-[360px]:grow min-[360px]:basis-[120px] min-[360px]:justify-end"
         >
-          <Icon icon={RefreshIcon} size={16} color="link" />
+          <Icon icon={RefreshIcon} size={18} color="link" />
           <Text
             variant="label"
             maxFontSizeMultiplier={MAX_FONT_SCALE}
-            className="shrink text-[13px] text-link"
+            className="hidden shrink text-[13px] text-link min-[360px]:flex"
           >
             {t("scoreDetail.restoreOriginal")}
           </Text>

@@ -18,7 +18,7 @@ export function Chip({ label, icon, isChecked, ...touchableProps }: ChipProps): 
       {...touchableProps}
       aria-checked={isChecked}
       className={cn(
-        "min-h-11 max-w-full flex-row items-center justify-center gap-1 rounded-full border px-2.5 min-[380px]:gap-1.5 min-[380px]:px-3.5",
+        "min-h-11 min-w-11 max-w-full flex-row flex-wrap content-center items-center justify-center gap-x-1 rounded-full border px-2 min-[380px]:gap-x-1.5 min-[380px]:px-3.5",
         isChecked ? "border-link" : "border-default bg-default"
       )}
     >
@@ -27,7 +27,10 @@ export function Chip({ label, icon, isChecked, ...touchableProps }: ChipProps): 
         variant="label"
         numberOfLines={1}
         maxFontSizeMultiplier={1.3}
-        className={cn("shrink", isChecked && "text-link")}
+        className={cn(
+          "shrink text-[13px] leading-[20px] min-[360px]:text-[14px]",
+          isChecked && "text-link"
+        )}
       >
         {label}
       </Text>
