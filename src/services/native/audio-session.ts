@@ -6,7 +6,7 @@ type SessionUsage = "playback" | "capture"
 
 /** The iOS audio session, which output and microphone share. Android ignores its options. */
 export interface AudioSession {
-  /** Configures the session for `usage`, then calls `startDriver`, which activates it. */
+  /** Configures and activates the session for `usage`, then calls `startDriver`. */
   open: (usage: SessionUsage, startDriver: () => Promise<void>) => Promise<void>
   /** Calls `stopDriver`, then deactivates the session unless the other usage is open. */
   close: (usage: SessionUsage, stopDriver: () => Promise<void>) => Promise<void>
@@ -49,6 +49,8 @@ export function createAudioSession(): AudioSession {
         openUsages.add(usage)
         applyOptions()
         try {
+          // The options are applied asynchronously. Activation queues behind them; a driver does not.
+          await AudioManager.setAudioSessionActivity(true)
           await startDriver()
         } catch (error) {
           await removeUsage(usage)

@@ -99,6 +99,15 @@ describe("audio session", () => {
     expect(listSessionCategories()).toEqual(["playback", "playAndRecord", "playback"])
   })
 
+  it("does not start the recorder before the session is active", async () => {
+    mockAudioManager.setAudioSessionActivity.mockReturnValueOnce(new Promise(jest.fn()))
+
+    void createNativeAudioServices().microphone.startCapture(jest.fn())
+    await setImmediate()
+
+    expect(mockRecorder.start).not.toHaveBeenCalled()
+  })
+
   it("stays active when the output is suspended during a capture", async () => {
     const { audioOutput, microphone } = createNativeAudioServices()
     await microphone.startCapture(jest.fn())
@@ -106,7 +115,7 @@ describe("audio session", () => {
 
     await audioOutput.suspendContext()
 
-    expect(mockAudioManager.setAudioSessionActivity).not.toHaveBeenCalled()
+    expect(mockAudioManager.setAudioSessionActivity).not.toHaveBeenCalledWith(false)
   })
 
   it("is deactivated when the recorder fails to start", async () => {
@@ -115,7 +124,7 @@ describe("audio session", () => {
     const pendingCapture = createNativeAudioServices().microphone.startCapture(jest.fn())
 
     await expect(pendingCapture).rejects.toThrow("no input")
-    expect(mockAudioManager.setAudioSessionActivity.mock.calls).toEqual([[false]])
+    expect(mockAudioManager.setAudioSessionActivity.mock.calls).toEqual([[true], [false]])
   })
 })
 
