@@ -78,23 +78,26 @@ function ScoreDetail(openedScore: OpenedScore): ReactNode {
         }
       />
       <KeyboardAvoidingView behavior="padding" className="flex-1">
-        {isExpanded && parts.length > 1 && (
-          <PartSelector
-            parts={parts}
-            activePartId={activePart.id}
-            onChange={(activePartId) => void updateScore(services, score.id, { activePartId })}
+        {/* In landscape the keyboard leaves room only for the tempo field, so all of this shrinks. */}
+        <View className="flex-1 overflow-hidden">
+          {isExpanded && parts.length > 1 && (
+            <PartSelector
+              parts={parts}
+              activePartId={activePart.id}
+              onChange={(activePartId) => void updateScore(services, score.id, { activePartId })}
+            />
+          )}
+          <View className="h-px bg-border" />
+          <WrappedStaff
+            score={music.notation}
+            partIds={isFullScoreShown ? parts.map((part) => part.id) : [activePart.id]}
+            focusPartId={activePart.id}
+            scale={staffScale}
+            cursor={listenOnce.cursor}
+            selection={getSelectedRange(selection)}
+            onMeasurePress={(range) => setSelection(selectMeasures(selection, range))}
           />
-        )}
-        <View className="h-px bg-border" />
-        <WrappedStaff
-          score={music.notation}
-          partIds={isFullScoreShown ? parts.map((part) => part.id) : [activePart.id]}
-          focusPartId={activePart.id}
-          scale={staffScale}
-          cursor={listenOnce.cursor}
-          selection={getSelectedRange(selection)}
-          onMeasurePress={(range) => setSelection(selectMeasures(selection, range))}
-        />
+        </View>
         {(!isCompact || isExpanded || isSelectionActive(selection)) && (
           <ControlPanel footer={isCompact ? undefined : actions}>
             {isExpanded && (
