@@ -2,6 +2,7 @@ import { takeWhile } from "es-toolkit/array"
 
 import { engraveHeader, engraveTile, type LineSettings } from "./engrave-tile"
 import { fitLineHeight } from "./line-height"
+import { joinBeamsAcrossBarlines } from "./plan/barline-beams"
 import { hasSameStaves, planMeasure } from "./plan/measure-plan"
 import { planSignatureChanges } from "./plan/signatures"
 import { cacheRecentResults } from "./recent-cache"
@@ -93,6 +94,7 @@ export function createContinuousLayout(
   const tileMeasures = tiles.map((tile) =>
     measures.slice(tile.firstMeasureIndex, tile.lastMeasureIndex + 1)
   )
+  for (const tile of tileMeasures) joinBeamsAcrossBarlines(tile.map(({ plan }) => plan))
   const settings = fitLineHeight(estimatedSettings, tileMeasures)
 
   function createTile(tileIndex: number): EngravedSystem {

@@ -6,6 +6,7 @@ import { createEngravedSystem } from "./draw/output"
 import { createStaffFrames, drawSignatures } from "./draw/staves"
 import { drawSystemMarks } from "./draw/system-marks"
 import type { SystemFrame } from "./draw/types"
+import { joinBeamsAcrossBarlines } from "./plan/barline-beams"
 import { planMargin } from "./plan/margin"
 import { planMeasure } from "./plan/measure-plan"
 import { listDrawnMeasures } from "./plan/multi-measure-rests"
@@ -45,6 +46,7 @@ export function engraveSystem(
   maxPathScale: number
 ): EngravedSystem {
   const plans = listDrawnMeasures(score, range).map((measure) => planMeasure(score, measure))
+  joinBeamsAcrossBarlines(plans)
   const notes = createNotes(plans)
   const margin = planMargin(score, plans[0].staves, range.firstMeasureIndex === 0)
   const courtesy = planCourtesySignatures(score.parts, range.lastMeasureIndex)

@@ -175,3 +175,15 @@ it("turns the lower of two up stems down where their flags would cross", async (
 
   expect(findGlyphs(system, "flag8thDown")).toHaveLength(1)
 })
+
+it.each([
+  ["end", 0],
+  ["begin", 2],
+])("gives a beam that meets a %s after the barline %i flags", async (beamState, expectedCount) => {
+  const system = await engraveMeasures(
+    `r:3.5 ${buildNoteXml("G4", 0.5, "<beam>begin</beam>")}`,
+    `${buildNoteXml("G4", 0.5, `<beam>${beamState}</beam>`)} r:3.5`
+  )
+
+  expect(findGlyphs(system, "flag8thUp")).toHaveLength(expectedCount)
+})

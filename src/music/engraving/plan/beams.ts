@@ -8,7 +8,7 @@ import type { ChordPlan } from "./types"
 const TOLERANCE_BEATS = 1e-6
 
 export function isCrossStaff(chords: readonly ChordPlan[]): boolean {
-  return chords.some((plan) => plan.staff !== chords[0].staff)
+  return chords.some((plan) => plan.staff.indexInSystem !== chords[0].staff.indexInSystem)
 }
 
 function isBeamable(plan: ChordPlan): boolean {

@@ -75,7 +75,7 @@ function chooseStemSide(group: readonly ChordPlan[]): Side {
   return (topY + bottomY) / 2 > MIDDLE_LINE_Y ? ABOVE : BELOW
 }
 
-function assignGroupStemSides(group: readonly ChordPlan[]): void {
+export function assignGroupStemSides(group: readonly ChordPlan[]): void {
   if (!isCrossStaff(group)) {
     const side = chooseStemSide(group)
     for (const plan of group) plan.stemSide = side
