@@ -19,6 +19,24 @@ test("fingering: a tap on the staff selects a note", async ({ page }) => {
   await expect(getFingeringChart(page)).toContainText("D string2nd finger")
 })
 
+test("fingering: dragging the staff reaches later notes and selects none", async ({ page }) => {
+  await openFingering(page, "Violin", [
+    "B4:1 F#4:1 F#4:1 F#4:1",
+    ...Array.from({ length: 20 }, () => "C4:1 C4:1 C4:1 C4:1"),
+  ])
+  const staff = page.getByTestId("staff").filter({ visible: true }).first()
+
+  await staff.dragTo(staff, {
+    sourcePosition: { x: 320, y: 60 },
+    targetPosition: { x: 70, y: 60 },
+    steps: 10,
+  })
+  await expect(getFingeringChart(page)).toContainText("A string1st finger")
+
+  await staff.click({ position: { x: 220, y: 60 } })
+  await expect(getFingeringChart(page)).toContainText("G string3rd finger")
+})
+
 test("fingering: playback moves the dot, and a pause keeps its note", async ({ page }) => {
   await openFingering(page, "Violin", MEASURES)
 
