@@ -75,6 +75,18 @@ it("can resume after another score was played on top of it", async () => {
   expect(screen.getByRole("button", { name: "Resume" })).toBeVisible()
 })
 
+it("shows headphones that were plugged in during the run", async () => {
+  const services = createFakeServices()
+  services.audioRoute.setOutputType("speaker")
+  await renderGame(services)
+
+  act(() => services.audioRoute.setOutputType("wired"))
+
+  expect(
+    screen.getByLabelText("Headphones connected", { includeHiddenElements: true })
+  ).toBeOnTheScreen()
+})
+
 it("stays paused on return from the background", async () => {
   const { services } = await renderGame()
 

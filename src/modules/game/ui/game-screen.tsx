@@ -9,6 +9,7 @@ import { EmptyState } from "@/components/ui/empty-state"
 import { useGoBack } from "@/components/ui/use-go-back"
 import { parseSelection } from "@/modules/score-detail/selection"
 import { type OpenedScore, ScoreGate } from "@/modules/scores/ui/score-gate"
+import { useOutputType } from "@/services/use-output-type"
 
 import { buildRunChart, type RunChart } from "../run-chart"
 import { createRunSetup } from "../run-setup"
@@ -43,6 +44,7 @@ function RunScreen({
   openedScore: OpenedScore
 }): ReactNode {
   const { run, capture } = useRun(chart)
+  const outputType = useOutputType()
   const isMicrophoneUsable = capture.status === "capturing" || capture.status === "idle"
   const isRunShown = run !== undefined && run.phase !== "ready" && isMicrophoneUsable
   return (
@@ -55,7 +57,7 @@ function RunScreen({
         )
       }
     >
-      <GameHeader setup={chart.setup} outputType={run?.outputType} />
+      <GameHeader setup={chart.setup} outputType={isRunShown ? outputType : undefined} />
       {isRunShown ? (
         <RunView run={run} openedScore={openedScore} />
       ) : (
