@@ -11,6 +11,15 @@ it("steps the tempo", async () => {
   expect(screen.getByRole("adjustable")).toHaveAccessibilityValue({ now: 101, text: "101 BPM" })
 })
 
+it("keeps playing after a double tap on Start", async () => {
+  await renderApp("/metronome")
+
+  await pressButton("Start")
+  await pressButton("Stop")
+
+  expect(screen.getByRole("button", { name: "Stop" })).toBeOnTheScreen()
+})
+
 it("times a tap when the finger lands, not when it lifts", async () => {
   await renderApp("/metronome")
 

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { Button } from "@/components/ui/button"
+import { DoubleTapGuard } from "@/components/ui/double-tap-guard"
 import { Text } from "@/components/ui/text"
 import { useServices } from "@/services/context"
 
@@ -26,13 +27,16 @@ export function TransportButtons(): ReactNode {
       )}
       <View className="flex-row gap-3">
         <TapButton />
-        <Button
-          label={t(isPlaying ? "common.stop" : "common.start")}
-          icon={isPlaying ? StopIcon : PlayIcon}
-          isIconFilled
-          onPress={isPlaying ? stopMetronome : () => startMetronome(t("tabs.metronome"))}
-          className="flex-1"
-        />
+        <DoubleTapGuard contentKey={isPlaying} className="flex-1">
+          {" "}
+          <Button
+            label={t(isPlaying ? "common.stop" : "common.start")}
+            icon={isPlaying ? StopIcon : PlayIcon}
+            isIconFilled
+            onPress={isPlaying ? stopMetronome : () => startMetronome(t("tabs.metronome"))}
+            className="grow"
+          />
+        </DoubleTapGuard>
       </View>
     </View>
   )
