@@ -59,6 +59,7 @@ export function RoomCodeField({
               className="h-[60px] flex-1 rounded-2xl border border-border shadow-none"
             >
               <InputOTP.SlotValue
+                animation={false}
                 maxFontSizeMultiplier={1.4}
                 className="text-[26px] leading-[32px]"
               />
