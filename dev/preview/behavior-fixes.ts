@@ -17,6 +17,20 @@ function suppressClickAfterDrag(): void {
   )
 }
 
+/** A browser swaps screens at once, whereas a phone's transition absorbs a double tap's second tap. */
+function suppressClickAfterNavigation(): void {
+  let firstClickPathname = location.pathname
+  addEventListener(
+    "click",
+    (event) => {
+      if (event.detail <= 1) firstClickPathname = location.pathname
+      else if (event.detail === 2 && location.pathname !== firstClickPathname)
+        event.stopPropagation()
+    },
+    { capture: true }
+  )
+}
+
 /** Legend List's web build passes ScrollView's keyboard props to a div, and React warns of them. */
 function ignoreNativeScrollPropWarnings(): void {
   const logError = console.error
@@ -27,5 +41,6 @@ function ignoreNativeScrollPropWarnings(): void {
 
 export function applyBehaviorFixes(): void {
   suppressClickAfterDrag()
+  suppressClickAfterNavigation()
   ignoreNativeScrollPropWarnings()
 }

@@ -75,3 +75,8 @@ input[autocomplete="one-time-code"] {
 .input-otp__slot--is-invalid {
   outline-style: solid;
 }
+
+/* On a phone, a double tap or a drag selects no text. */
+#root:not(:has(.preview-page)) {
+  user-select: none;
+}

@@ -15,10 +15,17 @@ import "./phone-frame.css"
 export function PanelPage({ appUrl }: { appUrl: string }): ReactElement {
   useFonts({ Inter_400Regular, Inter_600SemiBold })
   const [controller, setController] = useState<PreviewController>()
+  const [isRestarting, setIsRestarting] = useState(false)
   const state = useSyncExternalStore(
     (listener) => controller?.subscribe(listener) ?? noop,
     () => controller?.getState()
   )
+
+  function connectApp(appWindow: Window | null): void {
+    setController(appWindow?.preview)
+    setIsRestarting(false)
+    appWindow?.addEventListener("beforeunload", () => setIsRestarting(true))
+  }
 
   return (
     <div className="preview-page">
@@ -26,10 +33,10 @@ export function PanelPage({ appUrl }: { appUrl: string }): ReactElement {
         <iframe
           title="Sordino"
           src={appUrl}
-          onLoad={(event) => setController(event.currentTarget.contentWindow?.preview)}
+          onLoad={(event) => connectApp(event.currentTarget.contentWindow)}
         />
       </PhoneFrame>
-      <aside className="preview-panel" aria-label="Preview controls">
+      <aside className="preview-panel" aria-label="Preview controls" inert={isRestarting}>
         {controller && state && <ControlPanel controller={controller} state={state} />}
       </aside>
     </div>

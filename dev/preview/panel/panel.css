@@ -178,3 +178,7 @@
   width: 100%;
   font-weight: 600;
 }
+
+.preview-panel[inert] {
+  opacity: 0.5;
+}

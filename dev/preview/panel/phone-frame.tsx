@@ -57,7 +57,7 @@ export function PhoneFrame({ state, children }: PhoneFrameProps): ReactElement {
       <div
         className="preview-phone"
         data-orientation={orientation}
-        style={{ width, height, scale }}
+        style={{ width, height, transform: `scale(${scale})` }}
       >
         {children}
         {state !== undefined && orientation === "portrait" && <StatusBar state={state} />}
