@@ -29,7 +29,7 @@ export interface Onset {
 /** Both maps are keyed by getPitchKey. */
 interface TieState {
   latestAttacks: Map<number, Attack>
-  /** Where the latest note with a tie start ends. */
+  /** Where the latest note with a tie start ends. The tie's stop removes it. */
   tieEndBeats: Map<number, number>
 }
 
@@ -63,12 +63,14 @@ export function listOnsets(timeline: Timeline, part: Part): Onset[] {
 /** Extends the earlier attacks that `notes` are tied from, and returns the new attacks. */
 function mergeTies(notes: readonly MeasureNote[], onsetBeats: Fraction, state: TieState): Attack[] {
   const attacks: Attack[] = []
+  const closedTieKeys: number[] = []
   for (const source of notes) {
     const endBeats = addFractions(onsetBeats, source.chord.durationBeats)
     const pitchKey = getPitchKey(source)
-    const isTied =
-      source.note.hasTieStop &&
-      toNumber(onsetBeats) - (state.tieEndBeats.get(pitchKey) ?? -Infinity) <= MAX_TIE_GAP_BEATS
+    const gapBeats = toNumber(onsetBeats) - (state.tieEndBeats.get(pitchKey) ?? -Infinity)
+    const isTied = source.note.hasTieStop && gapBeats <= MAX_TIE_GAP_BEATS
+    // With a negative gap, another voice still holds a tied note of this pitch.
+    if (isTied && gapBeats >= 0) closedTieKeys.push(pitchKey)
     const attack = isTied
       ? state.latestAttacks.get(pitchKey)
       : attacks.find((unison) => getPitchKey(unison.source) === pitchKey)
@@ -81,6 +83,7 @@ function mergeTies(notes: readonly MeasureNote[], onsetBeats: Fraction, state: T
   }
   // The state changes last, so that a note cannot be tied from one that starts with it.
   for (const attack of attacks) state.latestAttacks.set(getPitchKey(attack.source), attack)
+  for (const pitchKey of closedTieKeys) state.tieEndBeats.delete(pitchKey)
   for (const source of notes) {
     if (!source.note.hasTieStart) continue
     const pitchKey = getPitchKey(source)

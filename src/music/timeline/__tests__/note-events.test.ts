@@ -26,6 +26,11 @@ it.each([
     [`${TIE_START} r:5 ${TIE_STOP}`],
     ["60@0+1", "60@6+1"],
   ],
+  [
+    "attacks a tie stop again when a repeat returns to it",
+    ["C4:4~", "|: C4:1 D4:3 :|"],
+    ["60@0+5", "62@5+3", "60@8+1", "62@9+3"],
+  ],
   ["joins voices and collapses a unison", ["G4+C4:1 backup:1 C4:2"], ["60,67@0+2"]],
   ["skips grace notes", [`${buildNoteXml("D4", 0, "<grace/>")} C4:4`], ["60@0+4"]],
   ["skips cue notes", [`${buildNoteXml("D4", 1, "<cue/>")} C4:3`], ["60@1+3"]],
