@@ -15,6 +15,9 @@ const MAX_TOTAL_EXTRACTED_BYTE_COUNT = 200 * 1024 * 1024
 const METADATA_PATH_PATTERN = /(^|\/)(__MACOSX\/|\._)/
 const SCORE_EXTENSION_PATTERN = /\.(musicxml|mxl)$/i
 const CANDIDATE_EXTENSION_PATTERN = /\.(musicxml|mxl|xml|zip)$/i
+const EXTENSION_PATTERN = /\.\w+$/
+/** Bytes that are not UTF-8, or only an extension: a Shift_JIS name can end in the byte of "\". */
+const UNREADABLE_NAME_PATTERN = /\ufffd|^\.\w+$/
 
 interface ScoreHeader {
   title: string
@@ -79,17 +82,19 @@ async function searchFile(file: InputFile, depth: number, search: Search): Promi
       },
     ]
   }
-  if (isZip(file.bytes)) return searchArchive(file.bytes, depth, search)
+  if (isZip(file.bytes)) return searchArchive(file, depth, search)
   if (!SCORE_EXTENSION_PATTERN.test(file.fileName)) return []
   throw new ImportError("invalid_musicxml", `${file.fileName} has no score root element`)
 }
 
 async function searchArchive(
-  bytes: Uint8Array,
+  archive: InputFile,
   depth: number,
   search: Search
 ): Promise<SearchResult[]> {
-  const entries = listZipEntries(bytes).filter((entry) => !METADATA_PATH_PATTERN.test(entry.path))
+  const entries = listZipEntries(archive.bytes).filter(
+    (entry) => !METADATA_PATH_PATTERN.test(entry.path)
+  )
   search.entryCount += entries.length
   if (search.entryCount > MAX_ENTRY_COUNT) {
     throw new ImportError("file_too_large", `nested archives hold over ${MAX_ENTRY_COUNT} entries`)
@@ -100,7 +105,7 @@ async function searchArchive(
   const results: SearchResult[] = []
   for (const [entryIndex, entry] of entries.entries()) {
     await search.checkpoint(depth === 0 ? entryIndex / entries.length : undefined)
-    const fileName = entry.path.slice(entry.path.lastIndexOf("/") + 1)
+    const fileName = getEntryFileName(entry, entryIndex, archive.fileName)
     const entryResults = await catchImportError(fileName, async () => {
       if (!isCandidate(entry)) return []
       return searchFile(
@@ -114,7 +119,15 @@ async function searchArchive(
   return results
 }
 
-/** Spares PDFs and recordings from being inflated. */
+/** Windows writes names in a code page that the zip does not state. The archive's name replaces them. */
+function getEntryFileName({ path }: ZipEntry, entryIndex: number, archiveName: string): string {
+  const fileName = path.slice(path.lastIndexOf("/") + 1)
+  if (!UNREADABLE_NAME_PATTERN.test(fileName)) return fileName
+  const extension = EXTENSION_PATTERN.exec(fileName)?.[0] ?? ""
+  return `${archiveName.replace(EXTENSION_PATTERN, "")} ${entryIndex + 1}${extension}`
+}
+
+/** Excludes PDFs and recordings without inflating them. */
 function isCandidate(entry: ZipEntry): boolean {
   if (CANDIDATE_EXTENSION_PATTERN.test(entry.path)) return true
   const prefix = extractEntryPrefix(entry)

@@ -1,3 +1,4 @@
+import { decodeHTMLStrict } from "entities/lib/decode.js"
 import { XMLParser, XMLValidator } from "fast-xml-parser"
 
 import { callWithErrorCode, ImportError } from "./import-error"
@@ -29,12 +30,17 @@ const PARSER_OPTIONS = {
   attributeNamePrefix: "",
   ignorePiTags: true,
   parseTagValue: false,
+  processEntities: false,
   jPath: false,
 }
 
-// `htmlEntities` decodes "&#233;", but rebuilds its tables on each call, which is slow.
-const entityParser = new XMLParser({ ...PARSER_OPTIONS, htmlEntities: true })
-const plainParser = new XMLParser({ ...PARSER_OPTIONS, processEntities: false })
+const plainParser = new XMLParser(PARSER_OPTIONS)
+// The MusicXML DTD declares the names of accented letters, such as "&eacute;", as HTML does.
+const entityParser = new XMLParser({
+  ...PARSER_OPTIONS,
+  tagValueProcessor: (_, text) => decodeHTMLStrict(text),
+  attributeValueProcessor: (_, text) => decodeHTMLStrict(text),
+})
 
 /** The elements that it returns are shared between calls, and must not be mutated. */
 export type CachingParser = (xml: string) => readonly XmlElement[]
@@ -48,7 +54,7 @@ export function parseElements(xml: string): XmlElement[] {
   return convertNode({ fragment: nodes }).children
 }
 
-/** Most notes of a score repeat an earlier one, so remembering them halves the parsing. */
+/** Most notes of a score repeat an earlier one, so caching them halves the parsing. */
 export function createCachingParser(): CachingParser {
   const cache = new Map<string, XmlElement[]>()
   return (sourceXml) => {

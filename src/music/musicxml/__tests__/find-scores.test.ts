@@ -77,6 +77,16 @@ describe("zips", () => {
     expect(await listResults(Buffer.concat(chunks))).toEqual(["Gigue"])
   })
 
+  it.each([
+    ["GBK", "\xb6\xfe\xba\xfa"],
+    ["Shift_JIS", "\x94\xad\x95\x5c"],
+  ])("titles an untitled score after its zip when its own name is in %s", async (_, name) => {
+    const zip = Buffer.from(zipSync({ "NAME.xml": strToU8(buildXml("")) }))
+    zip.write(name, zip.lastIndexOf("NAME"), "latin1")
+
+    expect(await listResults(zip, "茉莉花.zip")).toEqual(["茉莉花 1"])
+  })
+
   it("names a bad file and still returns the others", async () => {
     const zip = zipSync({ "truncated.musicxml": XML.subarray(0, -30), "air.xml": XML })
 

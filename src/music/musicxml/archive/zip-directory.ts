@@ -4,7 +4,6 @@ import { callWithErrorCode, ImportError } from "../import-error"
 
 // fflate's own zip readers do not fit: unzipSync blocks and silently truncates an entry whose size
 // is understated, and Unzip scans for signatures, so it misreads an .mxl inside a streamed zip.
-// Field offsets are those of PKWARE's APPNOTE.TXT, section 4.3.
 
 export interface ZipEntry {
   path: string
@@ -27,6 +26,26 @@ const CENTRAL_HEADER_LENGTH = 46
 const END_RECORD_LENGTH = 22
 const ZIP64_LOCATOR_LENGTH = 20
 const MAX_COMMENT_LENGTH = 0xffff
+const ZIP64_VALUE_LENGTH = 8
+const ENCRYPTED_FLAG = 1
+
+// The byte offsets of the fields in each record, from PKWARE's APPNOTE.TXT, sections 4.3 and 4.5.
+const LOCAL_HEADER = { pathLength: 26, extraLength: 28 }
+const CENTRAL_HEADER = {
+  flags: 8,
+  compressionMethod: 10,
+  crc32: 16,
+  compressedSize: 20,
+  uncompressedSize: 24,
+  pathLength: 28,
+  extraLength: 30,
+  commentLength: 32,
+  localHeaderOffset: 42,
+}
+const END_RECORD = { entryCount: 10, directoryOffset: 16 }
+const ZIP64_LOCATOR = { endRecordOffset: 8 }
+const ZIP64_END_RECORD = { entryCount: 32, directoryOffset: 48 }
+const EXTRA_FIELD = { dataLength: 2, data: 4 }
 
 export function isZip(bytes: Uint8Array): boolean {
   return bytes[0] === 0x50 && bytes[1] === 0x4b && bytes[2] <= 7
@@ -63,15 +82,15 @@ function findDirectory(view: DataView): { entryCount: number; offset: number } {
   }
   const locatorOffset = endOffset - ZIP64_LOCATOR_LENGTH
   if (locatorOffset >= 0 && view.getUint32(locatorOffset, true) === ZIP64_LOCATOR_SIGNATURE) {
-    const zip64Offset = getUint64(view, locatorOffset + 8)
+    const zip64Offset = getUint64(view, locatorOffset + ZIP64_LOCATOR.endRecordOffset)
     return {
-      entryCount: getUint64(view, zip64Offset + 32),
-      offset: getUint64(view, zip64Offset + 48),
+      entryCount: getUint64(view, zip64Offset + ZIP64_END_RECORD.entryCount),
+      offset: getUint64(view, zip64Offset + ZIP64_END_RECORD.directoryOffset),
     }
   }
   return {
-    entryCount: view.getUint16(endOffset + 10, true),
-    offset: view.getUint32(endOffset + 16, true),
+    entryCount: view.getUint16(endOffset + END_RECORD.entryCount, true),
+    offset: view.getUint32(endOffset + END_RECORD.directoryOffset, true),
   }
 }
 
@@ -84,27 +103,31 @@ function readEntry(
     throw new Error(`no central header at offset ${offset}`)
   }
   const pathOffset = offset + CENTRAL_HEADER_LENGTH
-  const extraOffset = pathOffset + view.getUint16(offset + 28, true)
+  const extraOffset = pathOffset + view.getUint16(offset + CENTRAL_HEADER.pathLength, true)
+  const commentOffset = extraOffset + view.getUint16(offset + CENTRAL_HEADER.extraLength, true)
+  const { uncompressedSize, compressedSize, localHeaderOffset } = CENTRAL_HEADER
   const [declaredByteCount, compressedByteCount, localOffset] = resolveZip64Fields(
     view,
     extraOffset,
-    [24, 20, 42].map((fieldOffset) => view.getUint32(offset + fieldOffset, true))
+    [uncompressedSize, compressedSize, localHeaderOffset].map((fieldOffset) =>
+      view.getUint32(offset + fieldOffset, true)
+    )
   )
   const dataOffset =
     localOffset +
     LOCAL_HEADER_LENGTH +
-    view.getUint16(localOffset + 26, true) +
-    view.getUint16(localOffset + 28, true)
+    view.getUint16(localOffset + LOCAL_HEADER.pathLength, true) +
+    view.getUint16(localOffset + LOCAL_HEADER.extraLength, true)
   return {
     entry: {
       path: strFromU8(bytes.subarray(pathOffset, extraOffset)).replaceAll("\\", "/"),
-      isEncrypted: (view.getUint16(offset + 8, true) & 1) === 1,
-      compressionMethod: view.getUint16(offset + 10, true),
-      crc32: view.getInt32(offset + 16, true),
+      isEncrypted: (view.getUint16(offset + CENTRAL_HEADER.flags, true) & ENCRYPTED_FLAG) !== 0,
+      compressionMethod: view.getUint16(offset + CENTRAL_HEADER.compressionMethod, true),
+      crc32: view.getInt32(offset + CENTRAL_HEADER.crc32, true),
       declaredByteCount,
       compressedBytes: bytes.subarray(dataOffset, dataOffset + compressedByteCount),
     },
-    nextOffset: extraOffset + view.getUint16(offset + 30, true) + view.getUint16(offset + 32, true),
+    nextOffset: commentOffset + view.getUint16(offset + CENTRAL_HEADER.commentLength, true),
   }
 }
 
@@ -113,12 +136,15 @@ function resolveZip64Fields(view: DataView, extraOffset: number, values: number[
   if (!values.includes(ZIP64_SENTINEL)) return values
   let fieldOffset = extraOffset
   while (view.getUint16(fieldOffset, true) !== ZIP64_EXTRA_FIELD_ID) {
-    fieldOffset += 4 + view.getUint16(fieldOffset + 2, true)
+    fieldOffset += EXTRA_FIELD.data + view.getUint16(fieldOffset + EXTRA_FIELD.dataLength, true)
   }
-  let valueIndex = 0
-  return values.map((value) =>
-    value === ZIP64_SENTINEL ? getUint64(view, fieldOffset + 4 + 8 * valueIndex++) : value
-  )
+  let valueOffset = fieldOffset + EXTRA_FIELD.data
+  return values.map((value) => {
+    if (value !== ZIP64_SENTINEL) return value
+    const zip64Value = getUint64(view, valueOffset)
+    valueOffset += ZIP64_VALUE_LENGTH
+    return zip64Value
+  })
 }
 
 function getUint64(view: DataView, offset: number): number {

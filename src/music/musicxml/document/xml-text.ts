@@ -1,21 +1,21 @@
 import { TextDecoder } from "@exodus/bytes/encoding.js"
 import { getEncoding } from "encoding-sniffer/sniffer"
+import { escape } from "es-toolkit/string"
 
 import type { Checkpoint } from "../checkpoint"
 import { callWithErrorCode, ImportError } from "../import-error"
+import { expandDoctypeEntities } from "./doctype-entities"
 
 const DECODE_STEP_BYTE_COUNT = 64 * 1024
 const SIGNATURE_BYTE_COUNT = 256
 
-/** Whether `bytes` start with a tag, in any encoding. */
+/** Whether `bytes` start with a tag, or with nothing but whitespace, in any encoding. */
 export function isXml(bytes: Uint8Array): boolean {
-  return createDecoder(bytes)
-    .decode(bytes.subarray(0, SIGNATURE_BYTE_COUNT))
-    .trimStart()
-    .startsWith("<")
+  const signature = createDecoder(bytes).decode(bytes.subarray(0, SIGNATURE_BYTE_COUNT))
+  return /^\s*(<|$)/.test(signature)
 }
 
-/** Returns the text without its comments, so that a search for a tag finds only real ones. */
+/** Returns the text with no comment or CDATA section, so that a search finds only real tags. */
 export async function decodeXml(bytes: Uint8Array, checkpoint: Checkpoint): Promise<string> {
   const decoder = createDecoder(bytes)
   const pieces: string[] = []
@@ -25,7 +25,7 @@ export async function decodeXml(bytes: Uint8Array, checkpoint: Checkpoint): Prom
     )
     await checkpoint()
   }
-  return removeComments(pieces.join(""), checkpoint)
+  return expandDoctypeEntities(await resolveSections(pieces.join(""), checkpoint))
 }
 
 /** Returns the markup inside the first element called `name`, or "" when there is none. */
@@ -44,7 +44,8 @@ function createDecoder(bytes: Uint8Array): InstanceType<typeof TextDecoder> {
   )
 }
 
-async function removeComments(xml: string, checkpoint: Checkpoint): Promise<string> {
+/** Removes each comment, and rewrites each CDATA section as escaped text. */
+async function resolveSections(xml: string, checkpoint: Checkpoint): Promise<string> {
   const sectionPattern = /<!(--|\[CDATA\[)/g
   const pieces: string[] = []
   let pieceStartIndex = 0
@@ -54,11 +55,10 @@ async function removeComments(xml: string, checkpoint: Checkpoint): Promise<stri
     const terminator = isComment ? "-->" : "]]>"
     const endIndex = xml.indexOf(terminator, sectionPattern.lastIndex)
     if (endIndex === -1) throw new ImportError("invalid_musicxml", `${match[0]} is not closed`)
-    sectionPattern.lastIndex = endIndex + terminator.length
-    if (isComment) {
-      pieces.push(xml.slice(pieceStartIndex, match.index))
-      pieceStartIndex = sectionPattern.lastIndex
-    }
+    pieces.push(xml.slice(pieceStartIndex, match.index))
+    if (!isComment) pieces.push(escape(xml.slice(sectionPattern.lastIndex, endIndex)))
+    pieceStartIndex = endIndex + terminator.length
+    sectionPattern.lastIndex = pieceStartIndex
     await checkpoint()
   }
   return [...pieces, xml.slice(pieceStartIndex)].join("")
