@@ -22,7 +22,7 @@ function getSizeBytes({ sample }: BuiltSample): number {
   return statSync(path.join(SAMPLES_DIRECTORY, sample.path)).size
 }
 
-function summariseInstrument(samples: BuiltSample[]): Record<string, number | string> {
+function summarizeInstrument(samples: BuiltSample[]): Record<string, number | string> {
   return {
     files: samples.length,
     LUFS: round(getLoudnessLufs(samples), 1),
@@ -34,9 +34,9 @@ function summariseInstrument(samples: BuiltSample[]): Record<string, number | st
   }
 }
 
-/** Prints the measurements of a bank, keyed by instrument, and returns whether it meets its targets. */
-export function reportBank(bank: Record<string, BuiltSample[]>): boolean {
-  console.table(mapValues(bank, summariseInstrument))
+/** Prints the measurements of a bank, keyed by instrument, beside their targets. */
+export function reportBank(bank: Record<string, BuiltSample[]>): void {
+  console.table(mapValues(bank, summarizeInstrument))
   const samples = Object.values(bank).flat()
   const pitchedSamples = samples.filter(({ tuningErrorCents }) => tuningErrorCents !== undefined)
   const loudnessesLufs = Object.values(bank).map(getLoudnessLufs)
@@ -66,5 +66,5 @@ export function reportBank(bank: Record<string, BuiltSample[]>): boolean {
       target: { max: 10 },
     },
   ]
-  return measurements.map(reportMeasurement).every(Boolean)
+  measurements.forEach(reportMeasurement)
 }

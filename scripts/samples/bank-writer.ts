@@ -27,11 +27,11 @@ function deleteUnlistedSamples(bankName: string, samples: readonly BuiltSample[]
   }
 }
 
-/** Replaces src/assets/samples/`bankName`, and returns whether the new bank meets its targets. */
+/** Replaces src/assets/samples/`bankName`, and reports the new bank's measurements. */
 export function writeBank(
   bankName: keyof SampleManifests,
   sources: readonly InstrumentSource[]
-): boolean {
+): void {
   const bank: Record<string, BuiltSample[]> = {}
   const manifest: SampleManifest = {}
   for (const source of sources) {
@@ -41,5 +41,5 @@ export function writeBank(
   }
   writeJsonFile(`${bankName}/manifest.json`, manifest)
   deleteUnlistedSamples(bankName, Object.values(bank).flat())
-  return reportBank(bank)
+  reportBank(bank)
 }

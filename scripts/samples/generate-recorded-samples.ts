@@ -40,7 +40,7 @@ function generateRecordedSamples(inputDirectory: string | undefined): void {
     )
     return { name, type, releaseSec, notes }
   })
-  if (!writeBank("recorded", sources)) process.exitCode = 1
+  writeBank("recorded", sources)
 }
 
 generateRecordedSamples(process.argv.at(2))

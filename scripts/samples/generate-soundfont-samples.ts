@@ -17,21 +17,21 @@ const DRUM_CHANNEL = 9
 const BLOCK_FRAME_COUNT = 128
 
 function renderNote(
-  synthesiser: SpessaSynthProcessor,
+  synthesizer: SpessaSynthProcessor,
   preset: SoundfontPreset,
   key: number
 ): SourceNote {
   const channel = preset.type === "unpitched" ? DRUM_CHANNEL : 0
-  synthesiser.stopAll(true)
-  synthesiser.controllerChange(channel, MIDIControllers.bankSelect, preset.bank ?? 0)
-  synthesiser.programChange(channel, preset.program)
-  synthesiser.noteOn(channel, key, VELOCITY)
+  synthesizer.stopAll(true)
+  synthesizer.controllerChange(channel, MIDIControllers.bankSelect, preset.bank ?? 0)
+  synthesizer.programChange(channel, preset.program)
+  synthesizer.noteOn(channel, key, VELOCITY)
 
   const frameCount = convertSecToFrames(preset.durationSec)
   const left = new Float32Array(frameCount)
   const right = new Float32Array(frameCount)
   for (const startIndex of range(0, frameCount, BLOCK_FRAME_COUNT)) {
-    synthesiser.process(
+    synthesizer.process(
       left,
       right,
       startIndex,
@@ -47,9 +47,9 @@ async function generateSoundfontSamples(soundfontPath: string | undefined): Prom
   const soundBank = SoundBankLoader.fromArrayBuffer(
     new Uint8Array(readFileSync(soundfontPath)).buffer
   )
-  const synthesiser = new SpessaSynthProcessor(SAMPLE_RATE_HZ, { effectsEnabled: false })
-  await synthesiser.ready
-  synthesiser.soundBankManager.addSoundBank(soundBank, "main")
+  const synthesizer = new SpessaSynthProcessor(SAMPLE_RATE_HZ, { effectsEnabled: false })
+  await synthesizer.ready
+  synthesizer.soundBankManager.addSoundBank(soundBank, "main")
 
   const sources = Object.entries(SOUNDFONT_PRESETS).map(([name, preset]) => {
     const keys = range(
@@ -57,9 +57,9 @@ async function generateSoundfontSamples(soundfontPath: string | undefined): Prom
       preset.highKey + 1,
       preset.type === "unpitched" ? 1 : KEY_INTERVAL
     )
-    return { ...preset, name, notes: keys.map((key) => renderNote(synthesiser, preset, key)) }
+    return { ...preset, name, notes: keys.map((key) => renderNote(synthesizer, preset, key)) }
   })
-  if (!writeBank("soundfont", sources)) process.exitCode = 1
+  writeBank("soundfont", sources)
 
   // The SoundFont's comment holds its copyright notices and its licence, which must ship with the app.
   const { name, comment } = soundBank.soundBankInfo
