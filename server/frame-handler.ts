@@ -19,7 +19,7 @@ export interface IdentifiedPeer extends Peer {
 export type FrameHandler = (peer: IdentifiedPeer, text: string | undefined) => Promise<void>
 
 /** Adds `points` to the count of `key`, and returns whether that is now above the limit. */
-async function exceedsLimit(
+async function addPointsAndCheckLimit(
   limiter: RateLimiterMemory,
   key: string,
   points: number
@@ -40,13 +40,13 @@ export function createFrameHandler(registry: RoomRegistry): FrameHandler {
     if (room?.hasResumeToken(request.resumeToken)) return false
     const wrongCodeCount = room === undefined ? 1 : 0
     return (
-      (await exceedsLimit(socketGuessLimiter, peer.id, wrongCodeCount)) ||
-      exceedsLimit(addressGuessLimiter, peer.address, wrongCodeCount)
+      (await addPointsAndCheckLimit(socketGuessLimiter, peer.id, wrongCodeCount)) ||
+      addPointsAndCheckLimit(addressGuessLimiter, peer.address, wrongCodeCount)
     )
   }
 
   return async (peer, text) => {
-    if (await exceedsLimit(messageLimiter, peer.id, 1)) {
+    if (await addPointsAndCheckLimit(messageLimiter, peer.id, 1)) {
       sendError(peer, "rate_limited")
       return peer.close()
     }

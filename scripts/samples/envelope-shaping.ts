@@ -10,9 +10,11 @@ import {
 } from "./signal"
 
 const ATTACK_WINDOW_SEC = 0.02
-/** Longer than a cycle of vibrato, which levelling therefore keeps. */
+/** Longer than a cycle of vibrato, which normalizeSustain therefore keeps. */
 const SUSTAIN_WINDOW_SEC = 0.4
 const MAX_ATTACK_GAIN = 6
+const SUSTAINED_FADE_IN_SEC = 0.012
+const STRIKE_FADE_IN_SEC = 0.0003
 
 // Levels relative to the loudest part of a sustained note.
 const ONSET_LEVEL = 0.12
@@ -27,7 +29,7 @@ function measureSustainLevel(samples: Float32Array): number {
   return measurePeak(measureEnvelope(samples, SUSTAIN_WINDOW_SEC))
 }
 
-/** Amplifies a slow attack, which would otherwise be heard after the beat. */
+/** Amplifies a slow attack, which would otherwise sound after the beat. */
 function boostAttack(samples: Float32Array, targetLevel: number): Float32Array {
   const envelope = measureEnvelope(samples, ATTACK_WINDOW_SEC)
   let reachedLevel = 0
@@ -38,7 +40,7 @@ function boostAttack(samples: Float32Array, targetLevel: number): Float32Array {
 }
 
 /** Removes swells, which would repeat with the loop. */
-function levelSustain(samples: Float32Array, targetLevel: number): Float32Array {
+function normalizeSustain(samples: Float32Array, targetLevel: number): Float32Array {
   const envelope = measureEnvelope(samples, SUSTAIN_WINDOW_SEC)
   return samples.map((value, frameIndex) => (value * targetLevel) / envelope[frameIndex])
 }
@@ -52,7 +54,7 @@ export function shapeSustainedNote(samples: Float32Array): Float32Array {
   )
   const endIndex = envelope.findLastIndex((value) => value >= level * SUSTAIN_END_LEVEL)
   const boosted = boostAttack(samples.subarray(startIndex, endIndex), level * BOOSTED_ATTACK_LEVEL)
-  return applyFadeIn(levelSustain(boosted, level), 0.012)
+  return applyFadeIn(normalizeSustain(boosted, level), SUSTAINED_FADE_IN_SEC)
 }
 
 /** Cuts a struck or plucked note to its sounding part, and fades its last third to silence. */
@@ -60,9 +62,11 @@ export function shapeDecayingNote(samples: Float32Array): Float32Array {
   const peak = measurePeak(samples)
   const strikeIndex = samples.findIndex((value) => Math.abs(value) >= peak * STRIKE_LEVEL)
   const endIndex = samples.findLastIndex((value) => Math.abs(value) >= peak * SILENCE_LEVEL)
-  const fadeInSec = 0.0003
-  const note = samples.subarray(Math.max(0, strikeIndex - convertSecToFrames(fadeInSec)), endIndex)
-  return applyFadeOut(applyFadeIn(note, fadeInSec), note.length / 3)
+  const note = samples.subarray(
+    Math.max(0, strikeIndex - convertSecToFrames(STRIKE_FADE_IN_SEC)),
+    endIndex
+  )
+  return applyFadeOut(applyFadeIn(note, STRIKE_FADE_IN_SEC), note.length / 3)
 }
 
 /** Returns the time that `samples` takes to come within 6 dB of its sustained level. */

@@ -14,6 +14,14 @@ const MAX_LOOP_END_INDEX = convertSecToFrames(2)
 const MIN_LOOP_END_INDEX = convertSecToFrames(0.8)
 /** The loop's start is repeated after its end, so that the encoder sees a continuous signal. */
 const PADDING_FRAME_COUNT = convertSecToFrames(0.1)
+const MAX_SHIFT_FRAME_COUNT = PADDING_FRAME_COUNT * 0.8
+/** Comparing every third frame shortens the search. */
+const CORRELATION_STEP_FRAME_COUNT = 3
+
+// Fractions of the note's length.
+const LOOP_START_RANGE = { min: 0.3, max: 0.45 }
+const MIN_LOOP_END_RATIO = 0.85
+const CROSSFADE_RATIO = 0.12
 
 function listGridIndexes(startIndex: number, endIndex: number): number[] {
   const firstIndex = Math.ceil(startIndex / GRID_FRAME_COUNT) * GRID_FRAME_COUNT
@@ -25,7 +33,7 @@ function measureCorrelation(samples: Float32Array, loop: LoopPoints, frameCount:
   let product = 0
   let startEnergy = 0
   let endEnergy = 0
-  for (let offset = 1; offset <= frameCount; offset += 3) {
+  for (let offset = 1; offset <= frameCount; offset += CORRELATION_STEP_FRAME_COUNT) {
     const startValue = samples[loop.startIndex - offset]
     const endValue = samples[loop.endIndex - offset]
     product += startValue * endValue
@@ -38,9 +46,14 @@ function measureCorrelation(samples: Float32Array, loop: LoopPoints, frameCount:
 /** Finds the long loop whose ends are most alike, and crossfades its end into its start. */
 export function createLoop(samples: Float32Array): { samples: Float32Array; loop: LoopPoints } {
   const lastIndex = Math.min(samples.length, MAX_LOOP_END_INDEX)
-  const fadeFrameCount = Math.floor(lastIndex * 0.12)
-  const candidates = listGridIndexes(lastIndex * 0.3, lastIndex * 0.45).flatMap((startIndex) =>
-    listGridIndexes(lastIndex * 0.85, lastIndex).map((endIndex) => ({ startIndex, endIndex }))
+  const fadeFrameCount = Math.floor(lastIndex * CROSSFADE_RATIO)
+  const startIndexes = listGridIndexes(
+    lastIndex * LOOP_START_RANGE.min,
+    lastIndex * LOOP_START_RANGE.max
+  )
+  const endIndexes = listGridIndexes(lastIndex * MIN_LOOP_END_RATIO, lastIndex)
+  const candidates = startIndexes.flatMap((startIndex) =>
+    endIndexes.map((endIndex) => ({ startIndex, endIndex }))
   )
   const loop = maxBy(candidates, (points) => measureCorrelation(samples, points, fadeFrameCount))
   if (loop === undefined || lastIndex < MIN_LOOP_END_INDEX) {
@@ -74,7 +87,7 @@ function measureStep(samples: Float32Array, { startIndex, endIndex }: LoopPoints
 
 /** Coding noise differs at the two loop points. Shifts both into the padding, where it differs least. */
 export function refineLoop(decodedSamples: Float32Array, loop: LoopPoints): LoopPoints {
-  const candidates = listGridIndexes(0, PADDING_FRAME_COUNT * 0.8).map((shift) => ({
+  const candidates = listGridIndexes(0, MAX_SHIFT_FRAME_COUNT).map((shift) => ({
     startIndex: loop.startIndex + shift,
     endIndex: loop.endIndex + shift,
   }))

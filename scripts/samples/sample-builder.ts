@@ -47,7 +47,7 @@ export const SAMPLES_DIRECTORY = path.join(__dirname, "../../src/assets/samples"
 
 const TARGET_LOUDNESS_LUFS = -23
 const MAX_PEAK = 0.7
-/** Higher partials of a stiff string are sharp of the pitch that is heard. */
+/** Higher partials of a stiff string are sharp of the perceived pitch. */
 const HARMONIC_PARTIAL_COUNT = 4
 
 function shapeNote({ key, samples }: SourceNote, source: InstrumentSource): ShapedNote {
@@ -56,7 +56,7 @@ function shapeNote({ key, samples }: SourceNote, source: InstrumentSource): Shap
   return { key, samples: shapeDecayingNote(samples) }
 }
 
-function normaliseLoudness(notes: ShapedNote[], type: SoundType): ShapedNote[] {
+function normalizeLoudness(notes: ShapedNote[], type: SoundType): ShapedNote[] {
   const loudnessesLufs = notes.map((note) => measureLoudnessLufs(note.samples))
   return notes.map((note, noteIndex) => {
     // A drum kit keeps the balance between its pieces.
@@ -108,10 +108,10 @@ function writeSample(note: ShapedNote, samplePath: string, type: SoundType): Bui
   }
 }
 
-/** Shapes, levels, encodes and measures each note of `source`, under the directory `bankName`. */
+/** Shapes, normalises, encodes and measures each note of `source`, under the directory `bankName`. */
 export function buildSamples(bankName: string, source: InstrumentSource): BuiltSample[] {
   const shapedNotes = source.notes.map((note) => shapeNote(note, source))
-  return normaliseLoudness(shapedNotes, source.type).map((note) =>
+  return normalizeLoudness(shapedNotes, source.type).map((note) =>
     writeSample(note, `${bankName}/${source.name}/${note.key}.ogg`, source.type)
   )
 }

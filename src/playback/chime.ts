@@ -13,6 +13,9 @@ const BELL_MODES: VibrationMode[] = [
 ]
 /** A rising major triad. */
 const FREQUENCY_RATIOS = [1, 5 / 4, 3 / 2]
+/** Time for the first strike to reach the audio thread. */
+const START_DELAY_SEC = 0.055
+const STRIKE_GAIN = 0.22
 const STRIKE_INTERVAL_SEC = 0.22
 const STRIKE_DURATION_SEC = 1.8
 const CHIME_DURATION_MS = 2500
@@ -27,8 +30,8 @@ function createChimeVoices(context: AudioGraphContext): VoiceOptions[] {
   return FREQUENCY_RATIOS.map((playbackRate, strikeIndex) => ({
     buffer,
     playbackRate,
-    gain: 0.22,
-    startTimeSec: context.currentTime + (strikeIndex + 0.25) * STRIKE_INTERVAL_SEC,
+    gain: STRIKE_GAIN,
+    startTimeSec: context.currentTime + START_DELAY_SEC + strikeIndex * STRIKE_INTERVAL_SEC,
     endTimeSec: Infinity,
     releaseSec: 0,
   }))

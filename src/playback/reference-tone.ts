@@ -6,7 +6,7 @@ import { createPcmBuffer } from "./pcm-buffer"
 import type { VoiceOptions } from "./sampler"
 import { startSharedSound } from "./shared-sound"
 
-/** A phone speaker reproduces little below 400 Hz, so a low string is heard by its harmonics. */
+/** A phone speaker reproduces little below 400 Hz, so the harmonics carry a low pitch. */
 const MAX_HARMONIC_HZ = 1600
 const MIN_HARMONIC_COUNT = 3
 const FADE_IN_SEC = 0.02

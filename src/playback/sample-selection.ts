@@ -30,7 +30,7 @@ export function findNearestSample({ samples }: SampleSet, midiPitch: number): Sa
   )
 }
 
-/** Returns the rate at which `sample` sounds `midiPitch`, or the highest octave of it in reach. */
+/** Returns the rate at which `sample` sounds `midiPitch`, lowered by octaves to MAX_PLAYBACK_RATE. */
 export function calculatePlaybackRate(sample: Sample, midiPitch: number, a4Hz: number): number {
   const semitones = midiPitch - sample.key - sample.tuningCents / 100
   let playbackRate = (2 ** (semitones / 12) * a4Hz) / DEFAULT_A4_HZ

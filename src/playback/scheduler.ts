@@ -52,7 +52,7 @@ async function loadSamples(sampleCache: SampleCache, notes: SampledNote[]): Prom
   await Promise.all([...samples].map(sampleCache.loadSample))
 }
 
-/** Decodes what the count-in and the first second need. The scheduler decodes the rest as it plays. */
+/** Decodes what the count-in and the first second need. The scheduler prefetches later samples. */
 export function loadInitialSamples(
   sampleCache: SampleCache,
   arrangement: Arrangement,

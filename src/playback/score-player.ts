@@ -26,7 +26,7 @@ export interface ScorePlayer {
   stop: () => void
   setTempo: (bpm: number) => void
   /**
-   * The timeline position in quarter notes that is heard now, given the output's `latencyMs`, or
+   * The timeline position in quarter notes at the output now, given its `latencyMs`, or
    * undefined when idle. It is not state: a cursor samples it.
    */
   getPositionBeats: (latencyMs?: number) => number | undefined
@@ -88,8 +88,8 @@ export function createScorePlayerStore(services: Services): StoreApi<ScorePlayer
       setTempo: (bpm) => transport?.setTempo(bpm),
       getPositionBeats: (latencyMs = 0) => {
         if (transport === undefined) return undefined
-        const heardTimeSec = transport.getAudioTimeSec() - latencyMs / 1000
-        const { beats, loopIndex } = transport.getPositionAt(heardTimeSec)
+        const outputTimeSec = transport.getAudioTimeSec() - latencyMs / 1000
+        const { beats, loopIndex } = transport.getPositionAt(outputTimeSec)
         const isFirstPass = getState().status === "playing" && loopIndex === 0
         return isFirstPass ? Math.max(beats, runStartBeats) : beats
       },

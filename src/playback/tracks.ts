@@ -3,6 +3,7 @@ import { memoize } from "es-toolkit/function"
 import { toNumber } from "@/music/notation/fraction"
 import type { Instrument } from "@/music/notation/instrument"
 import type { Pulse, SoundingNote } from "@/music/timeline/types"
+import { MEZZO_FORTE_VELOCITY } from "@/music/timeline/velocity"
 import type { SampleManifests, SampleSet } from "@/services/sample-manifest"
 
 import { findNearestSample, getSampleSet } from "./sample-selection"
@@ -20,7 +21,7 @@ export interface Track {
   gain: number
 }
 
-const MEZZO_FORTE_VELOCITY = 80
+// The General MIDI keys of the high and the low woodblock.
 const ACCENTED_PULSE = { midiPitch: 76, velocity: MEZZO_FORTE_VELOCITY }
 const NORMAL_PULSE = { midiPitch: 77, velocity: 68 }
 

@@ -1,7 +1,7 @@
 import type { InputBuffer } from "./audio-input"
 import { createOnsetPicker, type OnsetConfidence } from "./onset-picker"
 import {
-  createOnsetRater,
+  createOnsetStrengthMeter,
   FRAME_HOP_SIZE,
   FRAME_SIZE,
   LOOKAHEAD_FRAME_COUNT,
@@ -48,7 +48,7 @@ interface InputAnalyzer extends RecentInput {
 /** Finds the onsets in timestamped buffers, and fills the gaps between buffers with silence. */
 export function createInputAnalyzer(): InputAnalyzer {
   const history = createSignalHistory(FRAME_HOP_SIZE, LOBE_COUNT)
-  const rateOnset = createOnsetRater()
+  const measureOnsetStrength = createOnsetStrengthMeter()
   const pickOnset = createOnsetPicker()
   let frameSpectrum: Float32Array = new Float32Array(FRAME_SIZE / 2)
   let onsets: Onset[] = []
@@ -61,7 +61,7 @@ export function createInputAnalyzer(): InputAnalyzer {
 
   function detectOnset(sampleCount: number): Onset | undefined {
     frameSpectrum = calculateSpectrum(history.getSamples(sampleCount - FRAME_SIZE, sampleCount))
-    const picked = pickOnset(rateOnset(frameSpectrum))
+    const picked = pickOnset(measureOnsetStrength(frameSpectrum))
     if (picked === undefined) return undefined
     const frameEndIndex = sampleCount - (LOOKAHEAD_FRAME_COUNT + picked.ageFrames) * FRAME_HOP_SIZE
     const timeMs = convertIndexToMs(frameEndIndex - FRAME_SIZE / 2)

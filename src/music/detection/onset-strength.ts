@@ -25,6 +25,8 @@ const MIN_PEAK_MAGNITUDE = 0.0006
 const BASE_LEVEL = 5
 /** A sound below this share of the recent peak (breath, key noise, an echo) is rated lower. */
 const QUIET_RATIO = 0.33
+/** A fall in power of 12 dB halves the strength. */
+const RELEASE_EXPONENT = 0.25
 
 interface Frame {
   spectrum: Float32Array
@@ -73,9 +75,9 @@ function calculateNovelty(earlier: Frame, frames: readonly Frame[], floor: numbe
  * Takes the next frame's spectrum, and rates the frame LOOKAHEAD_FRAME_COUNT before it from 0
  * (nothing new) to 1 (a sound out of silence).
  */
-type OnsetRater = (spectrum: Float32Array) => number
+type OnsetStrengthMeter = (spectrum: Float32Array) => number
 
-export function createOnsetRater(): OnsetRater {
+export function createOnsetStrengthMeter(): OnsetStrengthMeter {
   const frames: Frame[] = []
   let recentPeak = MIN_PEAK_MAGNITUDE
 
@@ -93,7 +95,7 @@ export function createOnsetRater(): OnsetRater {
     const following = frames.slice(LOOKBACK_FRAME_COUNT)
     frames.shift()
     // The end of a note also spreads energy into new bins, but the power falls after it.
-    const releaseWeight = Math.min(1, latest.power / earlier.power) ** 0.25
+    const releaseWeight = Math.min(1, latest.power / earlier.power) ** RELEASE_EXPONENT
     const loudnessWeight = Math.min(1, following[1].peakMagnitude / (QUIET_RATIO * recentPeak))
     return (
       calculateNovelty(earlier, following, FLOOR_RATIO * recentPeak) *

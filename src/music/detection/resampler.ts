@@ -1,3 +1,5 @@
+import { sum } from "es-toolkit/math"
+
 /** Each output sample uses the kernel nearest to its position between two input samples. */
 const PHASE_COUNT = 64
 
@@ -15,7 +17,7 @@ function createKernel(tapCount: number, lobeCount: number, phase: number): numbe
     const distance = (tapIndex + 1 - radius - phase) / radius
     return calculateSinc(distance * lobeCount) * calculateSinc(distance)
   })
-  const gain = taps.reduce((total, tap) => total + tap)
+  const gain = sum(taps)
   return taps.map((tap) => tap / gain)
 }
 
@@ -44,6 +46,7 @@ export function createResampler(
     const output = new Float32Array(outputCount)
     let position = startPosition
     for (let outputIndex = 0; outputIndex < outputCount; outputIndex++) {
+      // `| 0` truncates without the function call that Math.floor costs with no JIT.
       const firstIndex = position | 0
       const kernel = kernels[((position - firstIndex) * PHASE_COUNT) | 0]
       let value = 0

@@ -1,6 +1,6 @@
-import { convertHzToPitch } from "../detection/frequency"
 import type { RecentInput } from "../detection/input-analyzer"
 import { createPitchFollower } from "../detection/pitch-follower"
+import { convertFrequencyToMidi } from "../notation/pitch"
 import type { ExpectedNote } from "./expected-note"
 
 const UPDATE_INTERVAL_MS = 60
@@ -29,7 +29,7 @@ export function createLivePitchReader(
         : input.getFrameSpectrum()
     )
     updateTimeMs = timeMs
-    livePitch = frequencyHz === null ? null : convertHzToPitch(frequencyHz, a4Hz)
+    livePitch = frequencyHz === null ? null : convertFrequencyToMidi(frequencyHz, a4Hz)
     return livePitch
   }
 }

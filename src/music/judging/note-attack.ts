@@ -24,6 +24,7 @@ const STRONGER_ONSET_RATIO = 2
 const MIN_FLUCTUATION_RATIO = 1.3
 const MIN_FLUCTUATION_DISTANCE_MS = 60
 const MAX_FLUCTUATION_DISTANCE_MS = 400
+const MIN_FLUCTUATION_COUNT = 2
 
 /** Returns the onsets in the window of `target` that neither of its neighbours owns. */
 function listCandidates(input: RecentInput, target: NoteTarget, usedOnsetMs: number): Onset[] {
@@ -86,7 +87,9 @@ function discountFluctuation(
       timeMs < target.nextOnsetMs - GOOD_WINDOW_MS
     )
   })
-  return similarOnsets.length >= 2 ? { ...onset, confidence: "possible" } : onset
+  return similarOnsets.length >= MIN_FLUCTUATION_COUNT
+    ? { ...onset, confidence: "possible" }
+    : onset
 }
 
 /** Finds the time at which `target` was played, after the onset that an earlier note has used. */

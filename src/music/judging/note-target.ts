@@ -1,5 +1,5 @@
-import { convertPitchToHz } from "../detection/frequency"
 import { MAX_FREQUENCY_HZ, MIN_FREQUENCY_HZ } from "../detection/spectral-peaks"
+import { convertMidiToFrequency } from "../notation/pitch"
 import type { ExpectedNote } from "./expected-note"
 
 const PITCH_TOLERANCE_SEMITONES = 0.5
@@ -38,10 +38,12 @@ function getPitchRange(
   if (isRhythmOnly || note.pitches.length !== 1) return undefined
   const [pitch] = note.pitches
   const highestPitch = note.isTrill ? pitch + MAX_TRILL_SEMITONES : pitch
-  const minHz = convertPitchToHz(pitch - PITCH_TOLERANCE_SEMITONES, a4Hz)
-  const maxHz = convertPitchToHz(highestPitch + PITCH_TOLERANCE_SEMITONES, a4Hz)
+  const minHz = convertMidiToFrequency(pitch - PITCH_TOLERANCE_SEMITONES, a4Hz)
+  const maxHz = convertMidiToFrequency(highestPitch + PITCH_TOLERANCE_SEMITONES, a4Hz)
   const isDetectable = minHz >= MIN_FREQUENCY_HZ && maxHz <= MAX_FREQUENCY_HZ
-  return isDetectable ? { expectedHz: convertPitchToHz(pitch, a4Hz), minHz, maxHz } : undefined
+  return isDetectable
+    ? { expectedHz: convertMidiToFrequency(pitch, a4Hz), minHz, maxHz }
+    : undefined
 }
 
 export function createNoteTarget(

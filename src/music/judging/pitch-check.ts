@@ -19,7 +19,7 @@ const MAX_SLUR_SEMITONES = 4.5
 const SLUR_ARRIVAL_MS = 46
 
 /** A string can be plucked again while it rings, so only this share of its old sound is removed. */
-const EXPECTED_RINGING_SHARE = 0.5
+const EXPECTED_RINGING_RATIO = 0.5
 
 /** A window just over the short one would double the cost of its FFT for little gain. */
 function getWindowMs(availableMs: number): number {
@@ -40,8 +40,8 @@ function removeRinging(
 ): SpectralPeak[] {
   return peaks
     .map((peak) => {
-      const share = getHarmonicNumber(peak, expectedHz) === 0 ? 1 : EXPECTED_RINGING_SHARE
-      return { ...peak, magnitude: peak.magnitude - share * previousSpectrum[peak.bin] }
+      const ratio = getHarmonicNumber(peak, expectedHz) === 0 ? 1 : EXPECTED_RINGING_RATIO
+      return { ...peak, magnitude: peak.magnitude - ratio * previousSpectrum[peak.bin] }
     })
     .filter((peak) => peak.magnitude > 0)
     .sort((first, second) => second.magnitude - first.magnitude)
@@ -84,10 +84,8 @@ export function isTargetPlayed(
   const endMs = Math.min(noteEndMs, input.getEndTimeMs())
   const windowMs = getWindowMs(endMs - startMs)
   if (windowMs < MIN_WINDOW_MS) return false
-  const getPreviousSpectrum = (): Float32Array =>
-    input.getSpectrum(onset.timeMs - windowMs, windowMs)
 
-  // A short low note has no gaps between its harmonics, so only a doubtful onset must be tonal.
+  // A short low note has no gaps between its harmonics, so only an uncertain onset must be tonal.
   const spectrum = input.getSpectrum(startMs, windowMs)
   const peaks = isCertain ? findPeaks(spectrum) : findTonalPeaks(spectrum)
   if (peaks.length === 0) return false
@@ -102,7 +100,8 @@ export function isTargetPlayed(
   }
   if (pitchRange === undefined || isInPitchRange(frequencyHz, pitchRange)) return true
 
-  const addedPeaks = removeRinging(peaks, getPreviousSpectrum(), pitchRange.expectedHz)
+  const previousSpectrum = input.getSpectrum(onset.timeMs - windowMs, windowMs)
+  const addedPeaks = removeRinging(peaks, previousSpectrum, pitchRange.expectedHz)
   if (isInPitchRange(detectFrequencyHz(addedPeaks), pitchRange)) return true
 
   // Singers and wind players slide into a note, so its settled pitch also counts.

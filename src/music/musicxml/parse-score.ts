@@ -32,7 +32,7 @@ export async function parseScore(
     throw new ImportError("invalid_musicxml", `${file.fileName} is not a score`)
 
   const states = createPartStates(document.parts)
-  const [keptStates, omittedStates] = partition(
+  const [selectedStates, omittedStates] = partition(
     states,
     ({ part }) => options.partIds?.includes(part.info.id) ?? true
   )
@@ -40,14 +40,14 @@ export async function parseScore(
   const endingMarks: EndingMarks[] = []
   for (const [measureIndex, number] of document.measureNumbers.entries()) {
     await checkpoint(measureIndex / document.measureNumbers.length)
-    const marks = await readMeasureOfParts(keptStates, omittedStates, measureIndex, checkpoint)
+    const marks = await readMeasureOfParts(selectedStates, omittedStates, measureIndex, checkpoint)
     measures.push(createScoreMeasure(number, marks, measures.at(-1)))
     endingMarks.push(marks)
   }
   applyEndings(measures, endingMarks)
 
   const parts: Part[] = []
-  for (const state of keptStates) {
+  for (const state of selectedStates) {
     await applySpans(state, measures, checkpoint)
     parts.push({ ...state.part.info, measures: state.measures })
   }
@@ -79,9 +79,9 @@ export async function readOriginalTempo(
   return DEFAULT_TEMPO_BPM
 }
 
-/** Reads one measure of every kept part, and of each omitted part that can change the result. */
+/** Reads one measure of every selected part, and of each omitted part that can change the result. */
 async function readMeasureOfParts(
-  keptStates: readonly PartState[],
+  selectedStates: readonly PartState[],
   omittedStates: readonly PartState[],
   measureIndex: number,
   checkpoint: Checkpoint
@@ -93,7 +93,7 @@ async function readMeasureOfParts(
     results.push({ partIndex: state.partIndex, marks })
     knownBeats = getMaxFraction(knownBeats, marks.durationBeats)
   }
-  for (const state of keptStates) await readPart(state)
+  for (const state of selectedStates) await readPart(state)
   for (const state of omittedStates) {
     if (canAffectScore(state, measureIndex, knownBeats)) await readPart(state)
   }

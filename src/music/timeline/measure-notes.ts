@@ -55,7 +55,7 @@ function listNotes({ voices, staves }: PartMeasure): MeasureNote[] {
   return measureNotes
 }
 
-/** A TAB note that repeats a notated one lends it its string and fret, and does not sound itself. */
+/** A TAB note that repeats a notated one supplies its string and fret, and does not sound itself. */
 function mergeTabDuplicates(group: readonly MeasureNote[]): MeasureNote[] {
   const [tabNotes, notatedNotes] = partition(group, (measureNote) => measureNote.isTab)
   const mergedNotes = notatedNotes.map((notated) => {

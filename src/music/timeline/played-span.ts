@@ -15,7 +15,7 @@ export function findPlayedSpan(
   const run =
     endMeasureIndex === undefined
       ? undefined
-      : findWidestRun(measures, startMeasureIndex, endMeasureIndex)
+      : findLongestRun(measures, startMeasureIndex, endMeasureIndex)
   if (run !== undefined) {
     return {
       startBeats: run.first.startBeats,
@@ -34,12 +34,12 @@ interface Run {
   last: PlayedMeasure
 }
 
-function findWidestRun(
+function findLongestRun(
   measures: readonly PlayedMeasure[],
   startMeasureIndex: number,
   endMeasureIndex: number
 ): Run | undefined {
-  let widestRun: Run | undefined
+  let longestRun: Run | undefined
   let first: PlayedMeasure | undefined
   for (const last of measures) {
     if (last.measureIndex < startMeasureIndex || last.measureIndex > endMeasureIndex) {
@@ -47,12 +47,15 @@ function findWidestRun(
       continue
     }
     first ??= last
-    if (widestRun === undefined || getWidth({ first, last }) > getWidth(widestRun))
-      widestRun = { first, last }
+    if (
+      longestRun === undefined ||
+      getMeasureDistance({ first, last }) > getMeasureDistance(longestRun)
+    )
+      longestRun = { first, last }
   }
-  return widestRun
+  return longestRun
 }
 
-function getWidth({ first, last }: Run): number {
+function getMeasureDistance({ first, last }: Run): number {
   return last.measureIndex - first.measureIndex
 }

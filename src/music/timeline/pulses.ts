@@ -17,7 +17,7 @@ import type { PlayedMeasure, Pulse, Timeline } from "./types"
 export function listPulses(timeline: Timeline): Pulse[] {
   return timeline.measures.flatMap((measure) => {
     const endBeats = addFractions(measure.startBeats, measure.durationBeats)
-    return generatePulses(measure.timeSignature, getDownbeat(measure), endBeats).filter(
+    return generatePulses(measure.timeSignature, getDownbeatOnset(measure), endBeats).filter(
       (pulse) => compareFractions(pulse.onsetBeats, measure.startBeats) >= 0
     )
   })
@@ -29,27 +29,27 @@ export function listPulses(timeline: Timeline): Pulse[] {
  */
 export function listCountInPulses(timeline: Timeline, startBeats: Fraction): Pulse[] {
   const measure = findPlayedMeasure(timeline, toNumber(startBeats))
-  const firstDownbeat = subtractFractions(
-    getDownbeat(measure),
+  const countInStartBeats = subtractFractions(
+    getDownbeatOnset(measure),
     getFullMeasureBeats(measure.timeSignature)
   )
-  return generatePulses(measure.timeSignature, firstDownbeat, startBeats)
+  return generatePulses(measure.timeSignature, countInStartBeats, startBeats)
 }
 
-function getDownbeat(measure: PlayedMeasure): Fraction {
+function getDownbeatOnset(measure: PlayedMeasure): Fraction {
   return subtractFractions(measure.startBeats, measure.pickupOffsetBeats)
 }
 
 function generatePulses(
   timeSignature: TimeSignature,
-  downbeat: Fraction,
+  startBeats: Fraction,
   endBeats: Fraction
 ): Pulse[] {
   const durations = listPulseUnitCounts(timeSignature).map((unitCount) =>
     createFraction(4 * unitCount, timeSignature.denominator)
   )
   const pulses: Pulse[] = []
-  let onsetBeats = downbeat
+  let onsetBeats = startBeats
   while (compareFractions(onsetBeats, endBeats) < 0) {
     const indexInMeasure = pulses.length % durations.length
     pulses.push({

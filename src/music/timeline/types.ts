@@ -65,7 +65,7 @@ interface WrittenNote extends FingeringMarks {
 /** One note for the sampler. */
 export interface SoundingNote {
   onsetBeats: Fraction
-  /** As heard: ties merged, staccato shortened, held by the sustain pedal. */
+  /** Sounding duration: ties merged, staccato shortened, held by the sustain pedal. */
   durationBeats: Fraction
   /** Sounding MIDI pitch, or the General MIDI percussion key when `isPercussion`. */
   midiPitch: number

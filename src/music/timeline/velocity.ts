@@ -5,14 +5,14 @@ import { toNumber } from "../notation/fraction"
 import { findIntervalIndex } from "./interval-search"
 import type { PlayedDirection } from "./played-directions"
 
-const MEZZO_FORTE = 80
+export const MEZZO_FORTE_VELOCITY = 80
 const MIN_VELOCITY = 20
 const MAX_VELOCITY = 127
-/** The distance between neighbouring dynamics, and the reach of a hairpin that leads to none. */
+/** The distance between neighbouring dynamics, and the range of a hairpin that leads to none. */
 const DYNAMIC_STEP = 16
 const SFORZANDO_BOOST = 24
-/** A dynamic this soon after a hairpin is its goal. */
-const MAX_GOAL_GAP_BEATS = 2
+/** A dynamic this soon after a hairpin is its target level. */
+const MAX_TARGET_GAP_BEATS = 2
 /** "cresc." and "dim." last until the next dynamic, or this long. */
 const MAX_WORDS_RAMP_BEATS = 16
 
@@ -32,7 +32,7 @@ export interface VelocityCurve {
 }
 
 export function buildVelocityCurve(directions: readonly PlayedDirection[]): VelocityCurve {
-  const curve: VelocityCurve = { ramps: [createLevel(0, MEZZO_FORTE)], accents: new Map() }
+  const curve: VelocityCurve = { ramps: [createLevel(0, MEZZO_FORTE_VELOCITY)], accents: new Map() }
   const levels = directions.flatMap(({ direction, startBeats }) => {
     const velocity = getLevelVelocity(direction)
     return velocity === undefined ? [] : [createLevel(toNumber(startBeats), velocity)]
@@ -44,7 +44,7 @@ export function buildVelocityCurve(directions: readonly PlayedDirection[]): Velo
     if (isSforzando(played.direction)) {
       curve.accents.set(
         beats,
-        Math.max(currentVelocity + SFORZANDO_BOOST, MEZZO_FORTE + DYNAMIC_STEP)
+        Math.max(currentVelocity + SFORZANDO_BOOST, MEZZO_FORTE_VELOCITY + DYNAMIC_STEP)
       )
     }
     if (levelVelocity !== undefined) curve.ramps.push(createLevel(beats, levelVelocity))
@@ -89,15 +89,15 @@ function createRamp(played: PlayedDirection, startVelocity: number, levels: read
     played.direction.kind === "hairpin"
       ? toNumber(played.endBeats)
       : startBeats + MAX_WORDS_RAMP_BEATS
-  const isGoal =
+  const hasTargetLevel =
     nextLevel !== undefined &&
-    nextLevel.startBeats <= writtenEndBeats + MAX_GOAL_GAP_BEATS &&
+    nextLevel.startBeats <= writtenEndBeats + MAX_TARGET_GAP_BEATS &&
     Math.sign(nextLevel.endVelocity - startVelocity) === slope
   return {
     startBeats,
     endBeats: Math.min(writtenEndBeats, nextLevel?.startBeats ?? Infinity),
     startVelocity,
-    endVelocity: isGoal
+    endVelocity: hasTargetLevel
       ? nextLevel.endVelocity
       : clamp(startVelocity + slope * DYNAMIC_STEP, MIN_VELOCITY, MAX_VELOCITY),
   }
@@ -107,13 +107,14 @@ function createRamp(played: PlayedDirection, startVelocity: number, levels: read
 function getLevelVelocity(direction: Direction): number | undefined {
   if (direction.kind !== "dynamic") return undefined
   const { text } = direction
-  if (text === "mf") return MEZZO_FORTE
-  if (text === "mp") return MEZZO_FORTE - DYNAMIC_STEP
-  if (/^f+$/.test(text)) return Math.min(MEZZO_FORTE + DYNAMIC_STEP * text.length, MAX_VELOCITY)
+  if (text === "mf") return MEZZO_FORTE_VELOCITY
+  if (text === "mp") return MEZZO_FORTE_VELOCITY - DYNAMIC_STEP
+  if (/^f+$/.test(text))
+    return Math.min(MEZZO_FORTE_VELOCITY + DYNAMIC_STEP * text.length, MAX_VELOCITY)
   const pianoCount = /p+$/.exec(text)?.[0].length
   return pianoCount === undefined
     ? undefined
-    : Math.max(MEZZO_FORTE - DYNAMIC_STEP * (pianoCount + 1), MIN_VELOCITY)
+    : Math.max(MEZZO_FORTE_VELOCITY - DYNAMIC_STEP * (pianoCount + 1), MIN_VELOCITY)
 }
 
 function isSforzando(direction: Direction): boolean {

@@ -1,6 +1,7 @@
 import { range } from "es-toolkit/math"
 
 import { findOnsetsMs } from "@dev/fakes/offline-audio"
+import { buildDirectionXml } from "@dev/fixtures/musicxml"
 
 import { measurePeak, measureRms } from "../../../scripts/samples/signal"
 import {
@@ -14,7 +15,7 @@ import {
 } from "./fixtures"
 
 function buildDynamicXml(mark: string) {
-  return `<direction><direction-type><dynamics><${mark}/></dynamics></direction-type></direction>`
+  return buildDirectionXml(`<dynamics><${mark}/></dynamics>`)
 }
 
 describe("timing", () => {

@@ -75,7 +75,7 @@ it("delays the position by the output latency", async () => {
   expect(getPlayer().getPositionBeats(200)).toBeCloseTo(0.6)
 })
 
-it("holds the position at the start until the first note is heard", async () => {
+it("holds the position at the start until the first note reaches the output", async () => {
   const { request, getPlayer } = await startPlayer()
 
   await getPlayer().play(request, createFraction(8))

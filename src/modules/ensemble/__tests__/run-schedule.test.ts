@@ -3,7 +3,7 @@ import { strToU8 } from "fflate"
 import { parseScore } from "@/music/musicxml/parse-score"
 import { buildTimeline } from "@/music/timeline/timeline"
 import { buildMusicXml } from "@dev/fixtures/musicxml"
-import { UNINTERRUPTED_TASK } from "@dev/fixtures/score"
+import { UNINTERRUPTED_TASK } from "@dev/tools/load-score"
 
 import { createRunSchedule } from "../run-schedule"
 

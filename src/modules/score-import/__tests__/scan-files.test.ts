@@ -4,7 +4,8 @@ import type { IncomingFile } from "@/services/incoming-files"
 import { createFakeIncomingFile } from "@dev/fakes/incoming-files"
 import { createFakeServices } from "@dev/fakes/services"
 import { buildMusicXml, buildMxl } from "@dev/fixtures/musicxml"
-import { addScoreFixture, DUET_SPEC, UNINTERRUPTED_TASK } from "@dev/fixtures/score"
+import { addScoreFixture, DUET_SPEC } from "@dev/fixtures/score"
+import { UNINTERRUPTED_TASK } from "@dev/tools/load-score"
 
 import { scanFiles } from "../scan-files"
 

@@ -3,12 +3,8 @@ import { strToU8 } from "fflate"
 import { ImportCancelledError } from "@/music/musicxml/import-error"
 import { createFakeServices, type FakeServices } from "@dev/fakes/services"
 import { buildMusicXml, buildMxl } from "@dev/fixtures/musicxml"
-import {
-  addScoreFixture,
-  createFoundScore,
-  DUET_SPEC,
-  UNINTERRUPTED_TASK,
-} from "@dev/fixtures/score"
+import { addScoreFixture, createFoundScore, DUET_SPEC } from "@dev/fixtures/score"
+import { UNINTERRUPTED_TASK } from "@dev/tools/load-score"
 
 import { readNotationCache } from "../notation-cache"
 import { readScores } from "../repository"

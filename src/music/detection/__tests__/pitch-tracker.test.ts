@@ -3,7 +3,7 @@ import { uniq } from "es-toolkit/array"
 import { type PlayedNote, synthesizeBuffer, type SynthesisOptions } from "@dev/fixtures/synthesis"
 import { trackRecording } from "@dev/tools/stream-recording"
 
-import { convertHzToPitch } from "../frequency"
+import { convertFrequencyToMidi } from "../../notation/pitch"
 
 function trackNotes(notes: PlayedNote[], options?: SynthesisOptions) {
   return trackRecording(synthesizeBuffer(notes, { startTimeMs: 0, durationMs: 510 }, options))
@@ -16,7 +16,7 @@ function trackTone(pitches: number[], options?: SynthesisOptions) {
 function listNearestPitches(readings: ReturnType<typeof trackNotes>) {
   return uniq(
     readings.flatMap(({ frequencyHz }) =>
-      frequencyHz === null ? [] : Math.round(convertHzToPitch(frequencyHz, 440))
+      frequencyHz === null ? [] : Math.round(convertFrequencyToMidi(frequencyHz, 440))
     )
   )
 }
@@ -30,7 +30,7 @@ it.each([
 ])("reads pitch %d within half a cent at %d Hz", (pitch, sampleRateHz) => {
   const { frequencyHz } = trackTone([pitch], { sampleRateHz }).at(-1)!
 
-  expect(convertHzToPitch(frequencyHz!, 440)).toBeCloseTo(pitch, 2)
+  expect(convertFrequencyToMidi(frequencyHz!, 440)).toBeCloseTo(pitch, 2)
 })
 
 it("reads a low string whose fundamental is missing", () => {

@@ -21,46 +21,36 @@ import { parseScore } from "../parse-score"
 const RUN_OPTIONS = { seed: 1685, numRuns: 150 }
 const VALID_OUTCOME = /^(score|invalid_musicxml|no_musicxml|invalid_archive|file_too_large)$/
 
-const TOKENS = [
-  "<attributes><key><fifths>2</fifths></key><staves>2</staves><clef number='2'><sign>TAB</sign></clef></attributes>",
-  "<attributes><transpose><chromatic>-2</chromatic></transpose></attributes>",
-  '<sound segno="a"/>',
-  "|:",
-  buildDirectionXml('<dynamics><p/></dynamics><wedge type="crescendo"/><pedal type="start"/>'),
-  "C4:1/3 D4:1/3 E4:1/3",
-  buildNoteXml("D4", 0, '<grace/><notations><slur type="start"/></notations>'),
-  buildNoteXml(
-    "E4",
-    1,
-    '<type>quarter</type><staff>2</staff><notations><slur type="stop"/></notations>'
-  ),
-  "backup:1",
-  "C4+G4:2~",
-  buildDirectionXml(
-    '<wedge type="stop"/><pedal type="stop"/>',
-    '<offset>5</offset><sound tempo="60"/>'
-  ),
-  '<sound tocoda="b"/>',
-  "[1 G4:3 ]",
-  ":|",
-  "[2 r:4 ]",
-  '<sound fine="yes"/>',
-  '<sound dalsegno="a"/>',
-  '<sound coda="b"/>',
-  '<sound dacapo="yes"/>',
+const MEASURE_TOKENS = [
+  [
+    "<attributes><key><fifths>2</fifths></key><staves>2</staves><clef number='2'><sign>TAB</sign></clef></attributes>",
+    "<attributes><transpose><chromatic>-2</chromatic></transpose></attributes>",
+    '<sound segno="a"/>',
+    "|:",
+    buildDirectionXml('<dynamics><p/></dynamics><wedge type="crescendo"/><pedal type="start"/>'),
+    "C4:1/3 D4:1/3 E4:1/3",
+    buildNoteXml("D4", 0, '<grace/><notations><slur type="start"/></notations>'),
+    buildNoteXml(
+      "E4",
+      1,
+      '<type>quarter</type><staff>2</staff><notations><slur type="stop"/></notations>'
+    ),
+    "backup:1",
+    "C4+G4:2~",
+    buildDirectionXml(
+      '<wedge type="stop"/><pedal type="stop"/>',
+      '<offset>5</offset><sound tempo="60"/>'
+    ),
+    '<sound tocoda="b"/>',
+  ],
+  ["[1 G4:3 ]", ":|"],
+  ["[2 r:4 ]", '<sound fine="yes"/>', '<sound dalsegno="a"/>'],
+  ['<sound coda="b"/>', '<sound dacapo="yes"/>'],
 ]
+const TOKENS = MEASURE_TOKENS.flat()
 const SPEC = {
   tempoBpm: 90,
-  parts: [
-    {
-      measures: [
-        TOKENS.slice(0, 12),
-        TOKENS.slice(12, 14),
-        TOKENS.slice(14, 17),
-        TOKENS.slice(17),
-      ].map((tokens) => tokens.join(" ")),
-    },
-  ],
+  parts: [{ measures: MEASURE_TOKENS.map((tokens) => tokens.join(" ")) }],
 }
 const XML = buildMusicXml(SPEC)
 
@@ -92,6 +82,7 @@ async function getImportOutcome(bytes: Uint8Array) {
 }
 
 it("imports a well-formed score whatever its values are", async () => {
+  // The odd pieces are the element texts and the attribute values.
   const pieces = XML.split(/((?<=>)[^<>\s]+(?=<)|(?<==")[^"]*(?="))/)
   const edit = fc.record({
     valueIndex: fc.nat((pieces.length - 3) / 2),

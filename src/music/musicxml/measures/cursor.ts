@@ -48,12 +48,16 @@ export function advanceCursor(cursor: Cursor, exactBeats: Fraction, statedBeats:
  * the exact position and others from the stated one; the simplest fraction is the one meant.
  */
 export function moveCursor(cursor: Cursor, deltaBeats: Fraction): void {
-  const fromStated = getMaxFraction(ZERO, addFractions(cursor.statedBeats, deltaBeats))
-  const fromExact = getMaxFraction(ZERO, addFractions(cursor.exactBeats, deltaBeats))
+  const statedTargetBeats = getMaxFraction(ZERO, addFractions(cursor.statedBeats, deltaBeats))
+  const exactTargetBeats = getMaxFraction(ZERO, addFractions(cursor.exactBeats, deltaBeats))
   const nearbyPositions = cursor.roundedPositions.filter(
-    (position) => Math.abs(toNumber(position) - toNumber(fromStated)) < ROUNDING_TOLERANCE_BEATS
+    (position) =>
+      Math.abs(toNumber(position) - toNumber(statedTargetBeats)) < ROUNDING_TOLERANCE_BEATS
   )
-  cursor.exactBeats = minBy([fromExact, fromStated, ...nearbyPositions], (position) => position.den)
-  cursor.statedBeats = cursor.exactBeats.num === 0 ? ZERO : fromStated
+  cursor.exactBeats = minBy(
+    [exactTargetBeats, statedTargetBeats, ...nearbyPositions],
+    (position) => position.den
+  )
+  cursor.statedBeats = cursor.exactBeats.num === 0 ? ZERO : statedTargetBeats
   cursor.endBeats = getMaxFraction(cursor.endBeats, cursor.exactBeats)
 }

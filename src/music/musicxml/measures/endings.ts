@@ -18,7 +18,7 @@ export function applyEndings(
     const statedNumbers = parsePassNumbers(endingStart.numberText)
     const passNumbers =
       statedNumbers.length > 0 ? statedNumbers : [getNextPassNumber(measures[firstIndex - 1])]
-    const lastIndex = findLastIndex(measures, marks, firstIndex, passNumbers.includes(1))
+    const lastIndex = findEndingLastIndex(measures, marks, firstIndex, passNumbers.includes(1))
     const hasEndHook =
       marks[lastIndex].endingStop?.hasEndHook ?? measures[lastIndex].repeatPlayCount !== undefined
     for (const measureIndex of range(firstIndex, lastIndex + 1)) {
@@ -45,7 +45,7 @@ function getNextPassNumber(previous: ScoreMeasure | undefined): number {
 }
 
 /** A bracket can be left open, or closed before the repeat sign that its ending runs to. */
-function findLastIndex(
+function findEndingLastIndex(
   measures: readonly ScoreMeasure[],
   marks: readonly EndingMarks[],
   firstIndex: number,
