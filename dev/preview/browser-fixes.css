@@ -2,10 +2,13 @@
 
 /* A phone falls back to its system font for scripts that Inter lacks; a browser picks a serif. */
 :root {
-  --font-normal: "Inter_400Regular", system-ui, sans-serif;
-  --font-medium: "Inter_500Medium", system-ui, sans-serif;
-  --font-semibold: "Inter_600SemiBold", system-ui, sans-serif;
-  --font-bold: "Inter_700Bold", system-ui, sans-serif;
+  --fallback-fonts:
+    "Noto Sans Arabic", "Noto Sans Bengali", "Noto Sans Devanagari", "Noto Sans Hebrew",
+    "Noto Sans Thai", system-ui, sans-serif;
+  --font-normal: "Inter_400Regular", var(--fallback-fonts);
+  --font-medium: "Inter_500Medium", var(--fallback-fonts);
+  --font-semibold: "Inter_600SemiBold", var(--fallback-fonts);
+  --font-bold: "Inter_700Bold", var(--fallback-fonts);
 }
 
 /* The fallback font takes the weight of the Inter file on a phone. */

@@ -25,6 +25,8 @@ const DATE_STYLES = {
   monthAndYear: { month: "long", year: "numeric" },
 } satisfies Record<string, Intl.DateTimeFormatOptions>
 
+const RIGHT_TO_LEFT_MARK = "\u200f"
+
 type DateStyle = keyof typeof DATE_STYLES
 
 export interface Formatters {
@@ -38,6 +40,8 @@ export interface Formatters {
   formatTimer: (durationSec: number) => string
   /** A duration in whole minutes: "40 min", or "3 h 05" from an hour on. */
   formatDuration: (durationSec: number) => string
+  /** "Violin · 96 BPM", in the locale's reading order whatever the script of each detail. */
+  joinDetails: (details: readonly string[]) => string
 }
 
 function createFormatters(locale: string, hourCycle: HourCycle | undefined): Formatters {
@@ -56,8 +60,11 @@ function createFormatters(locale: string, hourCycle: HourCycle | undefined): For
     (style: DateStyle) =>
       new Intl.DateTimeFormat(`${locale}-u-ca-gregory`, { ...DATE_STYLES[style], hourCycle })
   )
+  // Without it, a number joins the run of a Latin detail beside it and leaves its own words.
+  const directionMark = i18n.dir(locale) === "rtl" ? RIGHT_TO_LEFT_MARK : ""
 
   return {
+    joinDetails: (details) => details.map((detail) => directionMark + detail).join(" · "),
     formatNumber: (value, fractionDigitCount = 0) =>
       getNumberFormat(fractionDigitCount).format(value),
     formatDigits: (text) => localizeDigits(text, locale),

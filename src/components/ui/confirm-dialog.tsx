@@ -49,13 +49,13 @@ export function ConfirmDialog({
             style={{ maxHeight: windowHeight * MAX_TEXT_HEIGHT_RATIO }}
           >
             <Dialog.Title
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={1.7}
               className="text-left leading-[1.6] font-semibold"
             >
               {title}
             </Dialog.Title>
             <Dialog.Description
-              maxFontSizeMultiplier={2}
+              maxFontSizeMultiplier={1.7}
               className="text-left leading-[1.6] font-normal"
             >
               {message}

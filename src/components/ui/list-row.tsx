@@ -21,7 +21,11 @@ export function ListRow({ title, onPress, icon, value }: ListRowProps): ReactNod
       {icon && <Icon icon={icon} color="muted" />}
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
         <Text className="shrink font-medium">{title}</Text>
-        {value !== undefined && <Text className="shrink text-[15px] text-muted">{value}</Text>}
+        {value !== undefined && (
+          <Text maxFontSizeMultiplier={1.7} className="shrink text-[15px] text-muted">
+            {value}
+          </Text>
+        )}
       </View>
       <Icon icon={ArrowRight01Icon} size={18} color="muted" isDirectional />
     </Touchable>

@@ -4,7 +4,6 @@ import { SearchField as HeroSearchField } from "heroui-native/search-field"
 import type { ReactNode } from "react"
 
 import { Icon } from "./icon"
-import { MAX_FONT_SCALE } from "./text"
 import { Touchable } from "./touchable"
 
 interface SearchFieldProps {
@@ -28,7 +27,7 @@ export function SearchField({ label, clearLabel, value, onChange }: SearchFieldP
           accessibilityLabel={label}
           placeholder={label}
           autoCorrect={false}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={1.7}
           className="min-h-[46px] min-w-0 flex-1 rounded-full bg-default ps-[42px] pe-11 font-normal text-[16px] dark:bg-surface"
         />
         {value !== "" && (

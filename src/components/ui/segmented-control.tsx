@@ -8,6 +8,9 @@ import type { Option } from "./option"
 import { TAB_LIST_ROLE_PROPS } from "./tab-list-role"
 import { Text } from "./text"
 
+/** Labels that do not fit shrink up to this number of options, and scroll sideways above it. */
+const MAX_FIXED_OPTION_COUNT = 2
+
 interface SegmentedControlProps<Value> {
   /** Read by screen readers. */
   label: string
@@ -17,7 +20,6 @@ interface SegmentedControlProps<Value> {
   className?: string
 }
 
-/** Scrolls sideways when its labels do not fit. */
 export function SegmentedControl<Value extends string | number>({
   label,
   options,
@@ -34,6 +36,37 @@ export function SegmentedControl<Value extends string | number>({
     onChange(option.value)
   }
 
+  const isScrollable = options.length > MAX_FIXED_OPTION_COUNT
+  const segments = (
+    <>
+      <Tabs.Indicator className="rounded-full shadow-sm" />
+      {options.map((option) => (
+        <Tabs.Trigger
+          key={option.value}
+          value={String(option.value)}
+          hitSlop={{ top: 3, bottom: 3 }}
+          className={cn(
+            "min-h-[38px] min-w-11 grow px-1.5",
+            isScrollable ? "min-[360px]:px-2" : "shrink px-1"
+          )}
+        >
+          <Text
+            variant="label"
+            numberOfLines={1}
+            adjustsFontSizeToFit={!isScrollable}
+            maxFontSizeMultiplier={1.3}
+            className={cn(
+              "shrink text-[13px] leading-[20px] min-[360px]:text-[14px]",
+              option.value !== value && "text-muted"
+            )}
+          >
+            {option.label}
+          </Text>
+        </Tabs.Trigger>
+      ))}
+    </>
+  )
+
   return (
     <Tabs value={String(value)} onValueChange={selectTab} className={className}>
       <Tabs.List
@@ -41,28 +74,13 @@ export function SegmentedControl<Value extends string | number>({
         aria-label={label}
         className="gap-0 self-stretch rounded-full"
       >
-        <Tabs.ScrollView alwaysBounceHorizontal={false} contentContainerClassName="px-0">
-          <Tabs.Indicator className="rounded-full shadow-sm" />
-          {options.map((option) => (
-            <Tabs.Trigger
-              key={option.value}
-              value={String(option.value)}
-              hitSlop={{ top: 3, bottom: 3 }}
-              className="min-h-[38px] min-w-11 grow px-1.5 min-[360px]:px-2"
-            >
-              <Text
-                variant="label"
-                maxFontSizeMultiplier={1.3}
-                className={cn(
-                  "text-[13px] leading-[20px] min-[360px]:text-[14px]",
-                  option.value !== value && "text-muted"
-                )}
-              >
-                {option.label}
-              </Text>
-            </Tabs.Trigger>
-          ))}
-        </Tabs.ScrollView>
+        {isScrollable ? (
+          <Tabs.ScrollView alwaysBounceHorizontal={false} contentContainerClassName="px-0">
+            {segments}
+          </Tabs.ScrollView>
+        ) : (
+          segments
+        )}
       </Tabs.List>
     </Tabs>
   )

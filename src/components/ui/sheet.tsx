@@ -56,7 +56,7 @@ export function Sheet({ title, isOpen, onClose, onDismissed, children }: SheetPr
           <BottomSheet.Title
             numberOfLines={2}
             className="flex-1 text-left leading-[1.6] font-semibold"
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={1.7}
           >
             {title}
           </BottomSheet.Title>

@@ -16,6 +16,13 @@ it.each([
   expect(getFormatters("en").formatDuration(durationSec)).toBe(expected)
 })
 
+it.each([
+  ["en", "Violin · 96 BPM"],
+  ["fa-IR", "\u200fViolin · \u200f96 BPM"],
+])("starts each detail in the direction of %s", (locale, expected) => {
+  expect(getFormatters(locale).joinDetails(["Violin", "96 BPM"])).toBe(expected)
+})
+
 it("uses the locale's decimal separator", () => {
   expect(getFormatters("de").formatNumber(442.5, 1)).toBe("442,5")
 })

@@ -9,8 +9,6 @@ import type { PartChoice } from "./score"
 
 const MAX_LISTED_PART_COUNT = 2
 
-export const DETAIL_SEPARATOR = " · "
-
 /** Names the first kept parts and counts the others: "Violin 1, Violin 2 +2". */
 export function formatKeptParts(parts: readonly PartChoice[], t: TFunction): string {
   const keptParts = parts.filter((part) => part.selected)

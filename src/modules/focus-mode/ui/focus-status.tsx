@@ -87,7 +87,7 @@ function GuideBanner({ title, message, isWarning = false }: GuideBannerProps): R
         />
       </View>
       <View className="flex-1">
-        <Text role={isWarning ? "alert" : undefined} variant="strong">
+        <Text role={isWarning ? "alert" : undefined} variant="strong" maxFontSizeMultiplier={1.7}>
           {title}
         </Text>
         <Text variant="detail">{message}</Text>

@@ -6,6 +6,7 @@ import { View } from "react-native"
 
 import { StackHeader } from "@/components/ui/header"
 import { Icon } from "@/components/ui/icon"
+import { useFormatters } from "@/localization/formatters"
 import type { OutputType } from "@/services/audio-route"
 
 import type { RunSetup } from "../run-setup"
@@ -31,11 +32,12 @@ interface GameHeaderProps {
 
 export function GameHeader({ setup, outputType }: GameHeaderProps): ReactNode {
   const { t } = useTranslation()
+  const { joinDetails } = useFormatters()
   return (
     <StackHeader
       exitType="close"
       title={setup.title}
-      subtitle={[setup.partName, t("units.bpm", { bpm: Math.round(setup.bpm) })].join(" · ")}
+      subtitle={joinDetails([setup.partName, t("units.bpm", { bpm: Math.round(setup.bpm) })])}
       actions={
         outputType !== undefined && <HeadphoneStatus isConnected={outputType !== "speaker"} />
       }

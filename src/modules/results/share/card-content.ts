@@ -67,7 +67,7 @@ export function buildCardContent(result: GameResult, options: ContentOptions): C
   return {
     title,
     composer,
-    details: [partName, ...conditions].join(" · "),
+    details: formatters.joinDetails([partName, ...conditions]),
     accuracy,
     stars,
     counts: JUDGMENTS.map((judgment) => ({

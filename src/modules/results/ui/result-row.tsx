@@ -19,7 +19,7 @@ interface ResultRowProps {
 /** A row without horizontal padding that opens the Result screen. */
 export function ResultRow({ result, heading = "title" }: ResultRowProps): ReactNode {
   const { t } = useTranslation()
-  const { formatDate, formatPercent } = useFormatters()
+  const { formatDate, formatPercent, joinDetails } = useFormatters()
   const playedAt = new Date(result.playedAt)
   const details = [
     formatDate(playedAt, "time"),
@@ -41,7 +41,7 @@ export function ResultRow({ result, heading = "title" }: ResultRowProps): ReactN
           {heading === "title" ? result.title : formatDate(playedAt, "date")}
         </Text>
         <Text variant="detail" numberOfLines={2}>
-          {details.join(" · ")}
+          {joinDetails(details)}
         </Text>
       </View>
       <StarRating stars={result.stars} />

@@ -14,7 +14,8 @@ import { Chip } from "./chip"
 
 const ESTIMATED_CHARACTER_WIDTH = 8
 const CHIP_SPACING = 36
-const MAX_CHIPS_WIDTH_RATIO = 0.6
+/** The margins and the switch with its label, in points. */
+const RESERVED_WIDTH = 156
 
 interface PartSelectorProps {
   parts: readonly PartInfo[]
@@ -25,11 +26,7 @@ interface PartSelectorProps {
 function PartChips({ parts, activePartId, onChange }: PartSelectorProps): ReactNode {
   const { t } = useTranslation()
   return (
-    <View
-      role="radiogroup"
-      aria-label={t("scoreDetail.yourPart")}
-      className="shrink flex-row gap-2"
-    >
+    <View role="radiogroup" aria-label={t("scoreDetail.yourPart")} className="flex-row gap-2">
       {parts.map((part) => (
         <Chip
           key={part.id}
@@ -80,12 +77,8 @@ export function PartSelector(props: PartSelectorProps): ReactNode {
   const label = t("scoreDetail.allParts")
   return (
     <View className="flex-row items-center justify-between gap-3 px-4 pb-1">
-      {chipsWidth <= width * MAX_CHIPS_WIDTH_RATIO ? (
-        <PartChips {...props} />
-      ) : (
-        <PartPicker {...props} />
-      )}
-      <View className="max-w-1/2 flex-row items-center gap-2">
+      {chipsWidth <= width - RESERVED_WIDTH ? <PartChips {...props} /> : <PartPicker {...props} />}
+      <View className="max-w-1/2 min-w-28 shrink flex-row justify-end items-center gap-2">
         <Text variant="detail" maxFontSizeMultiplier={1.4} className="shrink">
           {label}
         </Text>

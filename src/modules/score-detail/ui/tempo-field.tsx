@@ -17,6 +17,7 @@ import { parseTempoInput } from "../tempo-input"
 import { QuarterNote } from "./quarter-note"
 
 const TEMPO_RANGE_BPM = { min: MIN_TEMPO_BPM, max: MAX_TEMPO_BPM }
+const MIN_RESTORE_LABEL_WINDOW_WIDTH = 360
 const MAX_FONT_SCALE = 1.4
 const INPUT_WIDTH = 44
 
@@ -38,7 +39,9 @@ interface Draft {
 export function TempoField({ originalBpm, overrideBpm, onChange }: TempoFieldProps): ReactNode {
   const { t } = useTranslation()
   const { formatNumber } = useFormatters()
-  const { fontScale } = useWindowDimensions()
+  const { width, fontScale } = useWindowDimensions()
+  const textScale = clamp(fontScale, 1, MAX_FONT_SCALE)
+  const hasRestoreLabel = width >= MIN_RESTORE_LABEL_WINDOW_WIDTH * textScale
   const [draft, setDraft] = useState<Draft>()
   const [isFocused, setIsFocused] = useState(false)
   const bpm = Math.round(overrideBpm ?? originalBpm)
@@ -98,7 +101,7 @@ export function TempoField({ originalBpm, overrideBpm, onChange }: TempoFieldPro
               selectTextOnFocus
               maxFontSizeMultiplier={MAX_FONT_SCALE}
               className="-my-px min-h-11 p-0 outline-0 outline-solid text-center font-semibold text-[18px] text-foreground"
-              style={{ width: INPUT_WIDTH * clamp(fontScale, 1, MAX_FONT_SCALE) }}
+              style={{ width: INPUT_WIDTH * textScale }}
             />
           </DirectionalView>
         </Stepper>
@@ -106,16 +109,21 @@ export function TempoField({ originalBpm, overrideBpm, onChange }: TempoFieldPro
           isDisabled={(overrideBpm ?? originalBpm) === originalBpm && !hasError}
           onPress={() => replaceTempo(undefined)}
           aria-label={t("scoreDetail.restoreOriginal")}
-          className="min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 min-[360px]:grow min-[360px]:basis-[120px] min-[360px]:justify-end"
+          className={cn(
+            "min-h-11 min-w-11 flex-row items-center justify-center gap-1.5",
+            hasRestoreLabel && "grow basis-[120px] justify-end"
+          )}
         >
           <Icon icon={RefreshIcon} size={18} color="link" />
-          <Text
-            variant="label"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-            className="hidden shrink text-[13px] text-link min-[360px]:flex"
-          >
-            {t("scoreDetail.restoreOriginal")}
-          </Text>
+          {hasRestoreLabel && (
+            <Text
+              variant="label"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              className="shrink text-[13px] text-link"
+            >
+              {t("scoreDetail.restoreOriginal")}
+            </Text>
+          )}
         </Touchable>
       </View>
       {hasError && (

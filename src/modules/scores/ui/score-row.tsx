@@ -15,7 +15,7 @@ import { useBestStars } from "@/modules/results/queries"
 import { useToday } from "@/services/use-today"
 
 import { getEffectiveTempo, type Score } from "../score"
-import { DETAIL_SEPARATOR, formatKeptParts, formatLastPlayed, formatTempo } from "../score-summary"
+import { formatKeptParts, formatLastPlayed, formatTempo } from "../score-summary"
 
 function BestStars({ scoreId }: { scoreId: string }): ReactNode {
   const { t } = useTranslation()
@@ -65,7 +65,7 @@ export function ScoreRow({ score, accessory, className, ...props }: ScoreRowProp
         <Text variant="detail" numberOfLines={1}>
           {formatKeptParts(score.parts, t)}
         </Text>
-        <Text variant="detail">{details.join(DETAIL_SEPARATOR)}</Text>
+        <Text variant="detail">{formatters.joinDetails(details)}</Text>
       </View>
       {accessory ?? <BestStars scoreId={score.id} />}
     </Touchable>

@@ -93,7 +93,9 @@ export function TuningStatus(): ReactNode {
     t(`tuner.status.${intonation}`),
     t("tuner.cents", { count: Math.abs(cents), offset }),
   ]
-  return <StatusPill isLarge {...INTONATION_PILLS[intonation]} label={labels.join(" · ")} />
+  return (
+    <StatusPill isLarge {...INTONATION_PILLS[intonation]} label={formatters.joinDetails(labels)} />
+  )
 }
 
 export function FrequencyLabel(): ReactNode {

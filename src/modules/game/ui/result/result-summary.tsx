@@ -19,7 +19,7 @@ interface ResultProps {
 
 function RunDetails({ result }: ResultProps): ReactNode {
   const { t } = useTranslation()
-  const { formatDate } = useFormatters()
+  const { formatDate, joinDetails } = useFormatters()
   const details = [
     result.partName,
     t("units.bpm", { bpm: Math.round(result.tempoBpm) }),
@@ -28,7 +28,7 @@ function RunDetails({ result }: ResultProps): ReactNode {
   ]
   return (
     <Text variant="detail" numberOfLines={3} className="text-center text-[14px] text-foreground/75">
-      {details.join(" · ")}
+      {joinDetails(details)}
     </Text>
   )
 }

@@ -2,7 +2,7 @@ import Share03Icon from "@hugeicons/core-free-icons/Share03Icon"
 import { router } from "expo-router"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { useWindowDimensions, View } from "react-native"
+import { useWindowDimensions, View, useWindowDimensions } from "react-native"
 import { cn } from "tailwind-variants"
 
 import { Button } from "@/components/ui/button"
@@ -23,6 +23,9 @@ import { GradientScreen } from "../gradient-screen"
 import { JudgmentCounts } from "./judgment-counts"
 import { MeasureChart } from "./measure-chart"
 import { ScoredSummary, UnscoredSummary } from "./result-summary"
+
+/** In a narrower window the labels of the two buttons need the icon's space. */
+const MIN_SHARE_ICON_WINDOW_WIDTH = 360
 
 function SaveFailure({ result }: { result: GameResult }): ReactNode {
   const { t } = useTranslation()
@@ -50,6 +53,7 @@ export function ResultView({
   hasSaveFailed,
 }: RunOutcome): ReactNode {
   const { t } = useTranslation()
+  const { width, fontScale } = useWindowDimensions()
   const services = useServices()
   const goBack = useGoBack()
   const { width, height } = useWindowDimensions()
@@ -121,7 +125,7 @@ export function ResultView({
         {unscoredReason === undefined && (
           <Button
             label={t("result.shareCard")}
-            icon={Share03Icon}
+            icon={width >= MIN_SHARE_ICON_WINDOW_WIDTH * fontScale ? Share03Icon : undefined}
             isDisabled={hasSaveFailed}
             onPress={() => router.navigate(`/result/${result.id}/share`)}
             className="shrink grow"

@@ -34,7 +34,11 @@ export function PartRow({ choice, onSelectedChange, onInstrumentPress }: PartRow
         className="min-h-11 max-w-[48%] justify-center py-1"
       >
         <View className="min-h-8 flex-row items-center gap-1 rounded-2xl bg-default py-1 ps-3 pe-2">
-          <Text variant="label" className="shrink text-[13px] leading-[18px]">
+          <Text
+            variant="label"
+            maxFontSizeMultiplier={1.4}
+            className="shrink text-[13px] leading-[18px]"
+          >
             {instrumentName}
           </Text>
           <Icon icon={ArrowDown01Icon} size={16} />

@@ -4,8 +4,9 @@ import { View } from "react-native"
 
 import { Cover } from "@/components/cover/cover"
 import { Text } from "@/components/ui/text"
+import { useFormatters } from "@/localization/formatters"
 
-import { DETAIL_SEPARATOR, formatTempo } from "../../score-summary"
+import { formatTempo } from "../../score-summary"
 
 interface ScoreOverviewProps {
   title: string
@@ -23,6 +24,7 @@ export function ScoreOverview({
   fileName,
 }: ScoreOverviewProps): ReactNode {
   const { t } = useTranslation()
+  const { joinDetails } = useFormatters()
   const details = [
     t("import.barCount", { count: measureCount }),
     formatTempo(tempoBpm, t),
@@ -41,7 +43,7 @@ export function ScoreOverview({
           </Text>
         )}
         <Text variant="detail" numberOfLines={3}>
-          {details.join(DETAIL_SEPARATOR)}
+          {joinDetails(details)}
         </Text>
       </View>
     </View>
