@@ -1,0 +1,38 @@
+import { AxeBuilder } from "@axe-core/playwright"
+import { expect } from "@playwright/test"
+
+import { test } from "./support/ensemble"
+import { runTour } from "./support/tour/run-tour"
+
+/** HeroUI's Switch always sets this attribute. A phone ignores it when it is empty. */
+const SWITCH_VALUE_TEXT_PATTERN = /^aria-allowed-attr: .*role="switch" aria-valuetext=""/
+
+async function findSeriousViolations(axe: AxeBuilder) {
+  // Legacy mode scans in the page itself instead of opening a second page for each scan.
+  const { violations } = await axe.setLegacyMode().analyze()
+  return violations
+    .filter(({ impact }) => impact === "serious" || impact === "critical")
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`))
+    .filter((description) => !SWITCH_VALUE_TEXT_PATTERN.test(description))
+}
+
+test.use({ contextOptions: { reducedMotion: "reduce" } })
+
+test("no screen has a serious axe violation in either theme", async ({ page, server }) => {
+  test.slow()
+  const createAxe = () => new AxeBuilder({ page }).options({ resultTypes: ["violations"] })
+
+  await runTour(page, {
+    languageCode: "en",
+    ensembleUrl: server.url,
+    visitScreen: async (screenName) => {
+      expect.soft(await findSeriousViolations(createAxe()), `${screenName}, light`).toEqual([])
+
+      // The themes differ in colours only.
+      await page.emulateMedia({ colorScheme: "dark" })
+      const contrastAxe = createAxe().withRules("color-contrast")
+      expect.soft(await findSeriousViolations(contrastAxe), `${screenName}, dark`).toEqual([])
+      await page.emulateMedia({ colorScheme: "light" })
+    },
+  })
+})
