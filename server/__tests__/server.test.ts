@@ -110,6 +110,15 @@ it("admits a full room from one address at once, after five typos each", async (
   expect(replies.filter(({ type }) => type === "joined")).toHaveLength(59)
 })
 
+it("refuses the 11th wrong code of one socket", async () => {
+  const { wrongCode } = await hostRoom()
+  const client = await sendWrongCodes(wrongCode, 10)
+
+  const reply = await client.sendRequest({ ...JOIN, code: wrongCode })
+
+  expect(reply).toEqual({ type: "error", errorCode: "rate_limited" })
+})
+
 describe("after 310 wrong codes from one address, each socket with its own X-Forwarded-For", () => {
   async function exhaustGuesses() {
     const room = await hostRoom()

@@ -47,6 +47,17 @@ describe("scheduling", () => {
     expect(earlySources).toHaveLength(240)
   })
 
+  it("skips the notes that ended during a stall of the JS thread", async () => {
+    const score = createSolo("Violin", "C4:1 ".repeat(4), "C4:1 ".repeat(4))
+    const { transport, clock, listOnsetsMs } = await createFakeTransport(score)
+    jest.spyOn(clock, "setInterval").mockImplementation((onTick) => clock.setTimeout(onTick, 3300))
+
+    await transport.play()
+    await clock.advanceTime(3300)
+
+    expect(listOnsetsMs()).toEqual([60, 560, 1060, 3300, 3560])
+  })
+
   it("limits the live voices to 256", async () => {
     const parts = Array(60).fill({ measures: ["C4+E4+G4+C5+E5:4"] })
     const { transport, audioOutput } = await createFakeTransport({ parts })

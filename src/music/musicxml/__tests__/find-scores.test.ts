@@ -4,7 +4,7 @@ import { range } from "es-toolkit/math"
 import { strToU8, Zip, ZipPassThrough, zipSync } from "fflate"
 
 import { buildMusicXml, buildMxl } from "@dev/fixtures/musicxml"
-import { buildZipWithHeader } from "@dev/fixtures/zip"
+import { buildZip64, buildZipWithHeader } from "@dev/fixtures/zip"
 import { UNINTERRUPTED_TASK } from "@dev/tools/load-score"
 
 import { findScores } from "../find-scores"
@@ -87,10 +87,41 @@ describe("zips", () => {
     expect(await listResults(zip, "茉莉花.zip")).toEqual(["茉莉花 1"])
   })
 
+  it("reads the sizes in a Zip64 extra field", async () => {
+    expect(await listResults(buildZip64(XML))).toEqual(["Air"])
+  })
+
+  it("reads a backslash as a directory separator", async () => {
+    const zip = zipSync({ "Concert\\Air.xml": strToU8(buildXml("")) })
+
+    expect(await listResults(zip)).toEqual(["Air"])
+  })
+
   it("names a bad file and still returns the others", async () => {
     const zip = zipSync({ "truncated.musicxml": XML.subarray(0, -30), "air.xml": XML })
 
     expect(await listResults(zip)).toEqual(["truncated.musicxml: invalid_musicxml", "Air"])
+  })
+})
+
+describe("limits", () => {
+  it("accepts a file of exactly 20 MB", async () => {
+    const bytes = Buffer.alloc(20 * MB, " ")
+    bytes.set(XML)
+
+    expect(await listResults(bytes)).toEqual(["Air"])
+  })
+
+  it("accepts a zip of exactly 1,000 entries", async () => {
+    const otherEntries = Object.fromEntries(range(999).map((index) => [`${index}.pdf`, PDF]))
+
+    expect(await listResults(zipSync({ ...otherEntries, "air.xml": XML }))).toEqual(["Air"])
+  })
+
+  it("rejects a score of 1,001 parts", async () => {
+    const xml = buildMusicXml({ parts: range(1001).map(() => ({ measures: [""] })) })
+
+    expect(await listResults(strToU8(xml))).toEqual(["input: file_too_large"])
   })
 })
 

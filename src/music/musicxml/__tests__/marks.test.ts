@@ -37,11 +37,8 @@ describe("attributes", () => {
 })
 
 describe("spans", () => {
-  it("links the two ends of a slur and drops an unmatched one", async () => {
-    const measures = await readMeasures(
-      buildSlurNote("start"),
-      buildSlurNote("stop") + buildSlurNote("start")
-    )
+  it("links the two ends of a slur", async () => {
+    const measures = await readMeasures(buildSlurNote("start"), buildSlurNote("stop"))
 
     const slurs = measures.flatMap(({ voices }) =>
       voices[0].chords.flatMap((chord) => chord.slurs ?? [])
@@ -50,6 +47,12 @@ describe("spans", () => {
       { type: "start", otherMeasureIndex: 1 },
       { type: "stop", otherMeasureIndex: 0 },
     ])
+  })
+
+  it("drops a slur that never stops", async () => {
+    const [{ voices }] = await readMeasures(`${buildSlurNote("start")} D4:2`)
+
+    expect(voices[0].chords[0].slurs).toBeUndefined()
   })
 
   it("pairs a slur whose stop is written before its start", async () => {
