@@ -8,9 +8,9 @@ import { type InputFile, openScoreDocument, type ScoreDocument } from "./documen
 import { ImportError } from "./import-error"
 import { applyEndings, type EndingMarks } from "./measures/endings"
 import { readMeasure } from "./measures/measure"
+import { canAffectScore, canSetTempo } from "./measures/measure-filter"
 import { createPartStates, type MeasureMarks, type PartState } from "./measures/reader-state"
 import { createScoreMeasure, mergeMeasureMarks } from "./measures/score-measure"
-import { canAffectScore, canSetTempo } from "./measures/skim"
 import { applySpans } from "./measures/spans"
 
 export interface ParseOptions extends TaskOptions {

@@ -30,21 +30,23 @@ export function canAffectScore(
 
 /** Returns the length of the measure in divisions, or undefined when only a parse can tell. */
 function sumDivisions(xml: string): number | undefined {
-  let position = 0
-  let length = 0
+  let positionDivisions = 0
+  let lengthDivisions = 0
   let previousToken = ""
-  let direction = 1
+  // The next <duration> moves forwards, backwards after <backup>, or not at all after <chord/>.
+  let durationSign = 1
   for (const token of xml.match(TIMING_PATTERN) ?? []) {
     if (token === "<figured-bass") return undefined
-    if (token === "<backup") direction = -1
+    if (token === "<backup") durationSign = -1
     // A grace note has no <duration> for its <chord/> to cancel.
-    if (token === "<chord" && previousToken !== "<grace") direction = 0
+    if (token === "<chord" && previousToken !== "<grace") durationSign = 0
     if (token.startsWith("<duration")) {
-      position = Math.max(0, position + direction * Number(token.slice("<duration>".length)))
-      length = Math.max(length, position)
-      direction = 1
+      const durationDivisions = Number(token.slice("<duration>".length))
+      positionDivisions = Math.max(0, positionDivisions + durationSign * durationDivisions)
+      lengthDivisions = Math.max(lengthDivisions, positionDivisions)
+      durationSign = 1
     }
     previousToken = token
   }
-  return length
+  return lengthDivisions
 }
