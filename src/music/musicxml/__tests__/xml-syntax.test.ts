@@ -9,6 +9,7 @@ it.each([
   ["an accented letter of the MusicXML DTD", "Dvo&rcaron;&aacute;k", "Dvořák"],
   ["an escaped reference", "&amp;lt;", "&lt;"],
   ["a measure tag inside CDATA", "<![CDATA[One <measure>]]>", "One <measure>"],
+  ["a measure tag inside a processing instruction", "<?editor <measure> ?>Air", "Air"],
   ["CDATA between words", "Theme <![CDATA[&]]> Variations", "Theme & Variations"],
 ])("reads %s", async (_, titleXml, expectedTitle) => {
   const { title } = await parseWithTitle(titleXml)

@@ -8,6 +8,12 @@ import { expandDoctypeEntities } from "./doctype-entities"
 
 const DECODE_STEP_BYTE_COUNT = 64 * 1024
 const SIGNATURE_BYTE_COUNT = 256
+const CDATA_START = "<![CDATA["
+const SECTION_TERMINATORS: Record<string, string> = {
+  "<!--": "-->",
+  "<?": "?>",
+  [CDATA_START]: "]]>",
+}
 
 /** Whether `bytes` start with a tag, or with nothing but whitespace, in any encoding. */
 export function isXml(bytes: Uint8Array): boolean {
@@ -15,7 +21,7 @@ export function isXml(bytes: Uint8Array): boolean {
   return /^\s*(<|$)/.test(signature)
 }
 
-/** Returns the text with no comment or CDATA section, so that a search finds only real tags. */
+/** Returns the document as text in which a search for a tag finds only real ones. */
 export async function decodeXml(bytes: Uint8Array, checkpoint: Checkpoint): Promise<string> {
   const decoder = createDecoder(bytes)
   const pieces: string[] = []
@@ -44,19 +50,18 @@ function createDecoder(bytes: Uint8Array): InstanceType<typeof TextDecoder> {
   )
 }
 
-/** Removes each comment, and rewrites each CDATA section as escaped text. */
+/** Removes comments and processing instructions, and rewrites CDATA sections as escaped text. */
 async function resolveSections(xml: string, checkpoint: Checkpoint): Promise<string> {
-  const sectionPattern = /<!(--|\[CDATA\[)/g
+  const sectionPattern = /<(?:!--|!\[CDATA\[|\?(?!xml\s))/g
   const pieces: string[] = []
   let pieceStartIndex = 0
   await checkpoint()
   for (let match = sectionPattern.exec(xml); match; match = sectionPattern.exec(xml)) {
-    const isComment = match[1] === "--"
-    const terminator = isComment ? "-->" : "]]>"
+    const terminator = SECTION_TERMINATORS[match[0]]
     const endIndex = xml.indexOf(terminator, sectionPattern.lastIndex)
     if (endIndex === -1) throw new ImportError("invalid_musicxml", `${match[0]} is not closed`)
     pieces.push(xml.slice(pieceStartIndex, match.index))
-    if (!isComment) pieces.push(escape(xml.slice(sectionPattern.lastIndex, endIndex)))
+    if (match[0] === CDATA_START) pieces.push(escape(xml.slice(sectionPattern.lastIndex, endIndex)))
     pieceStartIndex = endIndex + terminator.length
     sectionPattern.lastIndex = pieceStartIndex
     await checkpoint()
