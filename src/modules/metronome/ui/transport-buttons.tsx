@@ -28,7 +28,6 @@ export function TransportButtons(): ReactNode {
       <View className="flex-row gap-3">
         <TapButton />
         <DoubleTapGuard contentKey={isPlaying} className="flex-1">
-          {" "}
           <Button
             label={t(isPlaying ? "common.stop" : "common.start")}
             icon={isPlaying ? StopIcon : PlayIcon}
