@@ -2,7 +2,7 @@ import Share03Icon from "@hugeicons/core-free-icons/Share03Icon"
 import { router } from "expo-router"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { useWindowDimensions, View, useWindowDimensions } from "react-native"
+import { useWindowDimensions, View } from "react-native"
 import { cn } from "tailwind-variants"
 
 import { Button } from "@/components/ui/button"
