@@ -53,10 +53,9 @@ export function ResultView({
   hasSaveFailed,
 }: RunOutcome): ReactNode {
   const { t } = useTranslation()
-  const { width, fontScale } = useWindowDimensions()
   const services = useServices()
   const goBack = useGoBack()
-  const { width, height } = useWindowDimensions()
+  const { width, height, fontScale } = useWindowDimensions()
   const { scoreId, partId, weakestPassage } = result
   const { data: score } = useScore(scoreId)
   const isPlayable = score ? getKeptParts(score).some(({ id }) => id === partId) : false
