@@ -88,3 +88,14 @@ test("a score of 1,000 measures mounts only the systems near the screen", async 
   await expect(getButton(page, "Bar 500")).toBeInViewport()
   expect(await page.getByTestId("staff").locator("svg").count()).toBeLessThan(30)
 })
+
+test("a score that the game covers mounts no further systems", async ({ page }) => {
+  await openScore(page, { parts: [{ measures: repeatMeasure(1000) }] })
+  await getButton(page, "Listen Once").click()
+  await getButton(page, "Stop").click()
+
+  await getButton(page, "Play").click()
+
+  await expect(page.getByText("Perfect")).toBeVisible()
+  expect(await page.getByTestId("staff").first().locator("svg").count()).toBeLessThan(30)
+})

@@ -83,3 +83,9 @@ input[autocomplete="one-time-code"] {
 #root:not(:has(.preview-page)) {
   user-select: none;
 }
+
+/* A covered screen keeps its layout on a phone. Without one, a list mounts all its rows. */
+[aria-hidden="true"][style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+}
