@@ -33,5 +33,12 @@ export default defineConfig({
   projects: [
     { name: "tests", testMatch: "*.spec.ts" },
     { name: "screenshots", testMatch: "screenshots/*.capture.ts" },
+    {
+      name: "bench",
+      testDir: "bench/preview",
+      testMatch: "*.bench.ts",
+      timeout: 300_000,
+      use: { actionTimeout: 120_000 },
+    },
   ],
 })
