@@ -59,7 +59,7 @@ div:has(> div > .dialog__content) {
 }
 
 /* InputOTP hides its real input with properties that a browser ignores. */
-input[autocomplete="one-time-code"] {
+.input-otp__root input {
   opacity: 0 !important;
 }
 

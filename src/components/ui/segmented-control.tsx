@@ -46,8 +46,8 @@ export function SegmentedControl<Value extends string | number>({
           value={String(option.value)}
           hitSlop={{ top: 3, bottom: 3 }}
           className={cn(
-            "min-h-[38px] min-w-11 grow px-1.5",
-            isScrollable ? "min-[360px]:px-2" : "shrink px-1"
+            "min-h-[38px] min-w-11 grow px-1",
+            isScrollable ? "min-[360px]:px-2" : "shrink"
           )}
         >
           <Text
