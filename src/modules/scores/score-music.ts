@@ -1,13 +1,13 @@
 import { memoize } from "es-toolkit/function"
 
 import type { ScoreSource } from "@/music/engraving/types"
-import { createCheckpoint, type TaskOptions } from "@/music/musicxml/checkpoint"
+import { type Checkpoint, createCheckpoint, type TaskOptions } from "@/music/musicxml/checkpoint"
 import { parseScore } from "@/music/musicxml/parse-score"
 import type { Notation, Part, PartInfo } from "@/music/notation/notation"
 import { deriveNoteEvents } from "@/music/timeline/note-events"
 import { deriveSoundingNotes } from "@/music/timeline/sounding-notes"
 import { buildTimeline } from "@/music/timeline/timeline"
-import type { NoteEvent, Timeline } from "@/music/timeline/types"
+import type { NoteEvent, SoundingNote, Timeline } from "@/music/timeline/types"
 import type { PlaybackPart } from "@/playback/tracks"
 import type { Services } from "@/services/services"
 
@@ -23,7 +23,7 @@ export interface ScoreMusic {
   /** Decodes every measure of the part. */
   getWrittenPart: (partId: string) => Part
   getNoteEvents: (partId: string) => NoteEvent[]
-  /** Yields to the event loop between parts, so that an orchestra does not block the JS thread. */
+  /** Yields to the event loop as it works, so that a large score does not block the JS thread. */
   loadPlaybackParts: (partIds: readonly string[]) => Promise<PlaybackPart[]>
 }
 
@@ -59,16 +59,21 @@ export function createScoreMusic(
     return { ...part, measures: Array.isArray(measures) ? measures : measures.toArray() }
   })
 
-  const getPlaybackPart = memoize((partId: string): PlaybackPart => {
+  const notesByPartId = new Map<string, SoundingNote[]>()
+
+  async function loadPlaybackPart(partId: string, checkpoint: Checkpoint): Promise<PlaybackPart> {
     const part = getWrittenPart(partId)
-    return { instrument: part.instrument, notes: deriveSoundingNotes(timeline, part) }
-  })
+    const notes =
+      notesByPartId.get(partId) ?? (await deriveSoundingNotes(timeline, part, checkpoint))
+    notesByPartId.set(partId, notes)
+    return { instrument: part.instrument, notes }
+  }
 
   async function loadPlaybackParts(partIds: readonly string[]): Promise<PlaybackPart[]> {
     const checkpoint = createCheckpoint(options)
     const playbackParts: PlaybackPart[] = []
     for (const partId of partIds) {
-      playbackParts.push(getPlaybackPart(partId))
+      playbackParts.push(await loadPlaybackPart(partId, checkpoint))
       await checkpoint()
     }
     return playbackParts

@@ -1,3 +1,5 @@
+import { chunk } from "es-toolkit/array"
+
 import type { Chord, ChordMark } from "../notation/chord"
 import {
   addFractions,
@@ -10,7 +12,7 @@ import {
   toNumber,
 } from "../notation/fraction"
 import type { Part } from "../notation/notation"
-import { type Attack, listOnsets } from "./attacks"
+import { type Attack, generateOnsets, type Onset } from "./attacks"
 import { findIntervalIndex } from "./interval-search"
 import type { MeasureNote } from "./measure-notes"
 import { listPlayedDirections, type PlayedDirection } from "./played-directions"
@@ -28,12 +30,18 @@ const SILENT_FRACTIONS: MarkTable<Fraction> = {
   staccatissimo: createFraction(2, 3),
 }
 const VELOCITY_BOOSTS: MarkTable<number> = { accent: 14, "strong-accent": 20 }
+const ONSETS_PER_CHECKPOINT = 100
 
 /**
  * Returns what the sampler plays for `part`, sorted by onset. Grace notes come before the beat, so
- * that every main note sounds exactly when it is judged.
+ * that every main note sounds exactly when it is judged. `checkpoint` is awaited between batches of
+ * onsets, so that a long part does not block the JS thread.
  */
-export function deriveSoundingNotes(timeline: Timeline, part: Part): SoundingNote[] {
+export async function deriveSoundingNotes(
+  timeline: Timeline,
+  part: Part,
+  checkpoint?: () => Promise<void>
+): Promise<SoundingNote[]> {
   const directions = listPlayedDirections(timeline, part)
   const pedals = directions.filter(({ direction }) => direction.kind === "pedal")
   const curve = buildVelocityCurve(directions)
@@ -55,13 +63,23 @@ export function deriveSoundingNotes(timeline: Timeline, part: Part): SoundingNot
       ),
     })
   }
-  for (const { onsetBeats, attacks, graceNotes } of listOnsets(timeline, part)) {
-    for (const graceNote of graceNotes) {
-      const graceBeats = getGraceOnset(graceNote, graceNotes, onsetBeats)
-      addNote(graceNote, graceBeats, addFractions(graceBeats, GRACE_BEATS))
+
+  // A tied note's duration is final only once the later onsets have been generated.
+  const onsets: Onset[] = []
+  for (const onset of generateOnsets(timeline, part)) {
+    if (onsets.length % ONSETS_PER_CHECKPOINT === 0) await checkpoint?.()
+    onsets.push(onset)
+  }
+  for (const batch of chunk(onsets, ONSETS_PER_CHECKPOINT)) {
+    for (const { onsetBeats, attacks, graceNotes } of batch) {
+      for (const graceNote of graceNotes) {
+        const graceBeats = getGraceOnset(graceNote, graceNotes, onsetBeats)
+        addNote(graceNote, graceBeats, addFractions(graceBeats, GRACE_BEATS))
+      }
+      for (const attack of attacks)
+        addNote(attack.source, onsetBeats, applyPedal(getReleaseBeats(attack), pedals))
     }
-    for (const attack of attacks)
-      addNote(attack.source, onsetBeats, applyPedal(getReleaseBeats(attack), pedals))
+    await checkpoint?.()
   }
   return notes.sort((left, right) => compareFractions(left.onsetBeats, right.onsetBeats))
 }

@@ -29,10 +29,12 @@ export function createSpan(startBeats: number, endBeats: number) {
 export async function buildRequest(score: ScoreSpec): Promise<PlaybackRequest> {
   const notation = await buildNotation(score)
   const timeline = buildTimeline(notation)
-  const parts = notation.parts.map((part) => ({
-    instrument: part.instrument,
-    notes: deriveSoundingNotes(timeline, part),
-  }))
+  const parts = await Promise.all(
+    notation.parts.map(async (part) => ({
+      instrument: part.instrument,
+      notes: await deriveSoundingNotes(timeline, part),
+    }))
+  )
   return { timeline, loadParts: async () => parts, bpm: 120, a4Hz: 440 }
 }
 

@@ -1,18 +1,18 @@
 import { buildNotation } from "@dev/fixtures/musicxml"
-import { DUET_SPEC } from "@dev/fixtures/score"
 
 import { createScoreMusic } from "../score-music"
 
 afterEach(() => jest.restoreAllMocks())
 
-it("yields to the event loop after each part that is slow to derive", async () => {
-  const notation = await buildNotation(DUET_SPEC)
+it("yields to the event loop several times within one long part", async () => {
+  const measures = Array(100).fill("C4:1 D4:1 E4:1 F4:1")
+  const notation = await buildNotation({ parts: [{ measures }] })
   const yieldToEventLoop = jest.fn()
   const music = createScoreMusic(notation, notation.parts, { yieldToEventLoop })
   let timeMs = 0
   jest.spyOn(performance, "now").mockImplementation(() => (timeMs += 20))
 
-  await music.loadPlaybackParts(["P1", "P2"])
+  await music.loadPlaybackParts(["P1"])
 
-  expect(yieldToEventLoop).toHaveBeenCalledTimes(2)
+  expect(yieldToEventLoop.mock.calls.length).toBeGreaterThan(4)
 })

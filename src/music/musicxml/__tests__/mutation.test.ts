@@ -67,10 +67,12 @@ async function getImportOutcome(bytes: Uint8Array) {
   try {
     const notation = await parseScore(result, UNINTERRUPTED_TASK)
     const timeline = buildTimeline(notation)
-    const notes = notation.parts.map((part) => [
-      deriveNoteEvents(timeline, part),
-      deriveSoundingNotes(timeline, part),
-    ])
+    const notes = await Promise.all(
+      notation.parts.map(async (part) => [
+        deriveNoteEvents(timeline, part),
+        await deriveSoundingNotes(timeline, part),
+      ])
+    )
     const isValid =
       timeline.measures.length > 0 &&
       hasOnlyFiniteNumbers([notation, timeline, listPulses(timeline), notes])
