@@ -51,8 +51,19 @@ export function StaffTile({
     [timeline, events, playedIndex, system]
   )
 
+  const content = (
+    <View collapsable={false} style={getBoxStyle({ ...tile, y: 0, height: layout.height })}>
+      <SystemView system={system} />
+      {tileEvents.map(({ index, notes }) => {
+        const color = getEventColor?.(index)
+        if (color === undefined) return null
+        return <NoteOverlay key={index} system={system} notes={notes} color={color} />
+      })}
+    </View>
+  )
+  if (onEventPress === undefined) return content
+
   const tap = Gesture.Tap()
-    .enabled(onEventPress !== undefined)
     .runOnJS(true)
     .onStart(({ x, y }) => {
       const note = findNearestNote(
@@ -61,19 +72,8 @@ export function StaffTile({
         y
       )
       const tileEvent = note && tileEvents.find(({ notes }) => notes.includes(note))
-      if (tileEvent) onEventPress?.(tileEvent.index)
+      if (tileEvent) onEventPress(tileEvent.index)
     })
 
-  return (
-    <GestureDetector gesture={tap}>
-      <View collapsable={false} style={getBoxStyle({ ...tile, y: 0, height: layout.height })}>
-        <SystemView system={system} />
-        {tileEvents.map(({ index, notes }) => {
-          const color = getEventColor?.(index)
-          if (color === undefined) return null
-          return <NoteOverlay key={index} system={system} notes={notes} color={color} />
-        })}
-      </View>
-    </GestureDetector>
-  )
+  return <GestureDetector gesture={tap}>{content}</GestureDetector>
 }

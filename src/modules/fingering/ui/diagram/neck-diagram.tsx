@@ -1,4 +1,4 @@
-import type { ReactNode } from "react"
+import { type ReactNode, useMemo } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import Svg, { G } from "react-native-svg"
@@ -70,16 +70,22 @@ function SizedDiagram({
   const linkColor = useColor("link")
   const style = DIAGRAM_STYLES[chartInstrument]
   const { fingerboard } = style
-  const { gutterWidth, headLength, erhuHeadLength } =
-    SPACING[isHorizontal ? "horizontal" : "upright"]
-  const view = getNeckView(style, fingering)
-  const geometry = createDiagramGeometry(style, instrument.isFretted, view, {
-    width: isHorizontal ? height : width,
-    length: isHorizontal ? width : height,
-    headLength: fingerboard || view.startSemitones > 0 ? headLength : erhuHeadLength,
-    gutterWidth,
-  })
-  const guides = listGuides(style, instrument, view, fingering.frame?.position ?? 1)
+  const { startSemitones, endSemitones } = getNeckView(style, fingering)
+  const handPosition = fingering.frame?.position ?? 1
+  // Most notes leave the hand where it is, and then the neck does not render again.
+  const neck = useMemo(() => {
+    const { gutterWidth, headLength, erhuHeadLength } =
+      SPACING[isHorizontal ? "horizontal" : "upright"]
+    const view = { startSemitones, endSemitones }
+    const geometry = createDiagramGeometry(style, instrument.isFretted, view, {
+      width: isHorizontal ? height : width,
+      length: isHorizontal ? width : height,
+      headLength: style.fingerboard || startSemitones > 0 ? headLength : erhuHeadLength,
+      gutterWidth,
+    })
+    return { geometry, guides: listGuides(style, instrument, view, handPosition) }
+  }, [style, instrument, startSemitones, endSemitones, handPosition, isHorizontal, width, height])
+  const { geometry, guides } = neck
   const playedColor = fingerboard ? PLAYED_STRING_COLOR : linkColor
   const strings = instrument.strings.map((pitch, stringIndex) => ({
     stringIndex,
@@ -111,7 +117,9 @@ function SizedDiagram({
               key={stringIndex}
               geometry={geometry}
               stringIndex={stringIndex}
-              startY={fingerboard ? headLength - NUT_OVERLAP : getPegY(geometry, stringIndex)}
+              startY={
+                fingerboard ? geometry.headLength - NUT_OVERLAP : getPegY(geometry, stringIndex)
+              }
               color={isPlayed ? playedColor : style.strings[stringIndex].color}
               width={style.strings[stringIndex].width}
             />
@@ -133,7 +141,7 @@ function SizedDiagram({
         <Label
           key={semitones}
           {...orientPoint({
-            x: gutterWidth / 2,
+            x: geometry.gutterWidth / 2,
             y: geometry.getStopPoint({ stringIndex: 0, semitones }).y,
           })}
           text={formatDigits(label)}
