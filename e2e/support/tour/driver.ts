@@ -17,7 +17,8 @@ export function createDriver(page: Page, languageCode: LanguageCode) {
   function getTextPattern(key: string) {
     const text = get(translations, key)
     if (typeof text !== "string") throw new RangeError(`${languageCode} has no key "${key}"`)
-    return new RegExp(`^${text.split(PLACEHOLDER_PATTERN).map(escapeRegExp).join(".+")}`)
+    // A right-to-left mark can precede the text.
+    return new RegExp(`^\u200f?${text.split(PLACEHOLDER_PATTERN).map(escapeRegExp).join(".+")}`)
   }
 
   return {
