@@ -50,7 +50,8 @@ export function createPreviewController(
       // These are constant on a phone, so the app reads them once.
       if ("os" in changes || "ensembleUrl" in changes) location.reload()
     },
-    shareFiles: (files) => router.navigate(getImportPath(services.incomingFiles.stageShare(files))),
+    shareFiles: (files) =>
+      router.navigate(getImportPath(services.incomingFiles.registerShare(files))),
     openLink: (path) => {
       if (router.canDismiss()) router.dismissAll()
       router.navigate(path)

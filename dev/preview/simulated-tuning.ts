@@ -9,14 +9,14 @@ const NOTE_DURATION_MS = 5000
 const NOTE_INTERVAL_MS = 6000
 const INITIAL_ERRORS_CENTS = [-38, 27, -22, 34]
 const SETTLING_TIME_CONSTANT_MS = 1200
-const WOBBLE_CENTS = 1.5
-const WOBBLE_PERIOD_MS = 900
+const VIBRATO_CENTS = 1.5
+const VIBRATO_PERIOD_MS = 900
 const HARMONIC_AMPLITUDES = [0.2, 0.14, 0.1, 0.06, 0.04]
 
 function calculateErrorCents(noteIndex: number, noteTimeMs: number): number {
   const initialCents = INITIAL_ERRORS_CENTS[noteIndex % INITIAL_ERRORS_CENTS.length]
-  const wobbleCents = WOBBLE_CENTS * Math.sin((2 * Math.PI * noteTimeMs) / WOBBLE_PERIOD_MS)
-  return initialCents * Math.exp(-noteTimeMs / SETTLING_TIME_CONSTANT_MS) + wobbleCents
+  const vibratoCents = VIBRATO_CENTS * Math.sin((2 * Math.PI * noteTimeMs) / VIBRATO_PERIOD_MS)
+  return initialCents * Math.exp(-noteTimeMs / SETTLING_TIME_CONSTANT_MS) + vibratoCents
 }
 
 /** While the tuner listens, tunes the locked string, or each string in turn, or else A4. */

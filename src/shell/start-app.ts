@@ -8,7 +8,7 @@ import { getSettingsStore } from "@/modules/settings/store"
 import { getTunerSettingsStore } from "@/modules/settings/tuner-settings"
 import type { Services } from "@/services/services"
 
-function followAppearanceSetting(services: Services): void {
+function syncAppearanceSetting(services: Services): void {
   const settingsStore = getSettingsStore(services)
   Uniwind.setTheme(settingsStore.getState().appearance)
   settingsStore.subscribe(({ appearance }, previous) => {
@@ -16,7 +16,7 @@ function followAppearanceSetting(services: Services): void {
   })
 }
 
-async function followLanguageSetting(services: Services): Promise<void> {
+async function syncLanguageSetting(services: Services): Promise<void> {
   await applyLanguage(services)
   // Android keeps the app running while the user changes the device's language.
   services.appLifecycle.subscribe((isForeground) => {
@@ -32,7 +32,7 @@ export async function startApp(services: Services): Promise<void> {
     getMetronomeStore(services).getState().loadPreset(),
   ])
   await restorePractice(services)
-  await followLanguageSetting(services)
-  followAppearanceSetting(services)
+  await syncLanguageSetting(services)
+  syncAppearanceSetting(services)
   void deleteOrphanFiles(services)
 }

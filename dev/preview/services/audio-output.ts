@@ -5,12 +5,12 @@ import { getBundledManifests, getSampleAsset } from "@/assets/samples/bundled-sa
 import { createEmitter } from "@/lib/emitter"
 import type { AudioOutput } from "@/services/audio-output"
 
-export interface BrowserAudioOutput extends AudioOutput {
+export interface PreviewAudioOutput extends AudioOutput {
   /** Simulates an incoming call. */
   emitInterruption: () => void
 }
 
-export function createBrowserAudioOutput(): BrowserAudioOutput {
+export function createPreviewAudioOutput(): PreviewAudioOutput {
   const getContext = once(() => new AudioContext())
   const interruptions = createEmitter()
 

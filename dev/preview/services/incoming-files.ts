@@ -7,7 +7,7 @@ import { openFileDialog } from "../file-dialog"
 
 export interface PreviewIncomingFiles extends IncomingFiles {
   /** Holds `files` as a pending share and returns the URL that `receiveFiles` resolves once. */
-  stageShare: (files: File[]) => string
+  registerShare: (files: File[]) => string
 }
 
 function wrapFile(file: File): IncomingFile {
@@ -37,7 +37,7 @@ export function createPreviewIncomingFiles(): PreviewIncomingFiles {
       const path = decodeURIComponent(uri)
       return wrapFile(new File([await response.blob()], path.slice(path.lastIndexOf("/") + 1)))
     },
-    stageShare: (files) => {
+    registerShare: (files) => {
       const url = `sordino://expo-sharing/${nanoid()}`
       sharedFilesByUrl.set(url, files)
       return url

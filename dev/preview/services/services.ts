@@ -3,7 +3,7 @@ import type { Services } from "@/services/services"
 
 import type { PreviewStore } from "../store"
 import { createPreviewAppLifecycle, type PreviewAppLifecycle } from "./app-lifecycle"
-import { type BrowserAudioOutput, createBrowserAudioOutput } from "./audio-output"
+import { type PreviewAudioOutput, createPreviewAudioOutput } from "./audio-output"
 import { createPreviewAudioRoute } from "./audio-route"
 import { createPreviewCardSharing } from "./card-sharing"
 import { createPreviewDevice } from "./device"
@@ -18,7 +18,7 @@ import { createPreviewQrScanner } from "./qr-scanner"
 
 export interface PreviewServices extends Services {
   appLifecycle: PreviewAppLifecycle
-  audioOutput: BrowserAudioOutput
+  audioOutput: PreviewAudioOutput
   fileStorage: PreviewFileStorage
   incomingFiles: PreviewIncomingFiles
 }
@@ -26,7 +26,7 @@ export interface PreviewServices extends Services {
 export function createPreviewServices(store: PreviewStore): PreviewServices {
   const services: PreviewServices = {
     appLifecycle: createPreviewAppLifecycle(),
-    audioOutput: createBrowserAudioOutput(),
+    audioOutput: createPreviewAudioOutput(),
     audioRoute: createPreviewAudioRoute(store),
     cardSharing: createPreviewCardSharing(store),
     clock: createSystemClock(),

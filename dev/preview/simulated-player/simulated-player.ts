@@ -1,5 +1,5 @@
 import { createInputClock } from "@/components/microphone/input-clock"
-import type { RunNote } from "@/modules/game/run-chart"
+import type { RunNote } from "@/modules/game/run-plan"
 import type { Run } from "@/modules/game/run-state"
 import { getGameStore } from "@/modules/game/store"
 import { getSettingsStore } from "@/modules/settings/store"
@@ -18,7 +18,7 @@ function createPerformance(services: Services, run: Run): PerformanceRenderer {
   const gameStore = getGameStore(services)
   const { audioLatencyMs } = getSettingsStore(services).getState()
   const { a4Hz } = getTunerSettingsStore(services).getState()
-  const { notes } = run.chart
+  const { notes } = run.plan
   const timbre = notes.filter(isChord).length > notes.length / 10 ? "plucked" : "bowed"
   // It dates each buffer as the game does, so a stall of the page moves no note.
   const inputClock = createInputClock()
@@ -31,10 +31,10 @@ function createPerformance(services: Services, run: Run): PerformanceRenderer {
     const game = gameStore.getState()
     const durationMs = getBufferDurationMs(buffer)
     const latencyMs = audioLatencyMs[game.run?.outputType ?? "speaker"] ?? 0
-    const heardTimeMs = inputClock.timestampBuffer(buffer, game.getTimeMs() ?? 0) - latencyMs
+    const playbackTimeMs = inputClock.timestampBuffer(buffer, game.getTimeMs() ?? 0) - latencyMs
 
-    while (noteIndex < notes.length && notes[noteIndex].onsetMs < heardTimeMs + durationMs) {
-      const onsetMs = sampleTimeMs + Math.max(0, notes[noteIndex].onsetMs - heardTimeMs)
+    while (noteIndex < notes.length && notes[noteIndex].onsetMs < playbackTimeMs + durationMs) {
+      const onsetMs = sampleTimeMs + Math.max(0, notes[noteIndex].onsetMs - playbackTimeMs)
       const note = { ...notes[noteIndex], onsetMs }
       soundingNotes.push(isAccurate ? note : applyMistakes(note, noteIndex))
       noteIndex += 1
@@ -57,13 +57,13 @@ function isChord({ pitches }: RunNote): boolean {
 const getPlayer = defineSingleton((services) => {
   const gameStore = getGameStore(services)
   const player: { render?: PerformanceRenderer } = {}
-  function followGame(): void {
+  function syncWithGame(): void {
     const { run } = gameStore.getState()
     if (run?.phase === "playing") player.render ??= createPerformance(services, run)
     else player.render = undefined
   }
-  followGame()
-  gameStore.subscribe(followGame)
+  syncWithGame()
+  gameStore.subscribe(syncWithGame)
   return player
 })
 

@@ -1,6 +1,6 @@
 import { getBufferDurationMs, type InputBuffer } from "@/music/detection/audio-input"
 
-/** How long a larger offset must hold, in steady delivery, before it counts as dropped input. */
+/** How long a larger offset must hold, in regular delivery, before it counts as dropped input. */
 const CONFIRMATION_MS = 1000
 
 export interface InputClock {

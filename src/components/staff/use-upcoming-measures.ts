@@ -10,7 +10,7 @@ import { useIntervalIndex } from "./use-interval-index"
 const SCROLL_LEAD_BEATS = 0.5
 
 /** Returns the measures in playback order. A loop is followed by its own first measure. */
-function listFollowedMeasures(timeline: Timeline, loop: PlayedSpan | undefined): PlayedMeasure[] {
+function listPlaybackMeasures(timeline: Timeline, loop: PlayedSpan | undefined): PlayedMeasure[] {
   if (loop === undefined) return timeline.measures
   const measures = timeline.measures.filter(
     ({ startBeats }) =>
@@ -23,7 +23,7 @@ function listFollowedMeasures(timeline: Timeline, loop: PlayedSpan | undefined):
 
 /** Returns the measure that the reader's eye is on and those played after it, or none at first. */
 export function useUpcomingMeasures({ timeline, position, loop }: StaffCursor): PlayedMeasure[] {
-  const measures = useMemo(() => listFollowedMeasures(timeline, loop), [timeline, loop])
+  const measures = useMemo(() => listPlaybackMeasures(timeline, loop), [timeline, loop])
   const starts = useMemo(
     () => measures.map((measure) => toNumber(measure.startBeats) - SCROLL_LEAD_BEATS),
     [measures]

@@ -5,7 +5,7 @@ import { containsMeasure } from "@/music/engraving/positions"
 import type { SystemRow } from "@/music/engraving/types"
 import { createWrappedLayout } from "@/music/engraving/wrapped-layout"
 
-import { CursorFollower } from "./cursor-follower"
+import { CursorAutoScroll } from "./cursor-auto-scroll"
 import { StaffViewport } from "./staff-viewport"
 import { EngravedRow, PendingRow, type RowOptions } from "./system-row"
 import { useRevealMeasure } from "./use-reveal-measure"
@@ -75,7 +75,7 @@ function SystemList({
         }
       />
       {cursor && isReady && (
-        <CursorFollower
+        <CursorAutoScroll
           listRef={listRef}
           layout={layout}
           rows={rows}

@@ -31,13 +31,13 @@ interface ScreenContentProps extends LayoutProps {
   /** Set when neither a footer nor the tab bar lies between the content and the home indicator. */
   hasBottomInset?: boolean
   /** Scrolls to the end on a resize, so that the keyboard does not hide a field there. */
-  isEndKeptInView?: boolean
+  isPinnedToEnd?: boolean
 }
 
 /** A column that fills the screen, scrolls when it overflows and stays narrow on a tablet. */
 export function ScreenContent({
   hasBottomInset = false,
-  isEndKeptInView = false,
+  isPinnedToEnd = false,
   className,
   children,
 }: ScreenContentProps): ReactNode {
@@ -47,7 +47,7 @@ export function ScreenContent({
     <ScrollView
       ref={scrollRef}
       onLayout={() => {
-        if (isEndKeptInView) scrollRef.current?.scrollToEnd()
+        if (isPinnedToEnd) scrollRef.current?.scrollToEnd()
       }}
       className="flex-1"
       contentContainerStyle={{ flexGrow: 1, paddingBottom: hasBottomInset ? insets.bottom : 0 }}

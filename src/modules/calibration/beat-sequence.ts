@@ -47,7 +47,7 @@ function scheduleClicks(context: AudioGraphContext, firstBeatSec: number): Unsub
   return sampler.cancelVoices
 }
 
-/** Starts steady beats on the audio clock, which the game also judges and draws by. */
+/** Starts evenly spaced beats on the audio clock, which the game also judges and draws by. */
 export function startBeatSequence(services: Services, options: SequenceOptions): BeatSequence {
   const { appLifecycle, audioRoute, clock, device } = services
   const interruptSequence = (): void => endSequence("interrupted")

@@ -56,24 +56,24 @@ function createClapDetector(): ClapDetector {
 }
 
 function createCalibrationStore(services: Services): StoreApi<Calibration> {
-  let test: { target: LatencyTarget; sequence: BeatSequence } | undefined
+  let activeTest: { target: LatencyTarget; sequence: BeatSequence } | undefined
   let detectClaps: ClapDetector | undefined
 
-  const getTimeMs = (): number | undefined => test?.sequence.getTimeMs()
+  const getTimeMs = (): number | undefined => activeTest?.sequence.getTimeMs()
 
   function endTest(status: TestStatus, taps: readonly Tap[] = []): void {
-    test?.sequence.stop()
-    test = undefined
+    activeTest?.sequence.stop()
+    activeTest = undefined
     detectClaps = undefined
     store.setState({ status, taps })
   }
 
   function recordTap(timeMs: number): void {
-    if (test === undefined) return
+    if (activeTest === undefined) return
     const taps = appendTap(store.getState().taps, timeMs)
     if (taps.length < REQUIRED_TAP_COUNT) return store.setState({ taps })
     if (isSpreadTooWide(taps)) return endTest("uneven", taps)
-    saveLatency(services, test.target, calculateLatencyMs(taps))
+    saveLatency(services, activeTest.target, calculateLatencyMs(taps))
     services.device.triggerHaptic("success")
     endTest("saved", taps)
   }
@@ -82,12 +82,12 @@ function createCalibrationStore(services: Services): StoreApi<Calibration> {
     status: "idle",
     taps: [],
     startTest: (target) => {
-      if (test !== undefined) return
+      if (activeTest !== undefined) return
       const sequence = startBeatSequence(services, {
         isAudible: target !== "screen",
         onStop: (reason) => endTest(STATUS_BY_STOP_REASON[reason]),
       })
-      test = { target, sequence }
+      activeTest = { target, sequence }
       store.setState({ status: "running", taps: [] })
     },
     resetTest: () => endTest("idle"),

@@ -60,7 +60,7 @@ export function describeRange(instrument: StringInstrument, t: TFunction): strin
 }
 
 /** Returns a few short lines. For a chord, strings and fingers are left to the diagram. */
-export function describeBriefly(
+export function describeFingering(
   instrument: StringInstrument,
   fingering: Fingering,
   t: TFunction

@@ -23,10 +23,10 @@ interface FocusState {
   /** Defers every automatic trigger until the returned function is called. Calls can overlap. */
   deferTriggers: () => Unsubscribe
   /** Runs a `task` that fires triggers itself, then restores the silence of a current request. */
-  runExclusively: (task: () => Promise<void>) => Promise<void>
+  runExclusiveTask: (task: () => Promise<void>) => Promise<void>
   /** Marks setup as done, and tries again to serve a current request. */
   completeSetup: () => void
-  /** Carries out a stop that an earlier process still owed, without waiting for its outcome. */
+  /** Carries out a stop that an earlier process left pending, without waiting for its outcome. */
   restoreState: () => Promise<void>
   dismissStopFailure: () => void
 }
@@ -55,7 +55,7 @@ function createFocusStore(services: Services): StoreApi<FocusState> {
     if (request !== undefined) {
       const outcome = await triggers.fireStart(request.getRemainingMin())
       store.setState({ startFailure: getFailure(outcome), stopFailure: undefined })
-    } else if (triggers.isStopOwed()) {
+    } else if (triggers.isStopPending()) {
       store.setState({ stopFailure: getFailure(await triggers.fireStop()) })
     }
   }
@@ -89,7 +89,7 @@ function createFocusStore(services: Services): StoreApi<FocusState> {
         void enqueueTask(fireDueTrigger)
       }
     },
-    runExclusively: async (task) => {
+    runExclusiveTask: async (task) => {
       await enqueueTask(task)
       if (request !== undefined) scheduleAttempt()
     },
@@ -99,7 +99,7 @@ function createFocusStore(services: Services): StoreApi<FocusState> {
       if (!triggers.statusStore.getState().isSilenced) scheduleAttempt()
     },
     restoreState: async () => {
-      await triggers.loadOwedStop()
+      await triggers.loadPendingStop()
       if (request === undefined) scheduleAttempt()
     },
     dismissStopFailure: () => set({ stopFailure: undefined }),

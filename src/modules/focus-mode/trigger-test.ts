@@ -19,8 +19,8 @@ export function runTriggerTest(
   onOutcomes: (outcomes: TestOutcomes) => void
 ): Promise<void> {
   const triggers = getFocusTriggers(services)
-  const { runExclusively } = getFocusStore(services).getState()
-  return runExclusively(async () => {
+  const { runExclusiveTask } = getFocusStore(services).getState()
+  return runExclusiveTask(async () => {
     const start = await triggers.fireStart(TEST_SILENCE_DURATION_MIN)
     onOutcomes({ start })
     if (start === "succeeded") {

@@ -6,10 +6,10 @@ import type { Services } from "@/services/services"
 import { defineSingleton } from "@/services/singleton"
 import { createPreferenceStore } from "@/storage/preference-store"
 
-const OWED_STOP_FORMAT = {
+const PENDING_STOP_FORMAT = {
   name: "focus-mode",
   version: 1,
-  schema: z.object({ isStopOwed: z.boolean() }),
+  schema: z.object({ isStopPending: z.boolean() }),
 }
 
 /** The two triggers, with a record of their effect that outlives the process. */
@@ -20,20 +20,22 @@ interface FocusTriggers {
   fireStop: () => Promise<FocusTriggerOutcome>
   isFiring: () => boolean
   /** True while a start may have silenced the phone and no stop has succeeded since. */
-  isStopOwed: () => boolean
-  loadOwedStop: () => Promise<void>
+  isStopPending: () => boolean
+  loadPendingStop: () => Promise<void>
   /** For a user who has turned Do Not Disturb off in the system. */
-  clearOwedStop: () => void
+  clearPendingStop: () => void
 }
 
 function createFocusTriggers(services: Services): FocusTriggers {
   const { focusMode } = services
-  const owedStopStore = createPreferenceStore(services, OWED_STOP_FORMAT, { isStopOwed: false })
+  const pendingStopStore = createPreferenceStore(services, PENDING_STOP_FORMAT, {
+    isStopPending: false,
+  })
   const statusStore = createStore(() => ({ isSilenced: false }))
   let isFiring = false
 
-  const isStopOwed = (): boolean => owedStopStore.getState().isStopOwed
-  const clearOwedStop = (): void => owedStopStore.updateValues({ isStopOwed: false })
+  const isStopPending = (): boolean => pendingStopStore.getState().isStopPending
+  const clearPendingStop = (): void => pendingStopStore.updateValues({ isStopPending: false })
 
   async function runTrigger(
     fireTrigger: () => Promise<FocusTriggerOutcome>
@@ -48,22 +50,22 @@ function createFocusTriggers(services: Services): FocusTriggers {
   }
 
   async function fireStart(durationMin: number): Promise<FocusTriggerOutcome> {
-    const isEarlierStopOwed = isStopOwed()
+    const isEarlierStopPending = isStopPending()
     // Stored first, because the app can die while Shortcuts is in the foreground.
-    owedStopStore.updateValues({ isStopOwed: true })
-    await owedStopStore.waitUntilSaved()
+    pendingStopStore.updateValues({ isStopPending: true })
+    await pendingStopStore.waitUntilSaved()
 
     const outcome = await runTrigger(() => focusMode.fireStartTrigger(durationMin))
     statusStore.setState({ isSilenced: outcome === "succeeded" })
     // A cancelled Shortcut may already have run its Set Focus action.
     const hasNoEffect = outcome !== "succeeded" && outcome !== "cancelled"
-    if (hasNoEffect && !isEarlierStopOwed) clearOwedStop()
+    if (hasNoEffect && !isEarlierStopPending) clearPendingStop()
     return outcome
   }
 
   async function fireStop(): Promise<FocusTriggerOutcome> {
     const outcome = await runTrigger(focusMode.fireStopTrigger)
-    if (outcome === "succeeded") clearOwedStop()
+    if (outcome === "succeeded") clearPendingStop()
     return outcome
   }
 
@@ -72,9 +74,9 @@ function createFocusTriggers(services: Services): FocusTriggers {
     fireStart,
     fireStop,
     isFiring: () => isFiring,
-    isStopOwed,
-    loadOwedStop: owedStopStore.loadValues,
-    clearOwedStop,
+    isStopPending,
+    loadPendingStop: pendingStopStore.loadValues,
+    clearPendingStop,
   }
 }
 

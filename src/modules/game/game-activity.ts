@@ -12,8 +12,8 @@ import { getGameStore } from "./store"
 const IDLE_TIMEOUT_MS = 60_000
 
 interface GameActivity {
-  /** The activity can last through a break only while a screen holds it. */
-  holdActivity: () => Unsubscribe
+  /** The activity can last through a break only while a screen retains it. */
+  retainActivity: () => Unsubscribe
 }
 
 /** Logs consecutive runs as one activity, because a short run alone would be discarded. */
@@ -22,7 +22,7 @@ function createGameActivity(services: Services): GameActivity {
   let endActivity: EndActivity | undefined
   let idleStartMs: number | undefined
   let cancelIdleTimeout: Unsubscribe | undefined
-  let holdCount = 0
+  let retainCount = 0
 
   function closeActivity(): void {
     const idleDurationMs = idleStartMs === undefined ? 0 : clock.getMonotonicMs() - idleStartMs
@@ -44,13 +44,13 @@ function createGameActivity(services: Services): GameActivity {
   })
 
   return {
-    holdActivity: () => {
-      holdCount += 1
+    retainActivity: () => {
+      retainCount += 1
       return () => {
-        holdCount -= 1
-        // When the game and its result replace each other, the release precedes the next hold.
+        retainCount -= 1
+        // When the game and its result replace each other, the release precedes the next retain.
         clock.setTimeout(() => {
-          if (holdCount === 0) closeActivity()
+          if (retainCount === 0) closeActivity()
         }, 0)
       }
     },
@@ -62,5 +62,5 @@ export const getGameActivity = defineSingleton(createGameActivity)
 /** Logs playing as practice while the calling screen is mounted. */
 export function useGameActivity(): void {
   const services = useServices()
-  useEffect(() => getGameActivity(services).holdActivity(), [services])
+  useEffect(() => getGameActivity(services).retainActivity(), [services])
 }

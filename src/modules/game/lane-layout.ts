@@ -4,7 +4,7 @@ import { clamp, range } from "es-toolkit/math"
 import type { Box } from "@/music/engraving/types"
 import type { PitchClass } from "@/music/notation/pitch"
 
-import { findIndexAtBeats, type RunChart } from "./run-chart"
+import { findIndexAtBeats, type RunPlan } from "./run-plan"
 
 const HIT_LINE_RATIO = 0.28
 const MAX_HIT_LINE_X = 160
@@ -38,7 +38,7 @@ interface NoteShape extends Box {
   writtenPitch?: PitchClass
 }
 
-function calculateBeatWidth({ notes, setup }: RunChart, lookaheadWidth: number): number {
+function calculateBeatWidth({ notes, setup }: RunPlan, lookaheadWidth: number): number {
   const gapsBeats = notes.slice(1).map((note, index) => note.startBeats - notes[index].startBeats)
   const sortedGapsBeats = Float64Array.from(gapsBeats).sort()
   const shortGapBeats =
@@ -48,8 +48,8 @@ function calculateBeatWidth({ notes, setup }: RunChart, lookaheadWidth: number):
   return clamp(speedPerSec, MIN_SPEED_PER_SEC, lookaheadWidth / MIN_LOOKAHEAD_SEC) / beatsPerSec
 }
 
-export function createLaneLayout(chart: RunChart, width: number, height: number): LaneLayout {
-  const pitches = chart.setup.isRhythmOnly ? [] : chart.notes.flatMap((note) => note.pitches)
+export function createLaneLayout(plan: RunPlan, width: number, height: number): LaneLayout {
+  const pitches = plan.setup.isRhythmOnly ? [] : plan.notes.flatMap((note) => note.pitches)
   const rowPitches = uniq(pitches).sort((left, right) => left - right)
   const hasPitches = rowPitches.length > 0
   const rowCount = Math.max(1, rowPitches.length)
@@ -63,7 +63,7 @@ export function createLaneLayout(chart: RunChart, width: number, height: number)
   return {
     rowsBox: { x: 0, y: (height - rowCount * rowHeight) / 2, width, height: rowCount * rowHeight },
     hitLineX,
-    beatWidth: calculateBeatWidth(chart, width - hitLineX),
+    beatWidth: calculateBeatWidth(plan, width - hitLineX),
     noteHeight: hasPitches
       ? clamp(rowHeight - NOTE_GAP, NOTE_HEIGHT_RANGE.min, NOTE_HEIGHT_RANGE.max)
       : RHYTHM_NOTE_HEIGHT,
@@ -76,14 +76,10 @@ export function createLaneLayout(chart: RunChart, width: number, height: number)
 }
 
 /** Returns one shape for each row that a note sounds in. It ends where the next note starts. */
-export function listNoteShapes(
-  layout: LaneLayout,
-  chart: RunChart,
-  noteIndex: number
-): NoteShape[] {
+export function listNoteShapes(layout: LaneLayout, plan: RunPlan, noteIndex: number): NoteShape[] {
   const { beatWidth, noteHeight, rowPitches, rowYs } = layout
-  const { startBeats, endBeats, pitches, eventIndex } = chart.notes[noteIndex]
-  const visibleEndBeats = Math.min(endBeats, chart.notes.at(noteIndex + 1)?.startBeats ?? Infinity)
+  const { startBeats, endBeats, pitches, eventIndex } = plan.notes[noteIndex]
+  const visibleEndBeats = Math.min(endBeats, plan.notes.at(noteIndex + 1)?.startBeats ?? Infinity)
   const width = Math.max(MIN_NOTE_WIDTH, (visibleEndBeats - startBeats) * beatWidth - NOTE_GAP)
   const createBox = (centerY: number): Box => ({
     x: startBeats * beatWidth,
@@ -93,7 +89,7 @@ export function listNoteShapes(
   })
   if (rowPitches.length === 0 || pitches.length === 0) return [createBox(rowYs[0])]
 
-  const { writtenNotes } = chart.setup.events[eventIndex]
+  const { writtenNotes } = plan.setup.events[eventIndex]
   return pitches.map((pitch, pitchIndex) => ({
     ...createBox(rowYs[rowPitches.indexOf(pitch)]),
     writtenPitch: writtenNotes[pitchIndex].pitch,

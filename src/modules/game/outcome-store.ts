@@ -30,8 +30,8 @@ interface OutcomeState {
   saveOutcome: (result: GameResult) => Promise<void>
 }
 
-function createResult(services: Services, { chart, judgments, outputType }: Run): GameResult {
-  const { scoreId, partId, title, composer, partName, bpm, isRhythmOnly } = chart.setup
+function createResult(services: Services, { plan, judgments, outputType }: Run): GameResult {
+  const { scoreId, partId, title, composer, partName, bpm, isRhythmOnly } = plan.setup
   const playedAt = new Date(services.clock.getEpochMs())
   return {
     id: nanoid(),
@@ -46,7 +46,7 @@ function createResult(services: Services, { chart, judgments, outputType }: Run)
     composer,
     partName,
     tempoBpm: bpm,
-    ...summarizeRun(chart, judgments),
+    ...summarizeRun(plan, judgments),
   }
 }
 
@@ -59,9 +59,9 @@ export const getOutcomeStore = defineSingleton((services) =>
     return {
       outcomes: {},
       recordRun: (run) => {
-        const { unscoredReason, chart } = run
+        const { unscoredReason, plan } = run
         const result = createResult(services, run)
-        publishOutcome({ result, unscoredReason, selection: chart.setup.selection })
+        publishOutcome({ result, unscoredReason, selection: plan.setup.selection })
         if (unscoredReason === undefined) void getState().saveOutcome(result)
         return result.id
       },

@@ -6,16 +6,16 @@ import type { OutputType } from "@/services/audio-route"
 import type { MicrophoneBuffer } from "@/services/microphone"
 import type { Services } from "@/services/services"
 
-import type { RunChart } from "./run-chart"
+import type { RunPlan } from "./run-plan"
 
 /** Lets the last note ring, and its colour be seen, before the result opens. */
 const RELEASE_MS = 400
 
 interface RunJudgeOptions {
-  chart: RunChart
+  plan: RunPlan
   firstNoteIndex: number
   outputType: OutputType
-  /** Receives each note from `firstNoteIndex` on once, in order, by its index in `chart.notes`. */
+  /** Receives each note from `firstNoteIndex` on once, in order, by its index in `plan.notes`. */
   onJudgments: (judgments: NoteJudgment[]) => void
 }
 
@@ -31,11 +31,11 @@ interface RunJudge {
 }
 
 export function createRunJudge(services: Services, options: RunJudgeOptions): RunJudge {
-  const { chart, firstNoteIndex, outputType, onJudgments } = options
+  const { plan, firstNoteIndex, outputType, onJudgments } = options
   const audioLatencyMs = getSettingsStore(services).getState().audioLatencyMs[outputType] ?? 0
   const inputClock = createInputClock()
-  const judge = createJudge(chart.notes.slice(firstNoteIndex), {
-    isRhythmOnly: chart.setup.isRhythmOnly,
+  const judge = createJudge(plan.notes.slice(firstNoteIndex), {
+    isRhythmOnly: plan.setup.isRhythmOnly,
     a4Hz: getTunerSettingsStore(services).getState().a4Hz,
     audioLatencyMs,
   })
@@ -48,7 +48,7 @@ export function createRunJudge(services: Services, options: RunJudgeOptions): Ru
   }
 
   return {
-    endTimeMs: Math.max(judge.endTimeMs, chart.durationMs + audioLatencyMs) + RELEASE_MS,
+    endTimeMs: Math.max(judge.endTimeMs, plan.durationMs + audioLatencyMs) + RELEASE_MS,
     processBuffer: (buffer, arrivalTimeMs) => {
       const startTimeMs = inputClock.timestampBuffer(buffer, arrivalTimeMs)
       reportJudgments(judge.processBuffer(buffer, startTimeMs))

@@ -9,8 +9,8 @@ import type { OutputType } from "@/services/audio-route"
 import type { MicrophoneBuffer } from "@/services/microphone"
 import type { Services } from "@/services/services"
 
-import { getPassOffsetBeats, type RunChart, type RunMeasure } from "./run-chart"
 import { createRunJudge } from "./run-judge"
+import { getPassOffsetBeats, type RunPlan, type RunMeasure } from "./run-plan"
 import type { Run } from "./run-state"
 
 /** Input normally ends a run. The transport ends it this much later when input has stopped. */
@@ -41,7 +41,7 @@ export interface RunSegment {
 }
 
 /** The transport's own position forgets the loop pass when it pauses itself. */
-function createPlayhead({ setup, span, isLooping }: RunChart, entryMeasure: RunMeasure): Playhead {
+function createPlayhead({ setup, span, isLooping }: RunPlan, entryMeasure: RunMeasure): Playhead {
   const loop = { startBeats: toNumber(span.startBeats), endBeats: toNumber(span.endBeats) }
   return {
     tempoMap: setup.timeline.tempoMap,
@@ -54,23 +54,23 @@ function createPlayhead({ setup, span, isLooping }: RunChart, entryMeasure: RunM
 
 export function createRunSegment(services: Services, options: SegmentOptions): RunSegment {
   const { run, outputType, onJudgments, onStop } = options
-  const { chart } = run
-  const entryMeasure = chart.measures[run.entryMeasureIndex]
-  const playhead = createPlayhead(chart, entryMeasure)
+  const { plan } = run
+  const entryMeasure = plan.measures[run.entryMeasureIndex]
+  const playhead = createPlayhead(plan, entryMeasure)
   const firstNoteIndex = run.judgments.length
-  let judge = createRunJudge(services, { chart, firstNoteIndex, outputType, onJudgments })
+  let judge = createRunJudge(services, { plan, firstNoteIndex, outputType, onJudgments })
   let inputTimeMs = -Infinity
 
   const transport = createTransport(services, {
-    timeline: chart.setup.timeline,
-    loadParts: chart.setup.loadAccompaniment,
-    bpm: chart.setup.bpm,
+    timeline: plan.setup.timeline,
+    loadParts: plan.setup.loadAccompaniment,
+    bpm: plan.setup.bpm,
     a4Hz: getTunerSettingsStore(services).getState().a4Hz,
-    span: chart.span,
-    isLooping: chart.isLooping,
+    span: plan.span,
+    isLooping: plan.isLooping,
     hasBeatClicks: getSettingsStore(services).getState().beatCue === "woodblock",
     isMuted: outputType === "speaker",
-    tailSec: (judge.endTimeMs - chart.durationMs + INPUT_TIMEOUT_MS) / 1000,
+    tailSec: (judge.endTimeMs - plan.durationMs + INPUT_TIMEOUT_MS) / 1000,
     onStop: handleStop,
   })
 
@@ -92,7 +92,7 @@ export function createRunSegment(services: Services, options: SegmentOptions): R
     switchToSpeaker: () => {
       transport.mute()
       judge = createRunJudge(services, {
-        chart,
+        plan,
         firstNoteIndex: judge.flushJudgments(inputTimeMs),
         outputType: "speaker",
         onJudgments,
@@ -107,7 +107,7 @@ export function createRunSegment(services: Services, options: SegmentOptions): R
     getTimeMs,
     getPositionBeats: (delayMs) => {
       const { beats, loopIndex } = getPositionAt(playhead, getElapsedSec() - delayMs / 1000)
-      return beats + loopIndex * chart.passBeats + getPassOffsetBeats(entryMeasure)
+      return beats + loopIndex * plan.passBeats + getPassOffsetBeats(entryMeasure)
     },
   }
 }

@@ -2,7 +2,7 @@ import type { TFunction } from "i18next"
 
 import type { MeasureSelection } from "@/modules/score-detail/selection"
 import { getPartName } from "@/modules/scores/part-name"
-import { getEffectiveTempo, getKeptParts } from "@/modules/scores/score"
+import { getEffectiveTempo, getSelectedParts } from "@/modules/scores/score"
 import type { OpenedScore } from "@/modules/scores/ui/score-gate"
 import type { NoteEvent, Timeline } from "@/music/timeline/types"
 import type { PlaybackPart } from "@/playback/tracks"
@@ -19,7 +19,7 @@ export interface RunSetup {
   timeline: Timeline
   /** Of the user's part. */
   events: readonly NoteEvent[]
-  /** Resolves with the other kept parts. */
+  /** Resolves with the other selected parts. */
   loadAccompaniment: () => Promise<PlaybackPart[]>
   bpm: number
   isRhythmOnly: boolean
@@ -33,7 +33,7 @@ export function createRunSetup(
 ): RunSetup {
   const events = music.getNoteEvents(activePart.id)
   const isUnpitched = events.every(({ pitches }) => pitches.length === 0)
-  const otherPartIds = getKeptParts(score)
+  const otherPartIds = getSelectedParts(score)
     .map(({ id }) => id)
     .filter((id) => id !== activePart.id)
   return {

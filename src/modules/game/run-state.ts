@@ -2,7 +2,7 @@ import type { NoteJudgment } from "@/music/judging/judge"
 import type { PlaybackFailure } from "@/playback/transport-types"
 import type { OutputType } from "@/services/audio-route"
 
-import { countNotesBefore, findIndexAtBeats, listRunCountIn, type RunChart } from "./run-chart"
+import { countNotesBefore, findIndexAtBeats, listRunCountIn, type RunPlan } from "./run-plan"
 
 /**
  * ready → starting → playing → finished. Starting and playing can become paused, starting can
@@ -13,11 +13,11 @@ type RunPhase = "ready" | "calibrating" | "starting" | "playing" | "paused" | "f
 export type UnscoredReason = "partial" | "no_headphones" | "disconnected" | "uncalibrated"
 
 export interface Run {
-  chart: RunChart
+  plan: RunPlan
   phase: RunPhase
-  /** `judgments[index]` belongs to `chart.notes[index]`. */
+  /** `judgments[index]` belongs to `plan.notes[index]`. */
   judgments: readonly NoteJudgment[]
-  /** The index in `chart.measures` that the current or next count-in leads to. */
+  /** The index in `plan.measures` that the current or next count-in leads to. */
   entryMeasureIndex: number
   /** The position that is shown while the clock is stopped. */
   stoppedBeats: number
@@ -35,19 +35,19 @@ export interface Run {
 /** Keeps a run that is about to start short of its first count-in beat. */
 const COUNT_IN_MARGIN_BEATS = 0.001
 
-function getCountInStartBeats(chart: RunChart, entryMeasureIndex: number): number {
-  const [firstPulse] = listRunCountIn(chart, chart.measures[entryMeasureIndex])
+function getCountInStartBeats(plan: RunPlan, entryMeasureIndex: number): number {
+  const [firstPulse] = listRunCountIn(plan, plan.measures[entryMeasureIndex])
   return firstPulse.startBeats - COUNT_IN_MARGIN_BEATS
 }
 
-export function createRun(chart: RunChart): Run {
-  const isPartial = chart.isLooping || chart.measures[0].startBeats > 0
+export function createRun(plan: RunPlan): Run {
+  const isPartial = plan.isLooping || plan.measures[0].startBeats > 0
   return {
-    chart,
+    plan,
     phase: "ready",
     judgments: [],
     entryMeasureIndex: 0,
-    stoppedBeats: getCountInStartBeats(chart, 0),
+    stoppedBeats: getCountInStartBeats(plan, 0),
     unscoredReason: isPartial ? "partial" : undefined,
     hasOfferedCalibration: false,
   }
@@ -59,13 +59,13 @@ export function isRunActive({ phase }: Run): boolean {
 
 /** Notes from the entry measure on are played, and therefore judged, again. */
 export function prepareEntry(run: Run, entryMeasureIndex = run.entryMeasureIndex): Run {
-  const { chart } = run
+  const { plan } = run
   return {
     ...run,
     phase: "starting",
-    judgments: run.judgments.slice(0, countNotesBefore(chart, chart.measures[entryMeasureIndex])),
+    judgments: run.judgments.slice(0, countNotesBefore(plan, plan.measures[entryMeasureIndex])),
     entryMeasureIndex,
-    stoppedBeats: getCountInStartBeats(chart, entryMeasureIndex),
+    stoppedBeats: getCountInStartBeats(plan, entryMeasureIndex),
     failure: undefined,
   }
 }
@@ -86,7 +86,7 @@ export function applyOutput(run: Run, outputType: OutputType, isCalibrated: bool
 
 /** The run resumes at the measure of `positionBeats`, or earlier if a note there is still unjudged. */
 export function pauseRun(run: Run, positionBeats: number, failure?: PlaybackFailure): Run {
-  const { notes, measures } = run.chart
+  const { notes, measures } = run.plan
   const unjudgedBeats = notes.at(run.judgments.length)?.startBeats ?? Infinity
   const measureIndex = findIndexAtBeats(measures, Math.min(positionBeats, unjudgedBeats))
   return {
@@ -100,7 +100,7 @@ export function pauseRun(run: Run, positionBeats: number, failure?: PlaybackFail
 
 /** A run that ends before its last note is partial. */
 export function finishRun(run: Run, positionBeats: number): Run {
-  const isComplete = run.judgments.length === run.chart.notes.length
+  const isComplete = run.judgments.length === run.plan.notes.length
   const unscoredReason = run.unscoredReason ?? (isComplete ? undefined : "partial")
   return { ...run, phase: "finished", stoppedBeats: positionBeats, unscoredReason }
 }

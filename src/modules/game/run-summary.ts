@@ -11,7 +11,7 @@ import {
   type JudgmentCounts,
 } from "@/music/judging/scoring"
 
-import type { RunChart } from "./run-chart"
+import type { RunPlan } from "./run-plan"
 
 const MAX_PASSAGE_MEASURE_COUNT = 4
 
@@ -26,9 +26,9 @@ export function countNoteJudgments(judgments: readonly NoteJudgment[]): Judgment
   return countJudgments(judgments.map(({ judgment }) => judgment))
 }
 
-/** Every performance of a repeated measure counts towards its one figure. */
+/** Every performance of a repeated measure counts towards its one accuracy. */
 function listMeasureAccuracies(
-  { notes, setup }: RunChart,
+  { notes, setup }: RunPlan,
   judgments: readonly NoteJudgment[]
 ): MeasureAccuracies {
   const judgmentsByMeasure: Partial<Record<number, NoteJudgment[]>> = groupBy(
@@ -65,17 +65,17 @@ function findWeakestPassage(
   }
 }
 
-export function summarizeRun(chart: RunChart, judgments: readonly NoteJudgment[]): RunSummary {
+export function summarizeRun(plan: RunPlan, judgments: readonly NoteJudgment[]): RunSummary {
   const counts = countNoteJudgments(judgments)
   const accuracy = calculateAccuracy(counts)
   const errorsMs = judgments.flatMap(({ timingErrorMs }) => timingErrorMs ?? [])
-  const measureAccuracies = listMeasureAccuracies(chart, judgments)
+  const measureAccuracies = listMeasureAccuracies(plan, judgments)
   return {
     ...counts,
     accuracy,
     stars: calculateStars(accuracy),
     meanTimingErrorMs: errorsMs.length > 0 ? Math.round(mean(errorsMs)) : undefined,
     measureAccuracies,
-    weakestPassage: findWeakestPassage(measureAccuracies, chart.setup.measureNumbers),
+    weakestPassage: findWeakestPassage(measureAccuracies, plan.setup.measureNumbers),
   }
 }

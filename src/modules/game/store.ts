@@ -9,7 +9,7 @@ import type { Services } from "@/services/services"
 import { defineSingleton } from "@/services/singleton"
 
 import { getOutcomeStore } from "./outcome-store"
-import type { RunChart } from "./run-chart"
+import type { RunPlan } from "./run-plan"
 import { createRunSegment, type RunSegment } from "./run-segment"
 import {
   applyOutput,
@@ -27,12 +27,12 @@ export interface Game {
    * Opens a ready run. The returned function abandons it, which stores nothing. A run that is still
    * open on a covered screen is paused until then.
    */
-  openRun: (chart: RunChart) => Unsubscribe
+  openRun: (plan: RunPlan) => Unsubscribe
   /** Starts or resumes with a count-in. */
   play: () => void
   pause: () => void
   restart: () => void
-  /** Counts in to `chart.measures[runMeasureIndex]`, or finishes when that is past the end. */
+  /** Counts in to `plan.measures[runMeasureIndex]`, or finishes when that is past the end. */
   skipToMeasure: (runMeasureIndex: number) => void
   /** Ends the run with the notes judged so far. */
   finish: () => void
@@ -92,12 +92,12 @@ function createGameStore(services: Services): StoreApi<Game> {
     if (await segment.start()) updateRun((current) => ({ ...current, phase: "playing" }))
   }
 
-  function pause(failure?: PlaybackFailure): void {
+  function pauseGame(failure?: PlaybackFailure): void {
     updateRun((run) => (isRunActive(run) ? pauseRun(run, getPositionBeats(0), failure) : run))
     stopSegment()
   }
 
-  function finish(): void {
+  function finishGame(): void {
     const run = getRun()
     if (run === undefined || run.phase === "finished") return
     const finishedRun = finishRun(run, getPositionBeats(0))
@@ -107,9 +107,9 @@ function createGameStore(services: Services): StoreApi<Game> {
   }
 
   function handleSegmentStop(reason: TransportStopReason): void {
-    if (reason === "ended") finish()
-    else if (reason === "sample_unavailable" || reason === "output_unavailable") pause(reason)
-    else pause()
+    if (reason === "ended") finishGame()
+    else if (reason === "sample_unavailable" || reason === "output_unavailable") pauseGame(reason)
+    else pauseGame()
   }
 
   /** Other headphones have another latency, which the count-in after a pause picks up. */
@@ -119,19 +119,19 @@ function createGameStore(services: Services): StoreApi<Game> {
       segment.switchToSpeaker()
       updateRun((run) => applyOutputType(run, outputType))
     } else {
-      pause()
+      pauseGame()
     }
   }
 
-  function openRun(chart: RunChart): Unsubscribe {
-    pause()
+  function openRun(plan: RunPlan): Unsubscribe {
+    pauseGame()
     coveredRuns = coveredRuns.concat(getRun() ?? [])
-    store.setState({ run: createRun(chart) })
+    store.setState({ run: createRun(plan) })
     const unsubscribe = services.audioRoute.subscribe((outputType) => handleRouteChange(outputType))
     return () => {
       unsubscribe()
-      coveredRuns = coveredRuns.filter((run) => run.chart !== chart)
-      if (getRun()?.chart !== chart) return
+      coveredRuns = coveredRuns.filter((run) => run.plan !== plan)
+      if (getRun()?.plan !== plan) return
       stopSegment()
       store.setState({ run: coveredRuns.pop() })
     }
@@ -146,18 +146,18 @@ function createGameStore(services: Services): StoreApi<Game> {
     },
     restart: () => {
       const run = getRun()
-      if (run !== undefined) void startSegment(prepareEntry(createRun(run.chart)))
+      if (run !== undefined) void startSegment(prepareEntry(createRun(run.plan)))
     },
     skipToMeasure: (runMeasureIndex) => {
-      const measure = getRun()?.chart.measures.at(runMeasureIndex)
+      const measure = getRun()?.plan.measures.at(runMeasureIndex)
       getPlayingSegment()?.flushJudgments(measure?.startMs ?? Infinity)
       const run = getRun()
       if (run?.phase !== "playing") return
-      if (measure === undefined) finish()
+      if (measure === undefined) finishGame()
       else void startSegment(prepareEntry(run, runMeasureIndex))
     },
-    pause: () => pause(),
-    finish,
+    pause: () => pauseGame(),
+    finish: finishGame,
     processBuffer: (buffer) => {
       getPlayingSegment()?.processBuffer(buffer)
       pitches.emit(getPlayingSegment()?.getLivePitch() ?? null)

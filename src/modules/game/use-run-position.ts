@@ -5,11 +5,11 @@ import { useCursorPosition } from "@/components/staff/use-cursor-position"
 import { useIntervalIndex } from "@/components/staff/use-interval-index"
 import { useCursorDelayMs } from "@/modules/settings/cursor-delay"
 
-import type { RunChart } from "./run-chart"
+import type { RunPlan } from "./run-plan"
 import type { Run } from "./run-state"
 import { useGameActions } from "./use-run"
 
-/** The run position to draw, so that a note is seen at the hit line when it is heard. */
+/** The run position to draw, so that a note is at the hit line when it is audible. */
 export function useRunPosition({ phase }: Run): SharedValue<number> {
   return useCursorPosition({
     getBeats: useGameActions().getPositionBeats,
@@ -20,7 +20,7 @@ export function useRunPosition({ phase }: Run): SharedValue<number> {
 
 /** Converts a run position to a timeline position, which jumps back at the end of a loop. */
 export function useTimelinePosition(
-  { measures, passBeats, isLooping }: RunChart,
+  { measures, passBeats, isLooping }: RunPlan,
   position: SharedValue<number>
 ): SharedValue<number> {
   const { startBeats } = measures[0]
@@ -32,7 +32,7 @@ export function useTimelinePosition(
 
 /**
  * Returns the index of the last of `items` that `position` has reached, or -1 before the first.
- * With `chart.notes` that is the current note. The caller renders only when the index changes.
+ * With `plan.notes` that is the current note. The caller renders only when the index changes.
  */
 export function useCurrentIndex(
   position: SharedValue<number>,

@@ -10,7 +10,7 @@ import { markScorePlayed } from "@/modules/scores/repository"
 import { useServices } from "@/services/context"
 
 import { useGameActivity } from "./game-activity"
-import type { RunChart } from "./run-chart"
+import type { RunPlan } from "./run-plan"
 import type { Run } from "./run-state"
 import { type Game, getGameStore } from "./store"
 
@@ -19,12 +19,12 @@ export function useGameActions(): Omit<Game, "run"> {
   return getGameStore(useServices()).getInitialState()
 }
 
-/** Opens a run of `chart` for the calling screen, and starts it once the microphone is open. */
-export function useRun(chart: RunChart): { run: Run | undefined; capture: MicrophoneCapture } {
+/** Opens a run of `plan` for the calling screen, and starts it once the microphone is open. */
+export function useRun(plan: RunPlan): { run: Run | undefined; capture: MicrophoneCapture } {
   const services = useServices()
   const { openRun, play, pause, processBuffer } = useGameActions()
   const run = useStore(getGameStore(services), (game) =>
-    game.run?.chart === chart ? game.run : undefined
+    game.run?.plan === plan ? game.run : undefined
   )
   const capture = useMicrophone(processBuffer)
   const isListening = useIsFocused() && capture.status === "capturing"
@@ -32,7 +32,7 @@ export function useRun(chart: RunChart): { run: Run | undefined; capture: Microp
 
   useGameActivity()
   useDeferredTriggers()
-  useEffect(() => openRun(chart), [openRun, chart])
+  useEffect(() => openRun(plan), [openRun, plan])
 
   // The microphone also reopens on return from the audio test, which is when that run goes on.
   const playUnlessPaused = useEffectEvent(() => {
@@ -45,8 +45,8 @@ export function useRun(chart: RunChart): { run: Run | undefined; capture: Microp
 
   useEffect(() => {
     if (phase === "calibrating") router.navigate("/settings/audio-latency?origin=game")
-    if (phase === "playing") void markScorePlayed(services, chart.setup.scoreId)
-  }, [phase, services, chart])
+    if (phase === "playing") void markScorePlayed(services, plan.setup.scoreId)
+  }, [phase, services, plan])
 
   // The close button, a swipe or Android's back button would otherwise discard a scored run unasked.
   const hasProgress = run?.unscoredReason === undefined && (run?.judgments.length ?? 0) > 0

@@ -4,7 +4,7 @@ import { eachWeekOfInterval } from "date-fns/eachWeekOfInterval"
 import { endOfMonth } from "date-fns/endOfMonth"
 import { startOfMonth } from "date-fns/startOfMonth"
 
-import { listWeekDays } from "./log-figures"
+import { listWeekDays } from "./log-statistics"
 
 /** The daily total at which each of the levels 1 to 4 begins. */
 export const HEAT_THRESHOLDS_MIN = [1, 15, 30, 60]

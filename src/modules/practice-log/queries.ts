@@ -3,7 +3,7 @@ import { useQuery, type UseQueryResult } from "@tanstack/react-query"
 import { useServices } from "@/services/context"
 import { getMonthKey } from "@/storage/monthly-collection"
 
-import type { DayTotals } from "./log-figures"
+import type { DayTotals } from "./log-statistics"
 import type { PracticeSession } from "./practice-session"
 import {
   DAY_TOTALS_QUERY_KEY,

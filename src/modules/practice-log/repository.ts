@@ -5,7 +5,7 @@ import { defineSingleton } from "@/services/singleton"
 import { createMonthlyCollection, getMonthKey } from "@/storage/monthly-collection"
 import { getQueryClient } from "@/storage/query-client"
 
-import { calculateDayTotals, type DayTotals } from "./log-figures"
+import { calculateDayTotals, type DayTotals } from "./log-statistics"
 import { type PracticeSession, practiceSessionSchema } from "./practice-session"
 
 export const DAY_TOTALS_QUERY_KEY = ["practice-day-totals"]

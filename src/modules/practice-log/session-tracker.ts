@@ -7,6 +7,7 @@ import type { Services } from "@/services/services"
 import { defineSingleton } from "@/services/singleton"
 
 import { getCheckpoints } from "./checkpoints"
+import { getElapsedClock } from "./elapsed-clock"
 import {
   createSession,
   MIN_SESSION_DURATION_SEC,
@@ -14,7 +15,6 @@ import {
   resizeSession,
   type SessionSource,
 } from "./practice-session"
-import { getSteadyClock } from "./steady-clock"
 
 const HEARTBEAT_INTERVAL_MS = 30_000
 
@@ -34,7 +34,7 @@ interface SessionTracker {
   resumeSession: (session: PracticeSession, elapsedMs: number) => EndActivity
 }
 
-/** All times are on the steady clock. */
+/** All times are on the elapsed clock. */
 interface Activity {
   source: SessionSource
   plannedMinutes: number
@@ -64,7 +64,7 @@ function isTooShort(openSession: OpenSession, endMs: number): boolean {
 
 function createSessionTracker(services: Services): SessionTracker {
   const { appLifecycle, clock } = services
-  const { getTimeMs, convertToEpochMs, markAwake } = getSteadyClock(services)
+  const { getTimeMs, convertToEpochMs, markAwake } = getElapsedClock(services)
   const { writeCheckpoint, commitSession } = getCheckpoints(services)
   let activities: Activity[] = []
   let openSession: OpenSession | undefined

@@ -6,9 +6,9 @@ import { createStore, type StoreApi } from "zustand/vanilla"
 import type { Unsubscribe } from "@/lib/emitter"
 import { getFocusStore } from "@/modules/focus-mode/store"
 import { getFocusTriggers } from "@/modules/focus-mode/triggers"
+import { getElapsedClock } from "@/modules/practice-log/elapsed-clock"
 import { resizeSession } from "@/modules/practice-log/practice-session"
 import { type EndActivity, getSessionTracker } from "@/modules/practice-log/session-tracker"
-import { getSteadyClock } from "@/modules/practice-log/steady-clock"
 import { getSettingsStore } from "@/modules/settings/store"
 import { playChime } from "@/playback/chime"
 import { getAppReloader } from "@/services/app-reloader"
@@ -16,7 +16,7 @@ import { useServices } from "@/services/context"
 import type { Services } from "@/services/services"
 import { defineSingleton } from "@/services/singleton"
 
-import { type Handover, writeHandover } from "./handover"
+import { type ReloadSnapshot, writeSnapshot } from "./reload-snapshot"
 
 /** A timer that reached zero longer ago than this, in a suspended app, ends without a chime. */
 const MAX_CHIME_DELAY_MS = 60_000
@@ -31,13 +31,13 @@ interface PracticeState {
   elapsedSec: number
   setTimer: (timerMin: number) => void
   startPractice: () => void
-  resumePractice: (handover: Handover) => void
+  resumePractice: (snapshot: ReloadSnapshot) => void
   stopPractice: () => void
   dismissSummary: () => void
 }
 
 interface PracticeRun {
-  /** On the steady clock. */
+  /** On the elapsed clock. */
   startMs: number
   plannedMs: number
   endActivity: EndActivity
@@ -48,7 +48,7 @@ interface PracticeRun {
 
 function createPracticeStore(services: Services): StoreApi<PracticeState> {
   const { appLifecycle, clock, device } = services
-  const { getTimeMs } = getSteadyClock(services)
+  const { getTimeMs } = getElapsedClock(services)
   const { requestSilence, confirmSilence } = getFocusStore(services).getState()
   const tracker = getSessionTracker(services)
   const settingsStore = getSettingsStore(services)
@@ -62,10 +62,10 @@ function createPracticeStore(services: Services): StoreApi<PracticeState> {
     startTimer(plannedMinutes, getTimeMs(), endActivity)
   }
 
-  async function saveHandover(): Promise<void> {
+  async function saveSnapshot(): Promise<void> {
     const session = tracker.getOpenSession()
     if (run === undefined || session === undefined) return
-    await writeHandover(services, {
+    await writeSnapshot(services, {
       session,
       elapsedMs: getTimeMs() - run.startMs,
       savedEpochMs: clock.getEpochMs(),
@@ -73,9 +73,14 @@ function createPracticeStore(services: Services): StoreApi<PracticeState> {
     })
   }
 
-  function resumePractice({ session, savedEpochMs, isSilenced, ...handover }: Handover): void {
+  function resumePractice({
+    session,
+    savedEpochMs,
+    isSilenced,
+    ...snapshot
+  }: ReloadSnapshot): void {
     const reloadDurationMs = clock.getEpochMs() - savedEpochMs
-    const elapsedMs = handover.elapsedMs + reloadDurationMs
+    const elapsedMs = snapshot.elapsedMs + reloadDurationMs
     const durationSec = session.durationSec + millisecondsToSeconds(reloadDurationMs)
     const endActivity = tracker.resumeSession(resizeSession(session, durationSec), elapsedMs)
     startTimer(session.plannedMinutes, getTimeMs() - elapsedMs, endActivity)
@@ -144,7 +149,7 @@ function createPracticeStore(services: Services): StoreApi<PracticeState> {
   }))
 
   appLifecycle.subscribe(updateTimer)
-  getAppReloader(services).addPreparation(saveHandover)
+  getAppReloader(services).addPreparation(saveSnapshot)
   settingsStore.subscribe(({ defaultTimerMin }, previous) => {
     if (defaultTimerMin !== previous.defaultTimerMin) store.setState({ timerMin: defaultTimerMin })
   })

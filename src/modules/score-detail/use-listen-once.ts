@@ -28,7 +28,7 @@ export interface ListenOnce {
   stop: () => void
 }
 
-/** Plays the selection in every kept part. It and the score's tempo can change during playback. */
+/** Plays the selection in every selected part. It and the score's tempo can change during playback. */
 export function useListenOnce(
   { score, music, activePart }: OpenedScore,
   { startMeasureIndex, endMeasureIndex }: MeasureSelection

@@ -52,7 +52,7 @@ export function encodeOutline({ measures, partGroups }: Outline): string {
   return joinLines([JSON.stringify({ measures, partGroups })])
 }
 
-/** Returns undefined when `text` is damaged or of another version. */
+/** Returns undefined when `text` is corrupt or of another version. */
 export function decodeOutline(text: string): Outline | undefined {
   return parseLine<Outline>(splitLines(text).at(0))
 }
@@ -75,10 +75,10 @@ export async function encodePart(part: Part, checkpoint: Checkpoint): Promise<st
 
 /**
  * Returns undefined when `text` is truncated or of another version. Measures are parsed on first
- * access. Access happens during rendering, so a line that turns out to be damaged does not throw:
- * it calls `onDamage` and reads as empty measures.
+ * access. Access happens during rendering, so a line that turns out to be corrupt does not throw:
+ * it calls `onCorruption` and reads as empty measures.
  */
-export function decodePart(text: string, onDamage?: () => void): CachedPart | undefined {
+export function decodePart(text: string, onCorruption?: () => void): CachedPart | undefined {
   const [summaryLine, ...lines] = splitLines(text)
   const summary = parseLine<PartSummary>(summaryLine)
   if (summary === undefined) return undefined
@@ -86,7 +86,7 @@ export function decodePart(text: string, onDamage?: () => void): CachedPart | un
   const readLine = memoize((lineIndex: number): PartMeasure[] => {
     const measures = parseLine<PartMeasure[]>(lines[lineIndex])
     if (measures !== undefined) return measures
-    onDamage?.()
+    onCorruption?.()
     return Array.from({ length: MEASURES_PER_LINE }, () => summary.emptyMeasure)
   })
 

@@ -11,13 +11,13 @@ export const SAMPLE_SCORES_URL = "sordino://sample-scores"
 const getPickedFilesByUrl = defineSingleton(() => new Map<string, IncomingFile[]>())
 
 /** Holds `files` for the Import screen and returns their URL. */
-export function stagePickedFiles(services: Services, files: IncomingFile[]): string {
+export function registerPickedFiles(services: Services, files: IncomingFile[]): string {
   const url = `sordino://picked-files/${nanoid()}`
   getPickedFilesByUrl(services).set(url, files)
   return url
 }
 
-/** Returns the files staged under `url`, once. */
+/** Returns the files registered under `url`, once. */
 export function consumePickedFiles(services: Services, url: string): IncomingFile[] | undefined {
   const pickedFilesByUrl = getPickedFilesByUrl(services)
   const files = pickedFilesByUrl.get(url)

@@ -11,7 +11,7 @@ import {
   type Outline,
 } from "./cache-format"
 import { getOutlineCachePath, getPartCachePath } from "./file-paths"
-import { getKeptParts, type Score } from "./score"
+import { getSelectedParts, type Score } from "./score"
 
 export interface CachedNotation extends Outline {
   parts: CachedPart[]
@@ -33,13 +33,13 @@ export async function writeNotationCache(
   }
 }
 
-/** Resolves with the kept parts, or undefined when a file is missing, unreadable or stale. */
+/** Resolves with the selected parts, or undefined when a file is missing, unreadable or stale. */
 export async function readNotationCache(
   fileStorage: FileStorage,
   score: Score,
-  onDamage: () => void
+  onCorruption: () => void
 ): Promise<CachedNotation | undefined> {
-  const partPaths = getKeptParts(score).map((part) => getPartCachePath(score.id, part.id))
+  const partPaths = getSelectedParts(score).map((part) => getPartCachePath(score.id, part.id))
   // On iOS, reading a file that is not valid UTF-8 rejects.
   const reads = await Promise.allSettled(
     [getOutlineCachePath(score.id), ...partPaths].map((path) => fileStorage.readText(path))
@@ -48,6 +48,6 @@ export async function readNotationCache(
     read.status === "fulfilled" ? (read.value ?? "") : ""
   )
   const outline = decodeOutline(outlineText)
-  const parts = partTexts.map((text) => decodePart(text, onDamage))
+  const parts = partTexts.map((text) => decodePart(text, onCorruption))
   return outline && parts.every((part) => part !== undefined) ? { ...outline, parts } : undefined
 }

@@ -15,7 +15,7 @@ import { insertScore, readOriginalFile, replaceParts } from "./repository"
 import { MAX_NAME_LENGTH, type PartChoice, type Score, type ScorePart } from "./score"
 import { scaleProgress } from "./task-options"
 
-/** The progress at which each stage of a save ends. */
+/** The progress at which each step of a save ends. */
 const PARSED_PROGRESS = 0.8
 const MEASURED_PROGRESS = 0.95
 
@@ -28,7 +28,7 @@ function truncateName(name: string): string {
   return name.slice(0, MAX_NAME_LENGTH)
 }
 
-/** Returns the parts of `foundScore`, all kept. */
+/** Returns the parts of `foundScore`, all selected. */
 export function listDefaultChoices(foundScore: FoundScore): PartChoice[] {
   const { parts } = foundScore.header
   return parts.map((part) => {
@@ -114,7 +114,7 @@ export async function addScore(
   }
 }
 
-/** Applies `choices`, one for each of `score.parts`. Only newly kept parts are parsed. */
+/** Applies `choices`, one for each of `score.parts`. Only newly selected parts are parsed. */
 export async function changeParts(
   services: Services,
   score: Score,

@@ -3,7 +3,7 @@ import { deburr } from "es-toolkit/string"
 import type { TFunction } from "i18next"
 
 import { getPartName } from "./part-name"
-import { getKeptParts, type Score } from "./score"
+import { getSelectedParts, type Score } from "./score"
 
 /** Puts the most recently played or imported score first. */
 export function sortByRecency(scores: readonly Score[]): Score[] {
@@ -21,12 +21,12 @@ function normalizeText(text: string): string {
     .replace(/['‘’ʻ]/g, "")
 }
 
-/** Returns the scores whose title, composer and kept parts contain every word of `searchText`. */
+/** Returns the scores whose title, composer and selected parts contain every word of `searchText`. */
 export function searchScores(scores: Score[], searchText: string, t: TFunction): Score[] {
   const words = normalizeText(searchText).match(/\S+/g)
   if (words === null) return scores
   return scores.filter((score) => {
-    const partNames = getKeptParts(score).map((part) => getPartName(part, t))
+    const partNames = getSelectedParts(score).map((part) => getPartName(part, t))
     const scoreText = normalizeText([score.title, score.composer, ...partNames].join(" "))
     return words.every((word) => scoreText.includes(word))
   })

@@ -13,9 +13,9 @@ import type { Services } from "@/services/services"
 
 import { type CachedNotation, writeNotationCache } from "./notation-cache"
 import { readOriginalFile } from "./repository"
-import { getKeptParts, type Score } from "./score"
+import { getSelectedParts, type Score } from "./score"
 
-/** The music of a score's kept parts. Each getter derives its result once, on first use. */
+/** The music of a score's selected parts. Each getter derives its result once, on first use. */
 export interface ScoreMusic {
   /** Its parts have the names and instruments that the user sees. */
   notation: ScoreSource
@@ -29,13 +29,13 @@ export interface ScoreMusic {
 
 type PartLabel = Pick<PartInfo, "id" | "name" | "instrument">
 
-/** Parses the kept parts from the original file and caches them again. */
+/** Parses the selected parts from the original file and caches them again. */
 export async function rebuildNotation(
   services: Services,
   score: Score,
   options: TaskOptions
 ): Promise<Notation> {
-  const partIds = getKeptParts(score).map((part) => part.id)
+  const partIds = getSelectedParts(score).map((part) => part.id)
   const file = await readOriginalFile(services, score)
   const notation = await parseScore(file, { ...options, partIds })
   // A score must open on a full disk too. Without its cache it is parsed again the next time.
@@ -54,7 +54,8 @@ export function createScoreMusic(
 
   const getWrittenPart = memoize((partId: string): Part => {
     const part = parts.find(({ id }) => id === partId)
-    if (part === undefined) throw new RangeError(`partId must be a kept part, received ${partId}`)
+    if (part === undefined)
+      throw new RangeError(`partId must be a selected part, received ${partId}`)
     const { measures } = part
     return { ...part, measures: Array.isArray(measures) ? measures : measures.toArray() }
   })

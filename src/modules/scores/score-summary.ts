@@ -9,14 +9,14 @@ import type { PartChoice } from "./score"
 
 const MAX_LISTED_PART_COUNT = 2
 
-/** Names the first kept parts and counts the others: "Violin 1, Violin 2 +2". */
-export function formatKeptParts(parts: readonly PartChoice[], t: TFunction): string {
-  const keptParts = parts.filter((part) => part.selected)
-  const names = keptParts
+/** Names the first selected parts and counts the others: "Violin 1, Violin 2 +2". */
+export function formatSelectedParts(parts: readonly PartChoice[], t: TFunction): string {
+  const selectedParts = parts.filter((part) => part.selected)
+  const names = selectedParts
     .slice(0, MAX_LISTED_PART_COUNT)
     .map((part) => getPartName(part, t))
     .join(t("scores.listSeparator"))
-  const otherCount = keptParts.length - MAX_LISTED_PART_COUNT
+  const otherCount = selectedParts.length - MAX_LISTED_PART_COUNT
   return otherCount > 0 ? t("scores.moreParts", { names, otherCount }) : names
 }
 

@@ -19,7 +19,7 @@ const partSchema = z.object({
   instrument: z.enum(INSTRUMENTS),
   /** Whether the user keeps this part. */
   selected: z.boolean(),
-  /** Measured when the part is first kept, as is `noteCount`; false and 0 until then. */
+  /** Measured when the part is first selected, as is `noteCount`; false and 0 until then. */
   isChordal: z.boolean(),
   /** The number of judged attacks, repeats included. */
   noteCount: z.int().nonnegative(),
@@ -55,16 +55,16 @@ export function getEffectiveTempo(score: Score): number {
   return score.tempoOverride ?? score.originalTempo
 }
 
-export function getKeptParts(score: Score): ScorePart[] {
+export function getSelectedParts(score: Score): ScorePart[] {
   return score.parts.filter((part) => part.selected)
 }
 
-/** Returns the chosen part while it is kept, and otherwise the first kept part that has notes. */
+/** Returns the chosen part while it is selected, and otherwise the first selected part that has notes. */
 export function getActivePart(score: Score): ScorePart {
-  const keptParts = getKeptParts(score)
+  const selectedParts = getSelectedParts(score)
   return (
-    keptParts.find((part) => part.id === score.activePartId) ??
-    keptParts.find((part) => part.noteCount > 0) ??
-    keptParts[0]
+    selectedParts.find((part) => part.id === score.activePartId) ??
+    selectedParts.find((part) => part.noteCount > 0) ??
+    selectedParts[0]
   )
 }

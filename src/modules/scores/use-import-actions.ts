@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next"
 import { useNotice } from "@/components/ui/use-notice"
 import { useServices } from "@/services/context"
 
-import { SAMPLE_SCORES_URL, stagePickedFiles } from "./import-sources"
+import { SAMPLE_SCORES_URL, registerPickedFiles } from "./import-sources"
 
 interface ImportActions {
   /** Opens the system file picker, and then the Import screen unless the user cancels. */
@@ -30,7 +30,7 @@ export function useImportActions(): ImportActions {
     services.incomingFiles
       .pickFiles()
       .then((files) => {
-        if (files.length > 0) openImportScreen(stagePickedFiles(services, files))
+        if (files.length > 0) openImportScreen(registerPickedFiles(services, files))
       })
       .catch(() =>
         showNotice({

@@ -10,7 +10,7 @@ import { getQueryClient } from "@/storage/query-client"
 
 import { type CachedNotation, readNotationCache } from "./notation-cache"
 import { getPartName } from "./part-name"
-import { getKeptParts, type Score } from "./score"
+import { getSelectedParts, type Score } from "./score"
 import { createScoreMusic, rebuildNotation, type ScoreMusic } from "./score-music"
 import { createTaskOptions } from "./task-options"
 
@@ -19,34 +19,34 @@ const QUERY_NAME = "score-music"
 const RETENTION_MS = 10_000
 
 /** The scores whose cache opened, but then had a line that could not be parsed. */
-const getDamagedScoreIds = defineSingleton(() => new Set<string>())
+const getCorruptScoreIds = defineSingleton(() => new Set<string>())
 
 async function loadNotation(
   services: Services,
   score: Score,
   signal: AbortSignal
 ): Promise<Notation | CachedNotation> {
-  const damagedScoreIds = getDamagedScoreIds(services)
+  const corruptScoreIds = getCorruptScoreIds(services)
   const reloadScore = once(() => {
-    damagedScoreIds.add(score.id)
+    corruptScoreIds.add(score.id)
     void getQueryClient(services).resetQueries({ queryKey: [QUERY_NAME, score.id] })
   })
 
-  if (!damagedScoreIds.has(score.id)) {
+  if (!corruptScoreIds.has(score.id)) {
     const cachedNotation = await readNotationCache(services.fileStorage, score, reloadScore)
     if (cachedNotation !== undefined) return cachedNotation
   }
   const options = createTaskOptions(services.clock, { signal })
   const notation = await rebuildNotation(services, score, options)
-  damagedScoreIds.delete(score.id)
+  corruptScoreIds.delete(score.id)
   return notation
 }
 
-/** The data keeps its identity until the kept parts, their names or their instruments change. */
+/** The data keeps its identity until the selected parts, their names or their instruments change. */
 export function useScoreMusic(score: Score): UseQueryResult<ScoreMusic> {
   const { t } = useTranslation()
   const services = useServices()
-  const labels = getKeptParts(score).map((part) => ({
+  const labels = getSelectedParts(score).map((part) => ({
     id: part.id,
     name: getPartName(part, t),
     instrument: part.instrument,

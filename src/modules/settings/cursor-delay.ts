@@ -7,7 +7,7 @@ import { useServices } from "@/services/context"
 import { getSettingsStore, type Settings } from "./store"
 
 /**
- * Returns how far drawing must lag the audio clock for a note to be seen when it is heard. Sound
+ * Returns how far drawing must lag the audio clock for a note to be visible when it is audible. Sound
  * arrives `audioLatencyMs` after it is rendered, and a frame `visualLatencyMs` after it is drawn.
  */
 export function getCursorDelayMs(

@@ -5,7 +5,7 @@ import type { InputBuffer } from "@/music/detection/audio-input"
 import { createPitchTracker, type PitchReading } from "@/music/detection/pitch-tracker"
 import { convertMidiToFrequency } from "@/music/notation/pitch"
 
-import { createNoteFollower, type DetectedNote } from "./note-follower"
+import { createNoteTracker, type DetectedNote } from "./note-tracker"
 import { findTarget, type Target } from "./target"
 
 /** The tracker also finds the pitch of a faint hum, which this level rejects. */
@@ -49,12 +49,12 @@ function measureNote(
 }
 
 export function createBufferAnalyzer(settings: TunerSettings): BufferAnalyzer {
-  const tracker = createPitchTracker()
-  const followNote = createNoteFollower(settings.a4Hz)
+  const pitchTracker = createPitchTracker()
+  const trackNote = createNoteTracker(settings.a4Hz)
   let lastSoundTimeMs = 0
 
   function analyzeReading(reading: PitchReading, lockedStringIndex?: number): InputAnalysis {
-    const note = followNote(
+    const note = trackNote(
       reading.levelDb > NOISE_FLOOR_DB ? reading : { ...reading, frequencyHz: null }
     )
     const isAudible = reading.levelDb > QUIET_LEVEL_DB
@@ -69,7 +69,7 @@ export function createBufferAnalyzer(settings: TunerSettings): BufferAnalyzer {
   }
 
   return (buffer, lockedStringIndex) =>
-    tracker
+    pitchTracker
       .processBuffer(buffer)
       .map((reading) => analyzeReading(reading, lockedStringIndex))
       .at(-1)

@@ -50,14 +50,14 @@ describe.each([
   ["a later version", '{"version":2,"value":7}'],
   ["a value outside the schema", '{"version":1,"value":"seven"}'],
 ])("with %s in storage", (_description, unreadableText) => {
-  async function createDamagedTable() {
+  async function createCorruptTable() {
     const context = createCounterTable()
     await context.storage.setItem("counters/a", unreadableText)
     return context
   }
 
   it("reports the key", async () => {
-    const { services, table } = await createDamagedTable()
+    const { services, table } = await createCorruptTable()
 
     await table.readAllValues()
 
@@ -65,7 +65,7 @@ describe.each([
   })
 
   it("never overwrites it", async () => {
-    const { storage, table } = await createDamagedTable()
+    const { storage, table } = await createCorruptTable()
 
     await table.updateValue("a", () => 1)
 
@@ -73,7 +73,7 @@ describe.each([
   })
 
   it("still saves a new value for the same id", async () => {
-    const { table } = await createDamagedTable()
+    const { table } = await createCorruptTable()
 
     await table.updateValue("a", () => 1)
 

@@ -7,7 +7,7 @@ const announceMessage = jest.spyOn(AccessibilityInfo, "announceForAccessibility"
 
 beforeEach(() => announceMessage.mockClear())
 
-test.each(["التمرين", "ٹیونر", "रियाज़", "অনুশীলন", "ตั้งค่า"])(
+it.each(["التمرين", "ٹیونر", "रियाज़", "অনুশীলন", "ตั้งค่า"])(
   "%s gets a tall line and no letter spacing",
   (text) => {
     render(<Text variant="title">{text}</Text>)
@@ -17,26 +17,26 @@ test.each(["التمرين", "ٹیونر", "रियाज़", "অনুশ�
   }
 )
 
-test("Persian digits keep the line height of a numeral", () => {
+it("Persian digits keep the line height of a numeral", () => {
   render(<Text variant="numeral">۶۰:۰۰</Text>)
 
   expect(screen.getByText("۶۰:۰۰").props.className).toContain("leading-[72px]")
 })
 
-test("an alert is spoken when it appears", () => {
+it("an alert is spoken when it appears", () => {
   render(<Text role="alert">Enter a title.</Text>)
 
   expect(announceMessage.mock.calls).toEqual([["Enter a title."]])
 })
 
-test("live text is spoken on iOS only when it changes", () => {
+it("live text is spoken on iOS only when it changes", () => {
   render(<Text aria-live="polite">60 min</Text>)
   screen.rerender(<Text aria-live="polite">65 min</Text>)
 
   expect(announceMessage.mock.calls).toEqual([["65 min"]])
 })
 
-test("removes the line height of text that shrinks to fit", () => {
+it("removes the line height of text that shrinks to fit", () => {
   render(
     <Text adjustsFontSizeToFit style={{ lineHeight: 44 }}>
       91%

@@ -38,9 +38,9 @@ function createHarness() {
     }
   }
 
-  async function streamInput(delays: Parameters<typeof synthesizeRoom>[0]) {
+  async function streamInput(delays: Parameters<typeof synthesizeInput>[0]) {
     const bufferSize = (BUFFER_DURATION_MS * SAMPLE_RATE_HZ) / 1000
-    for (const { buffer } of splitBuffer(synthesizeRoom(delays), bufferSize)) {
+    for (const { buffer } of splitBuffer(synthesizeInput(delays), bufferSize)) {
       await clock.advanceTime(BUFFER_DURATION_MS)
       getState().processBuffer(buffer)
     }
@@ -51,7 +51,7 @@ function createHarness() {
 }
 
 /** Returns what the microphone receives: claps and the speaker's click, delayed from each beat. */
-function synthesizeRoom(delays: { clapDelaysMs: number[]; clickDelayMs?: number }) {
+function synthesizeInput(delays: { clapDelaysMs: number[]; clickDelayMs?: number }) {
   const claps = BEAT_TIMES_MS.flatMap((timeMs) =>
     delays.clapDelaysMs.map((delayMs) => ({
       onsetMs: timeMs + delayMs,
@@ -59,18 +59,18 @@ function synthesizeRoom(delays: { clapDelaysMs: number[]; clickDelayMs?: number 
       pitches: [],
     }))
   )
-  const room = synthesizeBuffer(
+  const input = synthesizeBuffer(
     claps,
     { startTimeMs: 0, durationMs: 14_400 },
     { sampleRateHz: SAMPLE_RATE_HZ }
   )
-  if (delays.clickDelayMs === undefined) return room
+  if (delays.clickDelayMs === undefined) return input
   const click = renderClick("woodblock", true, SAMPLE_RATE_HZ)
   for (const timeMs of BEAT_TIMES_MS) {
     const startIndex = ((timeMs + delays.clickDelayMs) * SAMPLE_RATE_HZ) / 1000
-    for (const [index, value] of click.entries()) room.samples[startIndex + index] += value / 2
+    for (const [index, value] of click.entries()) input.samples[startIndex + index] += value / 2
   }
-  return room
+  return input
 }
 
 describe("taps", () => {

@@ -82,7 +82,7 @@ export function EntryView({ openedScore, form }: EntryViewProps): ReactNode {
     <>
       <StackHeader title={t("scoreDetail.ensemble")} />
       <KeyboardAvoidingView behavior="padding" className="flex-1">
-        <ScreenContent isEndKeptInView={isCodeFocused} className="gap-5">
+        <ScreenContent isPinnedToEnd={isCodeFocused} className="gap-5">
           <ScoreHeading title={openedScore.score.title} />
           <SegmentedControl
             label={t("scoreDetail.ensemble")}

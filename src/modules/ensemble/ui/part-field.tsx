@@ -9,7 +9,7 @@ import { Field } from "@/components/ui/text-field"
 import { Touchable } from "@/components/ui/touchable"
 import { getPartName } from "@/modules/scores/part-name"
 import { updateScore } from "@/modules/scores/repository"
-import { getKeptParts } from "@/modules/scores/score"
+import { getSelectedParts } from "@/modules/scores/score"
 import type { OpenedScore } from "@/modules/scores/ui/score-gate"
 import { useServices } from "@/services/context"
 
@@ -33,7 +33,7 @@ export function PartField({ score, activePart }: OpenedScore): ReactNode {
       </Touchable>
       <OptionSheet
         title={label}
-        options={getKeptParts(score).map((part) => ({
+        options={getSelectedParts(score).map((part) => ({
           value: part.id,
           label: getPartName(part, t),
         }))}

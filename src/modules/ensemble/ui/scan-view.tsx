@@ -40,10 +40,10 @@ function Camera({ onCode }: CameraProps): ReactNode {
   const { device, qrScanner } = useServices()
   const permission = useCameraPermission()
   const [hasFailed, setHasFailed] = useState(false)
-  const [hasSeenWrongCode, setHasSeenWrongCode] = useState(false)
+  const [hasInvalidScan, setHasInvalidScan] = useState(false)
 
   function handleScan(text: string): void {
-    if (!roomCodeSchema.safeParse(text).success) return setHasSeenWrongCode(true)
+    if (!roomCodeSchema.safeParse(text).success) return setHasInvalidScan(true)
     device.triggerHaptic("success")
     onCode(text)
   }
@@ -59,7 +59,7 @@ function Camera({ onCode }: CameraProps): ReactNode {
           <View className="size-60 max-h-full rounded-3xl border-[3px] border-white" />
         </View>
       </View>
-      {hasSeenWrongCode && (
+      {hasInvalidScan && (
         <Text role="alert" variant="strong" className="text-center text-danger">
           {t("ensemble.scanner.wrongCode")}
         </Text>

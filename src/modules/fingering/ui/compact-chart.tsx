@@ -8,7 +8,7 @@ import { toNumber } from "@/music/notation/fraction"
 import { findIntervalIndex } from "@/music/timeline/interval-search"
 import type { NoteEvent } from "@/music/timeline/types"
 
-import { describeBriefly } from "../description"
+import { describeFingering } from "../description"
 import type { ChartInstrument } from "../instruments"
 import { usePartFingering } from "../use-part-fingering"
 import { NeckDiagram } from "./diagram/neck-diagram"
@@ -46,7 +46,7 @@ export function CompactChart({ music, chartInstrument, event }: CompactChartProp
       />
       <View className="w-[96px] justify-center">
         <NoteNames fingering={fingering} isCompact />
-        {describeBriefly(instrument, fingering, t).map((line) => (
+        {describeFingering(instrument, fingering, t).map((line) => (
           <Text
             key={line}
             variant="detail"

@@ -5,7 +5,7 @@ import { cn } from "tailwind-variants"
 
 import { ChangeAnnouncement } from "@/components/ui/announcement"
 
-import { describeBriefly } from "../description"
+import { describeFingering } from "../description"
 import type { PartFingering } from "../part-fingering"
 import type { NoteCursor } from "../use-note-cursor"
 import { NeckDiagram } from "./diagram/neck-diagram"
@@ -53,7 +53,7 @@ export function FingeringChart({
           <FingeringSummary instrument={instrument} fingering={fingering} />
           {!cursor.isPlaying && (
             <ChangeAnnouncement
-              message={describeBriefly(instrument, fingering, t).join(t("scores.listSeparator"))}
+              message={describeFingering(instrument, fingering, t).join(t("scores.listSeparator"))}
             />
           )}
         </View>

@@ -11,7 +11,7 @@ import { advanceTime, renderApp } from "@dev/testing/render-app"
 const SYSTEM_BUTTON_NAME = /^(Open Settings|Open Shortcuts|New shortcut)$/
 
 /** Goes to the last step, pressing each button that opens a system screen. */
-async function followGuide(platform: FocusPlatform) {
+async function completeGuideSteps(platform: FocusPlatform) {
   const services = createFakeServices({ focusMode: createFakeFocusMode(platform) })
   await renderApp("/focus-setup", services)
   for (let stepNumber = 1; stepNumber < 6; stepNumber++) {
@@ -35,13 +35,13 @@ it.each([
     ],
   ],
 ] as const)("opens the system screens of %s", async (platform, expectedScreens) => {
-  const { focusMode } = await followGuide(platform)
+  const { focusMode } = await completeGuideSteps(platform)
 
   expect(focusMode.openedScreens).toEqual(expectedScreens)
 })
 
 it("fires start and then stop on Test, and shows each outcome", async () => {
-  const { focusMode } = await followGuide("ios")
+  const { focusMode } = await completeGuideSteps("ios")
 
   await pressButton("Test")
   focusMode.setOutcome("shortcut_missing")
@@ -53,7 +53,7 @@ it("fires start and then stop on Test, and shows each outcome", async () => {
 })
 
 it("sets focusSetupDone on Done", async () => {
-  const services = await followGuide("android")
+  const services = await completeGuideSteps("android")
 
   await pressButton("Done")
 

@@ -7,7 +7,7 @@ import {
 import { getFocusStore } from "../store"
 import { runTriggerTest } from "../trigger-test"
 import { getFocusTriggers } from "../triggers"
-import owedStopFixture from "./fixtures/focus-mode-v1.json"
+import pendingStopFixture from "./fixtures/focus-mode-v1.json"
 
 async function launchAfterSetup() {
   const services = await launchServices()
@@ -90,7 +90,7 @@ describe("the start trigger", () => {
   })
 })
 
-describe("an owed stop", () => {
+describe("a pending stop", () => {
   it("is carried out at the launch after a kill during the start trigger", async () => {
     const services = await launchAfterSetup()
     jest.spyOn(services.focusMode, "fireStartTrigger").mockReturnValue(new Promise(() => {}))
@@ -172,13 +172,13 @@ describe("an owed stop", () => {
 
     await requestSilence(services)
 
-    expect(getFocusTriggers(services).isStopOwed()).toBe(true)
+    expect(getFocusTriggers(services).isStopPending()).toBe(true)
   })
 
   it("is dropped once the user has turned Do Not Disturb off", async () => {
     const services = await launchWithFailedStop()
 
-    getFocusTriggers(services).clearOwedStop()
+    getFocusTriggers(services).clearPendingStop()
     await switchApps(services)
 
     expect(listTriggerTypes(services)).toEqual(["start", "stop"])
@@ -186,10 +186,10 @@ describe("an owed stop", () => {
 
   it("opens from format version 1", async () => {
     const services = await launchServices("18:00:00", {
-      "focus-mode/current": JSON.stringify(owedStopFixture),
+      "focus-mode/current": JSON.stringify(pendingStopFixture),
     })
 
-    expect(getFocusTriggers(services).isStopOwed()).toBe(true)
+    expect(getFocusTriggers(services).isStopPending()).toBe(true)
   })
 })
 

@@ -12,7 +12,7 @@ import { formatOutcome } from "../outcome-message"
 import { getFocusStore } from "../store"
 import { getFocusTriggers } from "../triggers"
 
-/** Reports a failed stop trigger. Closing it leaves the stop owed, so it is tried again. */
+/** Reports a failed stop trigger. Closing it leaves the stop pending, so it is tried again. */
 export function StopFailureSheet(): ReactNode {
   const { t } = useTranslation()
   const services = useServices()
@@ -32,7 +32,7 @@ export function StopFailureSheet(): ReactNode {
         {
           icon: CheckmarkCircle02Icon,
           label: t("focusSetup.alreadyOff"),
-          onPress: getFocusTriggers(services).clearOwedStop,
+          onPress: getFocusTriggers(services).clearPendingStop,
         },
       ]}
     />

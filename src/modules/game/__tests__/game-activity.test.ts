@@ -7,7 +7,7 @@ import { openGame } from "./game-harness"
 async function listLoggedSessions(playedSec: number[], pauseSec: number) {
   const selection = { startMeasureIndex: 0, endMeasureIndex: 1 }
   const { game, services, clock } = await openGame({ selection, loadAccompaniment: async () => [] })
-  const releaseActivity = getGameActivity(services).holdActivity()
+  const releaseActivity = getGameActivity(services).retainActivity()
   for (const durationSec of playedSec) {
     game.play()
     await clock.advanceTime(durationSec * 1000)

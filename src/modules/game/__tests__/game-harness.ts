@@ -4,14 +4,14 @@ import { createRunSetupFixture, type RunSetupSpec } from "@dev/fixtures/run-setu
 import { createSimulatedPlayer } from "@dev/preview/simulated-player/simulated-player"
 
 import { getOutcomeStore } from "../outcome-store"
-import { buildRunChart } from "../run-chart"
+import { buildRunPlan } from "../run-plan"
 import { getGameStore } from "../store"
 
 const SAMPLE_RATE_HZ = 16_000
 const BUFFER_DURATION_MS = 40
 
-export async function buildChart(spec?: RunSetupSpec) {
-  return buildRunChart(await createRunSetupFixture(spec))
+export async function buildPlan(spec?: RunSetupSpec) {
+  return buildRunPlan(await createRunSetupFixture(spec))
 }
 
 /** Opens a ready run on fake services with wired headphones. */
@@ -21,7 +21,7 @@ export async function openGame(spec?: RunSetupSpec) {
   const store = getGameStore(services)
   const game = store.getState()
   const addPlaying = createSimulatedPlayer(services, true)
-  const abandonRun = game.openRun(await buildChart(spec))
+  const abandonRun = game.openRun(await buildPlan(spec))
 
   async function streamInput(durationMs: number, addSignal?: typeof addPlaying) {
     for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += BUFFER_DURATION_MS) {

@@ -49,7 +49,7 @@ it("marks the score as played", async () => {
 it("judges a chordal part on rhythm only", async () => {
   const { getRun } = await renderGame(createFakeServices(), "G4+B4:2 A4+C5:2")
 
-  expect(getRun()?.chart.setup.isRhythmOnly).toBe(true)
+  expect(getRun()?.plan.setup.isRhythmOnly).toBe(true)
 })
 
 it("pauses a scored run instead of discarding it when it is closed", async () => {

@@ -49,7 +49,7 @@ it("opens the weakest passage as a loop of the result's part", async () => {
   fireEvent.press(screen.getByText("Practise bar 2"))
   await screen.findByText("Practice only – no score")
 
-  expect(getGameStore(services).getState().run?.chart.setup).toMatchObject({
+  expect(getGameStore(services).getState().run?.plan.setup).toMatchObject({
     partId: "P2",
     selection: { startMeasureIndex: 1, endMeasureIndex: 1 },
   })

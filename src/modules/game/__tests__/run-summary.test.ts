@@ -3,7 +3,7 @@ import type { Judgment } from "@/music/judging/scoring"
 
 import { countStreak } from "../run-state"
 import { summarizeRun } from "../run-summary"
-import { buildChart } from "./game-harness"
+import { buildPlan } from "./game-harness"
 
 const TIMING_ERRORS_MS = { perfect: -10, good: -70, miss: null }
 
@@ -17,7 +17,7 @@ function createJudgments(judgments: Judgment[]): NoteJudgment[] {
 
 /** Summarises a piece with one note a measure, unless `measures` is given. */
 async function summarizeJudgments(judgments: Judgment[], measures = judgments.map(() => "G4:4")) {
-  return summarizeRun(await buildChart({ measures }), createJudgments(judgments))
+  return summarizeRun(await buildPlan({ measures }), createJudgments(judgments))
 }
 
 it("counts a good note as half", async () => {
@@ -36,7 +36,7 @@ it("has no timing tendency when every note was missed", async () => {
   expect((await summarizeJudgments(["miss"])).meanTimingErrorMs).toBeUndefined()
 })
 
-it("gives a repeated measure one figure and a rest none", async () => {
+it("gives a repeated measure one accuracy and a rest none", async () => {
   const summary = await summarizeJudgments(["perfect", "miss", "good"], ["G4:4 :|", "r:4", "A4:4"])
 
   expect(summary.measureAccuracies).toEqual([50, null, 50])

@@ -81,7 +81,7 @@ describe("with headphones", () => {
   ])("judges input that is 200 ms late with a latency of %i ms", async (wired, expectedCounts) => {
     const { game, services, streamInput, getRun, getOutcome } = await openGame()
     getSettingsStore(services).updateValues({ audioLatencyMs: { wired } })
-    const notes = getRun()?.chart.notes ?? []
+    const notes = getRun()?.plan.notes ?? []
 
     game.play()
     await streamInput(WHOLE_RUN_MS, (buffer) => {

@@ -13,17 +13,17 @@ import { DirectionalView } from "@/components/ui/directional-view"
 import { Icon } from "@/components/ui/icon"
 import { findIntervalIndex } from "@/music/timeline/interval-search"
 
-import { listRunCountIn, type RunChart, type RunPulse } from "../run-chart"
+import { listRunCountIn, type RunPlan, type RunPulse } from "../run-plan"
 import { useCurrentIndex } from "../use-run-position"
 
 const PULSE_DURATION_SEC = 0.2
 const DOWNBEAT_GROWTH = 0.4
 const BEAT_GROWTH = 0.2
 
-function listCuePulses(chart: RunChart, entryMeasureIndex: number): RunPulse[] {
-  const entryMeasure = chart.measures[entryMeasureIndex]
-  const playedPulses = chart.pulses.filter((pulse) => pulse.startBeats >= entryMeasure.startBeats)
-  return [...listRunCountIn(chart, entryMeasure), ...playedPulses]
+function listCuePulses(plan: RunPlan, entryMeasureIndex: number): RunPulse[] {
+  const entryMeasure = plan.measures[entryMeasureIndex]
+  const playedPulses = plan.pulses.filter((pulse) => pulse.startBeats >= entryMeasure.startBeats)
+  return [...listRunCountIn(plan, entryMeasure), ...playedPulses]
 }
 
 function getStartBeats(pulse: RunPulse): number {
@@ -45,18 +45,18 @@ function BeatDot({ indexInMeasure, pulse }: BeatDotProps): ReactNode {
 }
 
 interface BeatCueProps {
-  chart: RunChart
+  plan: RunPlan
   entryMeasureIndex: number
   position: SharedValue<number>
 }
 
 /** A metronome that pulses on each beat, beside one dot per beat. It moves on the UI thread. */
-export function BeatCue({ chart, entryMeasureIndex, position }: BeatCueProps): ReactNode {
+export function BeatCue({ plan, entryMeasureIndex, position }: BeatCueProps): ReactNode {
   const isMotionReduced = useReducedMotion()
   // Each new array is copied to the UI thread.
-  const pulses = useMemo(() => listCuePulses(chart, entryMeasureIndex), [chart, entryMeasureIndex])
+  const pulses = useMemo(() => listCuePulses(plan, entryMeasureIndex), [plan, entryMeasureIndex])
   const { countInMeasure } = pulses[Math.max(0, useCurrentIndex(position, pulses))]
-  const decayBeats = (PULSE_DURATION_SEC * chart.setup.bpm) / 60
+  const decayBeats = (PULSE_DURATION_SEC * plan.setup.bpm) / 60
   const pulse = useDerivedValue(
     () => pulses[findIntervalIndex(pulses, getStartBeats, position.get())]
   )

@@ -11,7 +11,7 @@ import { parseSelection } from "@/modules/score-detail/selection"
 import { type OpenedScore, ScoreGate } from "@/modules/scores/ui/score-gate"
 import { useOutputType } from "@/services/use-output-type"
 
-import { buildRunChart, type RunChart } from "../run-chart"
+import { buildRunPlan, type RunPlan } from "../run-plan"
 import { createRunSetup } from "../run-setup"
 import { useRun } from "../use-run"
 import { GameHeader } from "./game-header"
@@ -19,7 +19,7 @@ import { GradientScreen } from "./gradient-screen"
 import { PauseMenu } from "./pause-menu"
 import { RunView } from "./run-view"
 
-function NoNotesScreen({ chart: { setup } }: { chart: RunChart }): ReactNode {
+function NoNotesScreen({ plan: { setup } }: { plan: RunPlan }): ReactNode {
   const { t } = useTranslation()
   const goBack = useGoBack()
   return (
@@ -36,20 +36,14 @@ function NoNotesScreen({ chart: { setup } }: { chart: RunChart }): ReactNode {
   )
 }
 
-function RunScreen({
-  chart,
-  openedScore,
-}: {
-  chart: RunChart
-  openedScore: OpenedScore
-}): ReactNode {
-  const { run, capture } = useRun(chart)
+function RunScreen({ plan, openedScore }: { plan: RunPlan; openedScore: OpenedScore }): ReactNode {
+  const { run, capture } = useRun(plan)
   const outputType = useOutputType()
   const isMicrophoneUsable = capture.status === "capturing" || capture.status === "idle"
   const isRunShown = run !== undefined && run.phase !== "ready" && isMicrophoneUsable
   return (
     <GradientScreen
-      title={chart.setup.title}
+      title={plan.setup.title}
       overlay={
         isRunShown &&
         run.phase === "paused" && (
@@ -57,7 +51,7 @@ function RunScreen({
         )
       }
     >
-      <GameHeader setup={chart.setup} outputType={isRunShown ? outputType : undefined} />
+      <GameHeader setup={plan.setup} outputType={isRunShown ? outputType : undefined} />
       {isRunShown ? (
         <RunView run={run} openedScore={openedScore} />
       ) : (
@@ -72,12 +66,12 @@ function OpenedGameScreen({ openedScore }: { openedScore: OpenedScore }): ReactN
   const { t } = useTranslation()
   const parameters = useLocalSearchParams()
   // The score's record changes during the run, which must not restart it.
-  const [chart] = useState(() => {
+  const [plan] = useState(() => {
     const selection = parseSelection(parameters, openedScore.score.measureCount)
-    return buildRunChart(createRunSetup(openedScore, selection, t))
+    return buildRunPlan(createRunSetup(openedScore, selection, t))
   })
-  if (chart.notes.length === 0) return <NoNotesScreen chart={chart} />
-  return <RunScreen chart={chart} openedScore={openedScore} />
+  if (plan.notes.length === 0) return <NoNotesScreen plan={plan} />
+  return <RunScreen plan={plan} openedScore={openedScore} />
 }
 
 export function GameScreen(): ReactNode {

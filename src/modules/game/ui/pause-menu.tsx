@@ -19,10 +19,10 @@ import { FingeringSwitch } from "./run-fingering"
 
 export function PauseMenu({ run, instrument }: { run: Run; instrument: Instrument }): ReactNode {
   const { t } = useTranslation()
-  const { chart, entryMeasureIndex, failure } = run
+  const { plan, entryMeasureIndex, failure } = run
   const { play, restart, finish } = useGameActions()
-  const goBack = useGoBack(`/score/${chart.setup.scoreId}`)
-  const measureNumber = chart.setup.measureNumbers[chart.measures[entryMeasureIndex].measureIndex]
+  const goBack = useGoBack(`/score/${plan.setup.scoreId}`)
+  const measureNumber = plan.setup.measureNumbers[plan.measures[entryMeasureIndex].measureIndex]
   const isFinishOffered = run.unscoredReason !== undefined && run.judgments.length > 0
 
   return (

@@ -9,23 +9,23 @@ import type { OpenedScore } from "@/modules/scores/ui/score-gate"
 import { useSetting } from "@/modules/settings/store"
 import type { Instrument } from "@/music/notation/instrument"
 
-import type { RunChart } from "../run-chart"
+import type { RunPlan } from "../run-plan"
 import { useChartInstrument } from "../use-chart-instrument"
 import { useCurrentIndex } from "../use-run-position"
 
 interface RunFingeringProps {
   openedScore: OpenedScore
-  chart: RunChart
+  plan: RunPlan
   position: SharedValue<number>
 }
 
 /** The fingering of the current note, or of the first during the count-in. */
-export function RunFingering({ openedScore, chart, position }: RunFingeringProps): ReactNode {
+export function RunFingering({ openedScore, plan, position }: RunFingeringProps): ReactNode {
   const [isShown] = useSetting("isGameFingeringShown")
   const chartInstrument = useChartInstrument(openedScore.activePart.instrument)
-  const noteIndex = Math.max(0, useCurrentIndex(position, chart.notes))
+  const noteIndex = Math.max(0, useCurrentIndex(position, plan.notes))
   if (!isShown || chartInstrument === undefined) return null
-  const event = chart.setup.events[chart.notes[noteIndex].eventIndex]
+  const event = plan.setup.events[plan.notes[noteIndex].eventIndex]
   return (
     <View className="px-4">
       <CompactChart music={openedScore.music} chartInstrument={chartInstrument} event={event} />

@@ -2,19 +2,19 @@ import type { ReactNode } from "react"
 import { View } from "react-native"
 import Animated, { clamp, type SharedValue, useAnimatedStyle } from "react-native-reanimated"
 
-import type { RunChart } from "../run-chart"
+import type { RunPlan } from "../run-plan"
 import { useTimelinePosition } from "../use-run-position"
 
 interface RunProgressProps {
-  chart: RunChart
+  plan: RunPlan
   position: SharedValue<number>
 }
 
 /** Fills from left to right in every language, as the music does, and once for each loop pass. */
-export function RunProgress({ chart, position }: RunProgressProps): ReactNode {
-  const { passBeats } = chart
-  const { startBeats } = chart.measures[0]
-  const timelinePosition = useTimelinePosition(chart, position)
+export function RunProgress({ plan, position }: RunProgressProps): ReactNode {
+  const { passBeats } = plan
+  const { startBeats } = plan.measures[0]
+  const timelinePosition = useTimelinePosition(plan, position)
   const fillStyle = useAnimatedStyle(() => ({
     transform: [{ scaleX: clamp((timelinePosition.get() - startBeats) / passBeats, 0, 1) }],
   }))

@@ -18,7 +18,7 @@ import { useColor } from "@/components/ui/use-color"
 import { useFormatters } from "@/localization/formatters"
 import type { NoteJudgment } from "@/music/judging/judge"
 
-import { countRestMeasures, listRunCountIn, type RunChart } from "../run-chart"
+import { countRestMeasures, listRunCountIn, type RunPlan } from "../run-plan"
 import type { Run } from "../run-state"
 import { useGameActions } from "../use-run"
 import { useCurrentIndex } from "../use-run-position"
@@ -41,14 +41,14 @@ function LoadingIndicator(): ReactNode {
 }
 
 interface CountInProps {
-  chart: RunChart
+  plan: RunPlan
   entryMeasureIndex: number
   position: SharedValue<number>
 }
 
-function CountIn({ chart, entryMeasureIndex, position }: CountInProps): ReactNode {
+function CountIn({ plan, entryMeasureIndex, position }: CountInProps): ReactNode {
   const { formatNumber } = useFormatters()
-  const pulses = listRunCountIn(chart, chart.measures[entryMeasureIndex])
+  const pulses = listRunCountIn(plan, plan.measures[entryMeasureIndex])
   const pulseIndex = useCurrentIndex(position, pulses)
   if (pulseIndex < 0) return null
   return (
@@ -113,14 +113,14 @@ interface RunPromptProps {
 }
 
 function CurrentPrompt({ run, position }: RunPromptProps): ReactNode {
-  const { chart, entryMeasureIndex, judgments } = run
+  const { plan, entryMeasureIndex, judgments } = run
   const { skipToMeasure } = useGameActions()
-  const runMeasureIndex = useCurrentIndex(position, chart.measures)
+  const runMeasureIndex = useCurrentIndex(position, plan.measures)
   if (run.phase === "starting") return <LoadingIndicator />
   if (runMeasureIndex < entryMeasureIndex) {
-    return <CountIn chart={chart} entryMeasureIndex={entryMeasureIndex} position={position} />
+    return <CountIn plan={plan} entryMeasureIndex={entryMeasureIndex} position={position} />
   }
-  const restCount = countRestMeasures(chart, runMeasureIndex)
+  const restCount = countRestMeasures(plan, runMeasureIndex)
   if (restCount > 0) {
     return (
       <RestPrompt

@@ -8,13 +8,13 @@ import { useSetting } from "@/modules/settings/store"
 import type { Run } from "../run-state"
 import { useRunPosition } from "../use-run-position"
 import { BeatCue } from "./beat-cue"
-import { LaneStage } from "./lanes/lane-stage"
+import { LaneView } from "./lanes/lane-view"
 import { ModeSwitch, PauseButton } from "./run-controls"
 import { RunFingering } from "./run-fingering"
 import { RunProgress } from "./run-progress"
 import { RunPrompt } from "./run-prompt"
 import { RunStatistics } from "./run-statistics"
-import { StaffStage } from "./staff-stage"
+import { StaffView } from "./staff-view"
 
 const MIN_BOTTOM_PADDING = 16
 
@@ -24,26 +24,24 @@ interface RunViewProps {
 }
 
 export function RunView({ run, openedScore }: RunViewProps): ReactNode {
-  const { chart, entryMeasureIndex, judgments } = run
+  const { plan, entryMeasureIndex, judgments } = run
   const { width, height } = useWindowDimensions()
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, MIN_BOTTOM_PADDING)
   const [mode] = useSetting("gameMode")
   const position = useRunPosition(run)
 
-  const progress = <RunProgress chart={chart} position={position} />
+  const progress = <RunProgress plan={plan} position={position} />
   const statistics = <RunStatistics judgments={judgments} unscoredReason={run.unscoredReason} />
   const prompt = <RunPrompt run={run} position={position} />
-  const fingering = <RunFingering openedScore={openedScore} chart={chart} position={position} />
-  const beatCue = (
-    <BeatCue chart={chart} entryMeasureIndex={entryMeasureIndex} position={position} />
-  )
-  const stage =
+  const fingering = <RunFingering openedScore={openedScore} plan={plan} position={position} />
+  const beatCue = <BeatCue plan={plan} entryMeasureIndex={entryMeasureIndex} position={position} />
+  const noteView =
     mode === "lane" ? (
-      <LaneStage chart={chart} position={position} />
+      <LaneView plan={plan} position={position} />
     ) : (
-      <StaffStage
+      <StaffView
         notation={openedScore.music.notation}
-        chart={chart}
+        plan={plan}
         judgments={judgments}
         position={position}
       />
@@ -55,7 +53,7 @@ export function RunView({ run, openedScore }: RunViewProps): ReactNode {
         {progress}
         <View className="flex-1 flex-row">
           <View className="flex-1 justify-center gap-4">
-            {stage}
+            {noteView}
             {fingering}
           </View>
           <View className="w-[216px] justify-between px-4">
@@ -77,7 +75,7 @@ export function RunView({ run, openedScore }: RunViewProps): ReactNode {
       <View className="px-5 pt-4">{statistics}</View>
       <View className="px-4">{prompt}</View>
       <View className="flex-1 justify-center gap-4">
-        {stage}
+        {noteView}
         {fingering}
       </View>
       <View className="flex-row items-center gap-2 px-4 pt-4 pb-1">

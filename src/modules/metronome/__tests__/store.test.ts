@@ -109,7 +109,7 @@ it("stays silent when it is stopped before the output has started", async () => 
   expect(services.audioOutput.getStartedSources()).toEqual([])
 })
 
-it("has no position until the first click is heard", async () => {
+it("has no position until the first click is audible", async () => {
   const { clock, getState } = await startMetronome()
 
   await clock.advanceTime(250)

@@ -35,7 +35,7 @@ const DOT_CLASS_NAMES: Record<Accent, { shape: string; idle: string; active: str
 
 const HALO_GROWTH = 0.25
 
-/** One dot for each click of the measure. The one that is being heard lights up. */
+/** One dot for each click of the measure. The one that is audible lights up. */
 export function BeatDots(): ReactNode {
   const { device } = useServices()
   const accents = useMetronome((state) => state.preset.accents)

@@ -194,7 +194,7 @@ describe("overlapping activities", () => {
     expect(await readLog(services)).toEqual([{ source: "practice", durationSec: 900 }])
   })
 
-  it("hands over at the planned end that passed on a locked phone", async () => {
+  it("changes the owner at a planned end that passed on a locked phone", async () => {
     const { services, clock, beginActivity } = await createTracker()
     beginActivity("practice", 10)
     const endMetronome = beginActivity("metronome")

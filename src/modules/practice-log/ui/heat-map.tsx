@@ -13,7 +13,7 @@ import { useToday } from "@/services/use-today"
 
 import { getHeatLevel, HEAT_THRESHOLDS_MIN, listMonthWeeks } from "../heat-map"
 import { getLocalDate } from "../local-date"
-import { type DayTotals, getDayTotal } from "../log-figures"
+import { type DayTotals, getDayTotal } from "../log-statistics"
 
 const LEVEL_CLASS_NAMES = [
   { background: "bg-default dark:bg-surface", text: "text-muted" },

@@ -16,13 +16,13 @@ import { useResults } from "@/modules/results/queries"
 import { useToday } from "@/services/use-today"
 
 import { getLocalDate } from "../local-date"
-import type { DayTotals } from "../log-figures"
+import type { DayTotals } from "../log-statistics"
 import { findAdjacentMonthDate } from "../month-navigation"
 import { useDayTotals } from "../queries"
 import { DaySection } from "./day-section"
-import { FigureCards } from "./figure-cards"
 import { HeatMap } from "./heat-map"
 import { MonthHeader } from "./month-header"
+import { StatisticCards } from "./statistic-cards"
 
 export function LogScreen(): ReactNode {
   const { t } = useTranslation()
@@ -88,7 +88,7 @@ function LogHistory({ dayTotals, results }: LogHistoryProps): ReactNode {
 
   return (
     <ScreenContent className="gap-3">
-      <FigureCards dayTotals={dayTotals} />
+      <StatisticCards dayTotals={dayTotals} />
       <View className="gap-2">
         <MonthHeader
           selectedDay={selectedDay}

@@ -11,7 +11,7 @@ import { useFormatters } from "@/localization/formatters"
 import { useServices } from "@/services/context"
 import { useToday } from "@/services/use-today"
 
-import { getDayTotal, listWeekDays } from "../log-figures"
+import { getDayTotal, listWeekDays } from "../log-statistics"
 import { useDayTotals } from "../queries"
 
 /** The days of the current week, with a tick on each that has a session. */

@@ -7,9 +7,9 @@ import { createFakeClock } from "@dev/fakes/clock"
 import { createFakeServices } from "@dev/fakes/services"
 import { launchServices, readLog, relaunchServices } from "@dev/testing/launch-services"
 
-import { takeHandover } from "../handover"
+import { consumeSnapshot } from "../reload-snapshot"
 import { getPracticeStore } from "../store"
-import handoverFixture from "./fixtures/practice-handover-v1.json"
+import snapshotFixture from "./fixtures/practice-snapshot-v1.json"
 
 jest.mock("@/playback/chime")
 
@@ -100,9 +100,9 @@ it("logs the metronome up to a reload", async () => {
   ])
 })
 
-it("opens a handover of format version 1", async () => {
+it("opens a snapshot of format version 1", async () => {
   const services = createFakeServices({ clock: createFakeClock("2026-03-11T18:01:43Z") })
-  services.keyValueStorage.items.set("practice-handover/current", JSON.stringify(handoverFixture))
+  services.keyValueStorage.items.set("practice-snapshot/current", JSON.stringify(snapshotFixture))
 
-  expect(await takeHandover(services)).toMatchObject({ elapsedMs: 100_000, isSilenced: true })
+  expect(await consumeSnapshot(services)).toMatchObject({ elapsedMs: 100_000, isSilenced: true })
 })

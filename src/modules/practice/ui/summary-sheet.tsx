@@ -7,7 +7,7 @@ import { Sheet } from "@/components/ui/sheet"
 import { Text } from "@/components/ui/text"
 import { useFormatters } from "@/localization/formatters"
 import { useDayTotals } from "@/modules/practice-log/queries"
-import { FigureCards } from "@/modules/practice-log/ui/figure-cards"
+import { StatisticCards } from "@/modules/practice-log/ui/statistic-cards"
 import { WeekStrip } from "@/modules/practice-log/ui/week-strip"
 
 import { usePractice } from "../store"
@@ -36,7 +36,7 @@ export function SummarySheet(): ReactNode {
           </Text>
         </View>
         <WeekStrip />
-        {dayTotals && <FigureCards dayTotals={dayTotals} />}
+        {dayTotals && <StatisticCards dayTotals={dayTotals} />}
         <Button label={t("common.done")} onPress={() => setIsOpen(false)} />
       </View>
     </Sheet>

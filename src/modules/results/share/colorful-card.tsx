@@ -10,7 +10,7 @@ import { toPoints } from "./card-size"
 import { CardStars } from "./card-stars"
 import { CardText } from "./card-text"
 import { ColorfulBackdrop, STICKER_COLORS } from "./colorful-backdrop"
-import { Placement, Sticker } from "./sticker"
+import { PositionedView, Sticker } from "./sticker"
 
 const ACCURACY_BOX = { width: 170, height: 80, minFontSize: 36 }
 const STICKER_TEXT_BOX = { width: 116, height: 30, minFontSize: 11 }
@@ -21,28 +21,28 @@ function Stickers({ content }: { content: CardContent }): ReactNode {
   const { ink, mint, sky } = STICKER_COLORS
   return (
     <>
-      <Placement x={0} y={-75} rotationDeg={-7}>
+      <PositionedView x={0} y={-75} rotationDeg={-7}>
         <CardText size={68} box={ACCURACY_BOX} color={ink} className="text-center font-bold">
           {content.accuracy}
         </CardText>
-      </Placement>
-      <Placement x={-92} y={-168} rotationDeg={-13}>
+      </PositionedView>
+      <PositionedView x={-92} y={-168} rotationDeg={-13}>
         <Sticker color={mint} cornerRadius={16}>
           <CardText size={23} box={STICKER_TEXT_BOX} color={ink} className="text-center font-bold">
             {content.stickerText}
           </CardText>
         </Sticker>
-      </Placement>
-      <Placement x={126} y={-58} rotationDeg={14}>
+      </PositionedView>
+      <PositionedView x={126} y={-58} rotationDeg={14}>
         <Sticker color={sky} cornerRadius={18}>
           <HugeiconsIcon icon={MusicNote01Icon} size={toPoints(34)} color={ink} strokeWidth={2.4} />
         </Sticker>
-      </Placement>
-      <Placement x={0} y={20} rotationDeg={3}>
+      </PositionedView>
+      <PositionedView x={0} y={20} rotationDeg={3}>
         <Sticker color={ink} cornerRadius={26}>
           <CardStars stars={content.stars} earnedColor="#fbbf24" emptyColor="#4f4c7a" />
         </Sticker>
-      </Placement>
+      </PositionedView>
     </>
   )
 }

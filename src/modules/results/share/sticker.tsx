@@ -4,7 +4,7 @@ import { View } from "react-native"
 import { toPoints } from "./card-size"
 import { STICKER_COLORS } from "./colorful-backdrop"
 
-interface PlacementProps extends PropsWithChildren {
+interface PositionedViewProps extends PropsWithChildren {
   /** The centre of the children, in card units from the centre of the card. */
   x: number
   y: number
@@ -12,7 +12,7 @@ interface PlacementProps extends PropsWithChildren {
 }
 
 /** Positions with a transform, which a right-to-left layout does not mirror. */
-export function Placement({ x, y, rotationDeg, children }: PlacementProps): ReactNode {
+export function PositionedView({ x, y, rotationDeg, children }: PositionedViewProps): ReactNode {
   const transform = [
     { translateX: toPoints(x) },
     { translateY: toPoints(y) },

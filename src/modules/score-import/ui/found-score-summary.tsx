@@ -5,7 +5,7 @@ import { View } from "react-native"
 import { Cover } from "@/components/cover/cover"
 import { Text } from "@/components/ui/text"
 import { listDefaultChoices } from "@/modules/scores/save-score"
-import { formatKeptParts } from "@/modules/scores/score-summary"
+import { formatSelectedParts } from "@/modules/scores/score-summary"
 import type { FoundScore } from "@/music/musicxml/find-scores"
 
 interface FoundScoreSummaryProps {
@@ -26,7 +26,7 @@ export function FoundScoreSummary({ foundScore, detail }: FoundScoreSummaryProps
           {title}
         </Text>
         <Text variant="detail" numberOfLines={1}>
-          {formatKeptParts(listDefaultChoices(foundScore), t)}
+          {formatSelectedParts(listDefaultChoices(foundScore), t)}
         </Text>
         <Text variant="detail" numberOfLines={1} ellipsizeMode="middle">
           {detail}

@@ -34,29 +34,29 @@ it.each<[string, (text: string) => string]>([
   ["one character short", (text) => text.slice(0, -1)],
   ["one line short", (text) => text.slice(0, text.lastIndexOf("\n"))],
   ["of another version", (text) => text.replace(/"version":\d+/, '"version":0')],
-])("rejects a file that is %s", async (_, damageText) => {
+])("rejects a file that is %s", async (_, corruptText) => {
   const { text } = await encodeStudy()
 
-  expect(decodePart(damageText(text))).toBeUndefined()
+  expect(decodePart(corruptText(text))).toBeUndefined()
 })
 
 it("parses a line only when one of its measures is read", async () => {
   const { text } = await encodeStudy()
-  const onDamage = jest.fn()
+  const onCorruption = jest.fn()
 
-  decodePart(text.replace(/]$/, "?"), onDamage)?.measures.at(0)
+  decodePart(text.replace(/]$/, "?"), onCorruption)?.measures.at(0)
 
-  expect(onDamage).not.toHaveBeenCalled()
+  expect(onCorruption).not.toHaveBeenCalled()
 })
 
-it("reports a damaged line and reads it as empty measures", async () => {
+it("reports a corrupt line and reads it as empty measures", async () => {
   const { text } = await encodeStudy()
-  const onDamage = jest.fn()
+  const onCorruption = jest.fn()
 
-  const measure = decodePart(text.replace(/]$/, "?"), onDamage)?.measures.at(18)
+  const measure = decodePart(text.replace(/]$/, "?"), onCorruption)?.measures.at(18)
 
   expect(measure?.voices).toEqual([])
-  expect(onDamage).toHaveBeenCalledTimes(1)
+  expect(onCorruption).toHaveBeenCalledTimes(1)
 })
 
 it("reads a part file of version 1", () => {

@@ -169,7 +169,7 @@ describe("addScore", () => {
 })
 
 describe("changeParts", () => {
-  it("measures and caches a part that is kept later", async () => {
+  it("measures and caches a part that is selected later", async () => {
     const services = createFakeServices()
     const { score, violin, cello } = await addViolinOnly(services)
 

@@ -3,7 +3,7 @@ import { i18n } from "@/localization/i18n"
 
 import { getActivePart, type Score, type ScorePart, scoreSchema } from "../score"
 import { findLastPlayedScore, searchScores, sortByRecency } from "../score-list"
-import { formatKeptParts, formatLastPlayed } from "../score-summary"
+import { formatSelectedParts, formatLastPlayed } from "../score-summary"
 import storedScore from "./fixtures/score-v1.json"
 
 const MINUET = scoreSchema.parse(storedScore.value)
@@ -49,7 +49,7 @@ it.each<[string, Partial<ScorePart>[]]>([
   ["$t(tabs.log), {{names}} +1", [{ name: "$t(tabs.log)" }, { name: "{{names}}" }, {}]],
   ["Violin, Viola +2", [{}, { name: "Viola" }, {}, {}]],
 ])("summarises parts as %j", (expectedText, parts) => {
-  expect(formatKeptParts(createParts(...parts), t)).toBe(expectedText)
+  expect(formatSelectedParts(createParts(...parts), t)).toBe(expectedText)
 })
 
 it.each([
@@ -71,7 +71,7 @@ describe("getActivePart", () => {
     )
   })
 
-  it("falls back to the first kept part with notes", () => {
+  it("falls back to the first selected part with notes", () => {
     const parts = createParts({ selected: false }, { noteCount: 0 }, {})
 
     expect(getActivePart({ ...MINUET, activePartId: "P1", parts }).id).toBe("P3")

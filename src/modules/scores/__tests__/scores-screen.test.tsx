@@ -86,7 +86,7 @@ it("refuses a blank title", async () => {
   expect(screen.getByRole("button", { name: "Save" })).toBeDisabled()
 })
 
-it("changes the kept parts", async () => {
+it("changes the selected parts", async () => {
   await openMenuAction("Parts and instruments")
 
   fireEvent.press(screen.getByRole("checkbox", { name: "Violin" }))

@@ -59,7 +59,7 @@ it("rebuilds a missing cache file from the original", async () => {
   expect(files.get(violinPath)).toEqual(expectedBytes)
 })
 
-it("rebuilds a cache whose damage shows only when its measures are read", async () => {
+it("rebuilds a cache whose corruption shows only when its measures are read", async () => {
   const { services, score, files, violinPath } = await createLibrary()
   files.get(violinPath)?.fill(0, -20)
   const { result } = await openScore(services, score)

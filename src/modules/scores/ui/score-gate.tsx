@@ -5,7 +5,7 @@ import { LoadingState } from "@/components/ui/loading-state"
 import { Screen } from "@/components/ui/screen"
 import { ImportError } from "@/music/musicxml/import-error"
 
-import { getActivePart, getKeptParts, type Score, type ScorePart } from "../score"
+import { getActivePart, getSelectedParts, type Score, type ScorePart } from "../score"
 import type { ScoreMusic } from "../score-music"
 import { useScoreMusic } from "../use-score-music"
 import { DamagedScoreState } from "./damaged-score-state"
@@ -14,7 +14,7 @@ import { ScoreRecordGate } from "./score-record-gate"
 
 export interface OpenedScore {
   score: Score
-  /** The kept part that the user plays. */
+  /** The selected part that the user plays. */
   activePart: ScorePart
   /** Keeps its identity when the tempo, the title, the active part or the like changes. */
   music: ScoreMusic
@@ -28,8 +28,8 @@ function MusicGate({ score, children }: ScoreGateProps & { score: Score }): Reac
   const { data: music, error, refetch } = useScoreMusic(score)
 
   if (music !== undefined) {
-    // The key discards screen state that refers to another score, or to a part that is not kept.
-    const key = [score.id, ...getKeptParts(score).map((part) => part.id)].join()
+    // The key discards screen state that refers to another score, or to a part that is not selected.
+    const key = [score.id, ...getSelectedParts(score).map((part) => part.id)].join()
     const activePart = getActivePart(score)
     return <Fragment key={key}>{children({ score, activePart, music })}</Fragment>
   }

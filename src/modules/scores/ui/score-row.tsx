@@ -15,7 +15,7 @@ import { useBestStars } from "@/modules/results/queries"
 import { useToday } from "@/services/use-today"
 
 import { getEffectiveTempo, type Score } from "../score"
-import { formatKeptParts, formatLastPlayed, formatTempo } from "../score-summary"
+import { formatSelectedParts, formatLastPlayed, formatTempo } from "../score-summary"
 
 function BestStars({ scoreId }: { scoreId: string }): ReactNode {
   const { t } = useTranslation()
@@ -63,7 +63,7 @@ export function ScoreRow({ score, accessory, className, ...props }: ScoreRowProp
           {score.title}
         </Text>
         <Text variant="detail" numberOfLines={1}>
-          {formatKeptParts(score.parts, t)}
+          {formatSelectedParts(score.parts, t)}
         </Text>
         <Text variant="detail">{formatters.joinDetails(details)}</Text>
       </View>

@@ -4,7 +4,7 @@ import { Defs, Line, Path, Rect } from "react-native-svg"
 import { useColor } from "@/components/ui/use-color"
 
 import type { DiagramGeometry, Guide } from "../../diagram-geometry"
-import { FadingPaint } from "./fading-paint"
+import { FadeGradient } from "./fade-gradient"
 
 const WOOD_COLOR = "#6b2a1e"
 const WOOD_HIGHLIGHT_COLOR = "#9c4a34"
@@ -59,8 +59,8 @@ export function ErhuNeck({ geometry, guides }: ErhuNeckProps): ReactNode {
   return (
     <>
       <Defs>
-        <FadingPaint id={woodId} color={WOOD_COLOR} geometry={geometry} />
-        <FadingPaint id={highlightId} color={WOOD_HIGHLIGHT_COLOR} geometry={geometry} />
+        <FadeGradient id={woodId} color={WOOD_COLOR} geometry={geometry} />
+        <FadeGradient id={highlightId} color={WOOD_HIGHLIGHT_COLOR} geometry={geometry} />
       </Defs>
       {guides.map(({ semitones }) => {
         const y = getY(semitones)

@@ -4,7 +4,7 @@ import { Circle, Defs, Line, Polygon, Rect } from "react-native-svg"
 import type { DiagramGeometry, Guide } from "../../diagram-geometry"
 import type { FingerboardStyle } from "../../diagram-styles"
 import type { StringInstrument } from "../../types"
-import { FadingPaint } from "./fading-paint"
+import { FadeGradient } from "./fade-gradient"
 
 const BONE_COLOR = "#ece6d9"
 const BONE_OUTLINE_COLOR = "#b5ab96"
@@ -78,8 +78,8 @@ export function Fingerboard(props: FingerboardProps): ReactNode {
   return (
     <>
       <Defs>
-        <FadingPaint id={edgeId} color={boardStyle.edgeColor} geometry={geometry} />
-        <FadingPaint id={centerId} color={boardStyle.centerColor} geometry={geometry} />
+        <FadeGradient id={edgeId} color={boardStyle.edgeColor} geometry={geometry} />
+        <FadeGradient id={centerId} color={boardStyle.centerColor} geometry={geometry} />
       </Defs>
       <Polygon points={getBandPoints(geometry, 0)} fill={`url(#${edgeId})`} />
       {HIGHLIGHT_RATIOS.map((ratio) => (

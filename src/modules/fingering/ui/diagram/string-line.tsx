@@ -2,7 +2,7 @@ import { type ReactNode, useId } from "react"
 import { Defs, Polygon } from "react-native-svg"
 
 import type { DiagramGeometry } from "../../diagram-geometry"
-import { FadingPaint } from "./fading-paint"
+import { FadeGradient } from "./fade-gradient"
 
 interface StringLineProps {
   geometry: DiagramGeometry
@@ -32,7 +32,7 @@ export function StringLine({
   return (
     <>
       <Defs>
-        <FadingPaint id={paintId} color={color} geometry={geometry} />
+        <FadeGradient id={paintId} color={color} geometry={geometry} />
       </Defs>
       <Polygon points={points.join(" ")} fill={`url(#${paintId})`} />
     </>

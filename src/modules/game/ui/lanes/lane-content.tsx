@@ -20,7 +20,7 @@ import {
   listMountedIndexes,
   listNoteShapes,
 } from "../../lane-layout"
-import type { RunChart } from "../../run-chart"
+import type { RunPlan } from "../../run-plan"
 import { getGameStore } from "../../store"
 import { JUDGMENT_FILL_CLASS_NAMES } from "../judgment-colors"
 import { NoteLabel } from "./note-label"
@@ -36,14 +36,14 @@ const NOTE_CLASS_NAMES = {
 }
 
 interface LaneItemProps {
-  chart: RunChart
+  plan: RunPlan
   layout: LaneLayout
   index: number
 }
 
-function Barline({ chart, layout, index }: LaneItemProps): ReactNode {
+function Barline({ plan, layout, index }: LaneItemProps): ReactNode {
   const { formatDigits } = useFormatters()
-  const { measureIndex, startBeats } = chart.measures[index]
+  const { measureIndex, startBeats } = plan.measures[index]
   const { rowsBox, beatWidth } = layout
   const box = {
     x: startBeats * beatWidth - MEASURE_NUMBER_WIDTH / 2,
@@ -60,19 +60,19 @@ function Barline({ chart, layout, index }: LaneItemProps): ReactNode {
         maxFontSizeMultiplier={1}
         className="text-[12px] leading-[20px]"
       >
-        {formatDigits(chart.setup.measureNumbers[measureIndex])}
+        {formatDigits(plan.setup.measureNumbers[measureIndex])}
       </Text>
     </View>
   )
 }
 
 /** Subscribes to its own judgment, so that a judgment renders one note. */
-function LaneNote({ chart, layout, index }: LaneItemProps): ReactNode {
+function LaneNote({ plan, layout, index }: LaneItemProps): ReactNode {
   const judgment = useStore(
     getGameStore(useServices()),
     ({ run }) => run?.judgments.at(index)?.judgment
   )
-  return listNoteShapes(layout, chart, index).map(({ writtenPitch, ...box }) => (
+  return listNoteShapes(layout, plan, index).map(({ writtenPitch, ...box }) => (
     <View
       key={box.y}
       className={cn("justify-center rounded-[11px]", NOTE_CLASS_NAMES[judgment ?? "pending"])}
@@ -90,7 +90,7 @@ interface LaneContentProps extends Omit<LaneItemProps, "index"> {
 }
 
 /** The moving layer. The UI thread translates it, and only what is near the screen is mounted. */
-export function LaneContent({ chart, layout, position }: LaneContentProps): ReactNode {
+export function LaneContent({ plan, layout, position }: LaneContentProps): ReactNode {
   const { hitLineX, beatWidth } = layout
   const pageBeats = getPageBeats(layout)
   const [pageIndex, setPageIndex] = useState(0)
@@ -106,11 +106,11 @@ export function LaneContent({ chart, layout, position }: LaneContentProps): Reac
 
   return (
     <Animated.View className="absolute inset-0" style={scrollStyle}>
-      {listMountedIndexes(layout, chart.measures, pageIndex).map((index) => (
-        <Barline key={index} chart={chart} layout={layout} index={index} />
+      {listMountedIndexes(layout, plan.measures, pageIndex).map((index) => (
+        <Barline key={index} plan={plan} layout={layout} index={index} />
       ))}
-      {listMountedIndexes(layout, chart.notes, pageIndex).map((index) => (
-        <LaneNote key={index} chart={chart} layout={layout} index={index} />
+      {listMountedIndexes(layout, plan.notes, pageIndex).map((index) => (
+        <LaneNote key={index} plan={plan} layout={layout} index={index} />
       ))}
     </Animated.View>
   )

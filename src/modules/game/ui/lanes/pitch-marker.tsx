@@ -13,12 +13,12 @@ import { useGameActions } from "../../use-run"
 
 const MARKER_SIZE = 40
 const FADE_DURATION_MS = 150
-/** Linear, because each pitch reading restarts the glide and an ease-in would make it lag. */
-const GLIDE = { duration: 40, easing: Easing.linear }
+/** Linear, because each pitch reading restarts the animation and an ease-in would make it lag. */
+const MOVE_TIMING = { duration: 40, easing: Easing.linear }
 /** A pitch this far outside the part's range is drawn at the edge of the rows. */
 const EDGE_SEMITONES = 1
 
-/** A dot on the hit line at the pitch that the microphone hears. */
+/** A dot on the hit line at the detected pitch. */
 export function PitchMarker({ layout }: { layout: LaneLayout }): ReactNode {
   const { rowPitches, rowYs, rowsBox, hitLineX } = layout
   const { subscribeToPitch } = useGameActions()
@@ -38,7 +38,7 @@ export function PitchMarker({ layout }: { layout: LaneLayout }): ReactNode {
       opacity.set(pitch === null ? withTiming(0, { duration: FADE_DURATION_MS }) : 1)
       if (pitch !== null) {
         const y = interpolate(pitch, pitches, ys, "clamp")
-        centerY.set(previousPitch === null ? y : withTiming(y, GLIDE))
+        centerY.set(previousPitch === null ? y : withTiming(y, MOVE_TIMING))
       }
       previousPitch = pitch
     })

@@ -14,7 +14,7 @@ import { useGoBack } from "@/components/ui/use-go-back"
 import type { GameResult } from "@/modules/results/game-result"
 import { useScore } from "@/modules/scores/queries"
 import { updateScore } from "@/modules/scores/repository"
-import { getKeptParts } from "@/modules/scores/score"
+import { getSelectedParts } from "@/modules/scores/score"
 import { useServices } from "@/services/context"
 
 import { getGameHref } from "../../game-route"
@@ -58,7 +58,7 @@ export function ResultView({
   const { width, height, fontScale } = useWindowDimensions()
   const { scoreId, partId, weakestPassage } = result
   const { data: score } = useScore(scoreId)
-  const isPlayable = score ? getKeptParts(score).some(({ id }) => id === partId) : false
+  const isPlayable = score ? getSelectedParts(score).some(({ id }) => id === partId) : false
   const isLandscape = width > height
 
   /** The game plays the score's active part, which can have changed since this result. */

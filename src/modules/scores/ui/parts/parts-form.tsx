@@ -47,8 +47,9 @@ export function PartsForm({
 }: PartsFormProps): ReactNode {
   const { t } = useTranslation()
   const [choices, setChoices] = useState(initialChoices)
-  const keptCount = choices.filter((choice) => choice.selected).length
-  const saveLabel = keptCount > 0 ? t("import.saveParts", { count: keptCount }) : t("import.noPart")
+  const selectedCount = choices.filter((choice) => choice.selected).length
+  const saveLabel =
+    selectedCount > 0 ? t("import.saveParts", { count: selectedCount }) : t("import.noPart")
 
   return (
     <>
@@ -75,7 +76,7 @@ export function PartsForm({
             )}
             <Button
               label={saveLabel}
-              isDisabled={keptCount === 0}
+              isDisabled={selectedCount === 0}
               onPress={() => onSave(choices)}
               className="flex-1"
             />

@@ -10,7 +10,7 @@ const RECORD_ID = "current"
 /** A launch later than this is not the end of the reload, so the session counts as killed. */
 const MAX_RELOAD_DURATION_MS = 60_000
 
-const handoverSchema = z.object({
+const snapshotSchema = z.object({
   /** The open session and the timer's reading, both at `savedEpochMs`. */
   session: practiceSessionSchema,
   elapsedMs: z.number(),
@@ -19,23 +19,26 @@ const handoverSchema = z.object({
 })
 
 /** A running practice session, stored while the app reloads itself. */
-export type Handover = z.infer<typeof handoverSchema>
+export type ReloadSnapshot = z.infer<typeof snapshotSchema>
 
 const getTable = defineSingleton((services) =>
-  createTable(services, { name: "practice-handover", version: 1, schema: handoverSchema })
+  createTable(services, { name: "practice-snapshot", version: 1, schema: snapshotSchema })
 )
 
-export function writeHandover(services: Services, handover: Handover | undefined): Promise<void> {
+export function writeSnapshot(
+  services: Services,
+  snapshot: ReloadSnapshot | undefined
+): Promise<void> {
   return getTable(services)
-    .updateValue(RECORD_ID, () => handover)
+    .updateValue(RECORD_ID, () => snapshot)
     .catch(getStorageFaultStore(services).getState().reportWriteFailure)
 }
 
-/** Deletes the stored handover, and returns it unless it has expired. */
-export async function takeHandover(services: Services): Promise<Handover | undefined> {
-  const handover = await getTable(services).readValue(RECORD_ID)
-  if (handover === undefined) return undefined
-  await writeHandover(services, undefined)
-  const ageMs = services.clock.getEpochMs() - handover.savedEpochMs
-  return ageMs >= 0 && ageMs <= MAX_RELOAD_DURATION_MS ? handover : undefined
+/** Deletes the stored snapshot, and returns it unless it has expired. */
+export async function consumeSnapshot(services: Services): Promise<ReloadSnapshot | undefined> {
+  const snapshot = await getTable(services).readValue(RECORD_ID)
+  if (snapshot === undefined) return undefined
+  await writeSnapshot(services, undefined)
+  const ageMs = services.clock.getEpochMs() - snapshot.savedEpochMs
+  return ageMs >= 0 && ageMs <= MAX_RELOAD_DURATION_MS ? snapshot : undefined
 }

@@ -13,44 +13,44 @@ import { useFormatters } from "@/localization/formatters"
 import { useServices } from "@/services/context"
 import { useToday } from "@/services/use-today"
 
-import { calculateLogFigures, type DayTotals } from "../log-figures"
+import { calculateLogStatistics, type DayTotals } from "../log-statistics"
 
 /** The streak and the totals of the current week and month. */
-export function FigureCards({ dayTotals }: { dayTotals: DayTotals }): ReactNode {
+export function StatisticCards({ dayTotals }: { dayTotals: DayTotals }): ReactNode {
   const { t } = useTranslation()
   const { formatDuration } = useFormatters()
   const firstWeekday = useServices().device.getFirstWeekday()
-  const figures = calculateLogFigures(dayTotals, useToday(), firstWeekday)
+  const statistics = calculateLogStatistics(dayTotals, useToday(), firstWeekday)
   return (
     <View className="flex-row flex-wrap gap-2">
-      <FigureCard
+      <StatisticCard
         icon={Fire02Icon}
-        iconColor={figures.streakDayCount > 0 ? "streak" : "muted"}
+        iconColor={statistics.streakDayCount > 0 ? "streak" : "muted"}
         label={t("log.streak")}
-        value={t("log.days", { count: figures.streakDayCount })}
+        value={t("log.days", { count: statistics.streakDayCount })}
       />
-      <FigureCard
+      <StatisticCard
         icon={Clock01Icon}
         label={t("log.thisWeek")}
-        value={formatDuration(figures.weekDurationSec)}
+        value={formatDuration(statistics.weekDurationSec)}
       />
-      <FigureCard
+      <StatisticCard
         icon={Calendar03Icon}
         label={t("log.thisMonth")}
-        value={formatDuration(figures.monthDurationSec)}
+        value={formatDuration(statistics.monthDurationSec)}
       />
     </View>
   )
 }
 
-interface FigureCardProps {
+interface StatisticCardProps {
   icon: IconData
   iconColor?: ColorToken
   label: string
   value: string
 }
 
-function FigureCard({ icon, iconColor = "link", label, value }: FigureCardProps): ReactNode {
+function StatisticCard({ icon, iconColor = "link", label, value }: StatisticCardProps): ReactNode {
   const { t } = useTranslation()
   return (
     <Card

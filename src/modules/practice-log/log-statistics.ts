@@ -13,7 +13,7 @@ import type { PracticeSession } from "./practice-session"
 /** Practised seconds by local date. A date without a session has no entry. */
 export type DayTotals = ReadonlyMap<string, number>
 
-interface LogFigures {
+interface LogStatistics {
   streakDayCount: number
   weekDurationSec: number
   monthDurationSec: number
@@ -59,11 +59,11 @@ function countStreakDays(dayTotals: DayTotals, today: Date | number): number {
   return dayCount
 }
 
-export function calculateLogFigures(
+export function calculateLogStatistics(
   dayTotals: DayTotals,
   today: Date | number,
   firstWeekday: Day
-): LogFigures {
+): LogStatistics {
   const sumDays = (days: Date[]): number => sumBy(days, (day) => getDayTotal(dayTotals, day))
   return {
     streakDayCount: countStreakDays(dayTotals, today),

@@ -6,22 +6,22 @@ import { ContinuousStaff } from "@/components/staff/continuous-staff"
 import { useColor } from "@/components/ui/use-color"
 import type { ScoreSource } from "@/music/engraving/types"
 
-import { findEventNoteIndex } from "../run-chart"
+import { findEventNoteIndex } from "../run-plan"
 import type { Run } from "../run-state"
 import { useCurrentIndex, useTimelinePosition } from "../use-run-position"
 
 const STAFF_SCALE = 1.6
 
-interface StaffStageProps extends Pick<Run, "chart" | "judgments"> {
+interface StaffViewProps extends Pick<Run, "plan" | "judgments"> {
   notation: ScoreSource
   position: SharedValue<number>
 }
 
-export function StaffStage({ notation, chart, judgments, position }: StaffStageProps): ReactNode {
-  const { partId, timeline, events } = chart.setup
+export function StaffView({ notation, plan, judgments, position }: StaffViewProps): ReactNode {
+  const { partId, timeline, events } = plan.setup
   const staffCount = notation.parts.find(({ id }) => id === partId)?.measures.at(0)?.staves.length
-  const timelinePosition = useTimelinePosition(chart, position)
-  const currentNoteIndex = useCurrentIndex(position, chart.notes)
+  const timelinePosition = useTimelinePosition(plan, position)
+  const currentNoteIndex = useCurrentIndex(position, plan.notes)
   const currentColor = useColor("link")
   const judgmentColors = {
     perfect: useColor("success"),
@@ -30,7 +30,7 @@ export function StaffStage({ notation, chart, judgments, position }: StaffStageP
   }
 
   function getEventColor(eventIndex: number): string | undefined {
-    const noteIndex = findEventNoteIndex(chart, eventIndex, Math.max(0, currentNoteIndex))
+    const noteIndex = findEventNoteIndex(plan, eventIndex, Math.max(0, currentNoteIndex))
     if (noteIndex === undefined) return undefined
     if (noteIndex < judgments.length) return judgmentColors[judgments[noteIndex].judgment]
     return noteIndex <= currentNoteIndex ? currentColor : undefined

@@ -1,10 +1,10 @@
-import { getFollowOffset } from "../follow-scroll"
+import { getAutoScrollOffset } from "../auto-scroll-offset"
 
 const viewport = { top: 1000, height: 500 }
 
 function getOffset(currentTop: number, nextTop: number, height = 150, focusY = 0) {
   const current = { top: currentTop, height }
-  return getFollowOffset({ viewport, current, next: { top: nextTop, height }, focusY })
+  return getAutoScrollOffset({ viewport, current, next: { top: nextTop, height }, focusY })
 }
 
 it("does not scroll while the current and the next system are in view", () => {

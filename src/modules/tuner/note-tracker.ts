@@ -74,7 +74,7 @@ function summarizeHistory(history: NoteHistory): DetectedNote {
  * Returns a function that takes consecutive readings and gives the sounding note, if any. Two
  * readings in a row are needed to start a note, so a single octave error is never shown.
  */
-export function createNoteFollower(
+export function createNoteTracker(
   a4Hz: number
 ): (reading: PitchReading) => DetectedNote | undefined {
   let current: NoteHistory | undefined

@@ -6,7 +6,7 @@ export interface Extent {
   height: number
 }
 
-interface FollowGeometry {
+interface AutoScrollGeometry {
   viewport: Extent
   /** The system under the cursor. */
   current: Extent
@@ -29,12 +29,12 @@ function isInView({ top, height }: Extent, viewport: Extent): boolean {
  * Returns where the top of the current system belongs, from the top of the viewport, or undefined
  * when scrolling would show no more of it and the next system, so the page moves rarely.
  */
-export function getFollowOffset({
+export function getAutoScrollOffset({
   viewport,
   current,
   next,
   focusY,
-}: FollowGeometry): number | undefined {
+}: AutoScrollGeometry): number | undefined {
   if (current.height > viewport.height) {
     return clamp(viewport.height / 2 - focusY, viewport.height - current.height, 0)
   }

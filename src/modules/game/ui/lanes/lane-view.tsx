@@ -6,21 +6,21 @@ import { getBoxStyle } from "@/components/staff/box-style"
 import { StaffViewport, type ViewportSize } from "@/components/staff/staff-viewport"
 
 import { createLaneLayout } from "../../lane-layout"
-import type { RunChart } from "../../run-chart"
+import type { RunPlan } from "../../run-plan"
 import { LaneContent, MEASURE_NUMBER_HEIGHT } from "./lane-content"
 import { PitchMarker } from "./pitch-marker"
 
 const HIT_LINE_WIDTH = 3
 
-interface LaneStageProps {
-  chart: RunChart
+interface LaneViewProps {
+  plan: RunPlan
   position: SharedValue<number>
 }
 
-function Lanes({ chart, position, width, height }: LaneStageProps & ViewportSize): ReactNode {
+function Lanes({ plan, position, width, height }: LaneViewProps & ViewportSize): ReactNode {
   const layout = useMemo(
-    () => createLaneLayout(chart, width, height - MEASURE_NUMBER_HEIGHT),
-    [chart, width, height]
+    () => createLaneLayout(plan, width, height - MEASURE_NUMBER_HEIGHT),
+    [plan, width, height]
   )
   const { rowYs, rowHeight, rowPitches, hitLineX, rowsBox } = layout
   return (
@@ -34,7 +34,7 @@ function Lanes({ chart, position, width, height }: LaneStageProps & ViewportSize
             style={getBoxStyle({ ...rowsBox, y: rowY - rowHeight / 2, height: rowHeight })}
           />
         ))}
-      <LaneContent chart={chart} layout={layout} position={position} />
+      <LaneContent plan={plan} layout={layout} position={position} />
       <View
         className="rounded-full bg-foreground"
         style={getBoxStyle({ ...rowsBox, x: hitLineX - HIT_LINE_WIDTH / 2, width: HIT_LINE_WIDTH })}
@@ -45,7 +45,7 @@ function Lanes({ chart, position, width, height }: LaneStageProps & ViewportSize
 }
 
 /** Notes as bars, with pitch as height and duration as length, that move towards a hit line. */
-export function LaneStage(props: LaneStageProps): ReactNode {
+export function LaneView(props: LaneViewProps): ReactNode {
   return (
     <StaffViewport className="flex-1">{(size) => <Lanes {...props} {...size} />}</StaffViewport>
   )

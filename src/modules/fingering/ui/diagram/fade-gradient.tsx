@@ -3,14 +3,14 @@ import { LinearGradient, Stop } from "react-native-svg"
 
 import { type DiagramGeometry, SOLID_LENGTH_RATIO } from "../../diagram-geometry"
 
-interface FadingPaintProps {
+interface FadeGradientProps {
   id: string
   color: string
   geometry: DiagramGeometry
 }
 
 /** A paint for `Defs` that fades out wherever the instrument continues beyond the view. */
-export function FadingPaint({ id, color, geometry }: FadingPaintProps): ReactNode {
+export function FadeGradient({ id, color, geometry }: FadeGradientProps): ReactNode {
   const { headLength, length, startSemitones } = geometry
   return (
     <LinearGradient

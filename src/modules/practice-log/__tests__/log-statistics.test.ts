@@ -3,7 +3,7 @@ import { createSessionFixture } from "@dev/fixtures/practice-session"
 
 import { listMonthWeeks } from "../heat-map"
 import { parseWallTime } from "../local-date"
-import { calculateDayTotals, calculateLogFigures } from "../log-figures"
+import { calculateDayTotals, calculateLogStatistics } from "../log-statistics"
 
 declare function setTimeZone(name: string): void
 
@@ -30,9 +30,9 @@ describe("the streak on 11 March", () => {
   ])("%s", (_name, localDates, expectedDayCount) => {
     const today = new Date("2026-03-11T23:59:59")
 
-    const figures = calculateLogFigures(createDayTotals(localDates), today, MONDAY)
+    const statistics = calculateLogStatistics(createDayTotals(localDates), today, MONDAY)
 
-    expect(figures.streakDayCount).toBe(expectedDayCount)
+    expect(statistics.streakDayCount).toBe(expectedDayCount)
   })
 })
 
@@ -43,17 +43,17 @@ it.each([
 ] as const)("starts the week on weekday %i", (firstWeekday, expectedDurationSec) => {
   const dayTotals = createDayTotals(["2026-03-06", "2026-03-07", "2026-03-08", "2026-03-09"])
 
-  const figures = calculateLogFigures(dayTotals, new Date("2026-03-11T12:00"), firstWeekday)
+  const statistics = calculateLogStatistics(dayTotals, new Date("2026-03-11T12:00"), firstWeekday)
 
-  expect(figures.weekDurationSec).toBe(expectedDurationSec)
+  expect(statistics.weekDurationSec).toBe(expectedDurationSec)
 })
 
 it("continues the streak and the week, but not the month, into a new year", () => {
   const dayTotals = createDayTotals(["2025-12-30", "2025-12-31", "2026-01-01"])
 
-  const figures = calculateLogFigures(dayTotals, new Date("2026-01-01T00:00"), MONDAY)
+  const statistics = calculateLogStatistics(dayTotals, new Date("2026-01-01T00:00"), MONDAY)
 
-  expect(figures).toEqual({ streakDayCount: 3, weekDurationSec: 1800, monthDurationSec: 600 })
+  expect(statistics).toEqual({ streakDayCount: 3, weekDurationSec: 1800, monthDurationSec: 600 })
 })
 
 // The clocks change on the second of the three dates. Santiago's change skips midnight.
@@ -80,9 +80,9 @@ describe.each([
     ])
     const today = new Date(`${localDates[2]}T23:59`)
 
-    const figures = calculateLogFigures(calculateDayTotals(sessions), today, SATURDAY)
+    const statistics = calculateLogStatistics(calculateDayTotals(sessions), today, SATURDAY)
 
-    expect(figures).toEqual({ streakDayCount: 3, weekDurationSec: 3600, monthDurationSec: 3600 })
+    expect(statistics).toEqual({ streakDayCount: 3, weekDurationSec: 3600, monthDurationSec: 3600 })
   })
 
   it("has each weekday once in each week of the heat map", () => {

@@ -6,17 +6,17 @@ import { containsMeasure } from "@/music/engraving/positions"
 import type { WrappedLayout } from "@/music/engraving/types"
 import type { PlayedMeasure } from "@/music/timeline/types"
 
-import { type Extent, getFollowOffset } from "./follow-scroll"
+import { type Extent, getAutoScrollOffset } from "./auto-scroll-offset"
 import type { StaffCursor } from "./system-cursor"
 import type { SystemListState } from "./use-reveal-measure"
 import { useUpcomingMeasures } from "./use-upcoming-measures"
 
-interface CursorFollowerProps extends StaffCursor, SystemListState {
+interface CursorAutoScrollProps extends StaffCursor, SystemListState {
   focusPartId: string | undefined
 }
 
 /** Returns the rows of the first of `upcomingMeasures` and of the system that is played next. */
-function findFollowedRows(
+function findCursorRows(
   layout: WrappedLayout,
   upcomingMeasures: readonly PlayedMeasure[]
 ): { rowIndex: number; nextRowIndex: number } {
@@ -30,20 +30,20 @@ function findFollowedRows(
 }
 
 /** Scrolls the list before each barline, if the cursor's system or the next one is out of view. */
-export function CursorFollower({
+export function CursorAutoScroll({
   listRef,
   layout,
   rows,
   focusPartId,
   ...cursor
-}: CursorFollowerProps): ReactNode {
+}: CursorAutoScrollProps): ReactNode {
   const upcomingMeasures = useUpcomingMeasures(cursor)
   const isMotionReduced = useReducedMotion()
 
   useEffect(() => {
     const list = listRef.current
     if (list === null || upcomingMeasures.length === 0) return
-    const { rowIndex, nextRowIndex } = findFollowedRows(layout, upcomingMeasures)
+    const { rowIndex, nextRowIndex } = findCursorRows(layout, upcomingMeasures)
     // The effect runs again once the list has the rows that were just resolved.
     if (layout.getRows() !== rows) return
 
@@ -54,7 +54,7 @@ export function CursorFollower({
     })
     const { staves } = layout.getSystem(rows[rowIndex])
     const ownStaves = staves.filter((staff) => staff.partId === focusPartId)
-    const viewOffset = getFollowOffset({
+    const viewOffset = getAutoScrollOffset({
       viewport: { top: scroll, height: scrollLength },
       current: getExtent(rowIndex),
       next: getExtent(nextRowIndex),

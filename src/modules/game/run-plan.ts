@@ -37,7 +37,7 @@ export interface RunPulse extends Pick<Pulse, "indexInMeasure" | "countInMeasure
  * What a run plays, with a loop written out pass after pass. Positions are timeline beats plus
  * `passBeats` for each earlier pass, so they never decrease. Times count from the run's start.
  */
-export interface RunChart {
+export interface RunPlan {
   setup: RunSetup
   span: PlayedSpan
   isLooping: boolean
@@ -54,7 +54,7 @@ function createRunPulse(pulse: Pulse, offsetBeats: number): RunPulse {
   return { startBeats: toNumber(onsetBeats) + offsetBeats, indexInMeasure, countInMeasure }
 }
 
-function buildSinglePass(setup: RunSetup): RunChart {
+function buildSinglePass(setup: RunSetup): RunPlan {
   const { timeline, events, bpm, selection } = setup
   const span = findPlayedSpan(timeline, selection.startMeasureIndex ?? 0, selection.endMeasureIndex)
   const spanStartBeats = toNumber(span.startBeats)
@@ -92,7 +92,7 @@ function buildSinglePass(setup: RunSetup): RunChart {
   }
 }
 
-function repeatPass(pass: RunChart): RunChart {
+function repeatPass(pass: RunPlan): RunPlan {
   const passCount = clamp(
     Math.floor(MAX_LOOP_DURATION_MS / pass.durationMs),
     2,
@@ -127,7 +127,7 @@ function repeatPass(pass: RunChart): RunChart {
   }
 }
 
-export function buildRunChart(setup: RunSetup): RunChart {
+export function buildRunPlan(setup: RunSetup): RunPlan {
   const pass = buildSinglePass(setup)
   return setup.selection.endMeasureIndex === undefined ? pass : repeatPass(pass)
 }
@@ -142,23 +142,23 @@ export function getPassOffsetBeats(measure: RunMeasure): number {
   return measure.startBeats - toNumber(measure.timelineStartBeats)
 }
 
-export function listRunCountIn({ setup }: RunChart, measure: RunMeasure): RunPulse[] {
+export function listRunCountIn({ setup }: RunPlan, measure: RunMeasure): RunPulse[] {
   return listCountInPulses(setup.timeline, measure.timelineStartBeats).map((pulse) =>
     createRunPulse(pulse, getPassOffsetBeats(measure))
   )
 }
 
-export function countNotesBefore({ notes }: RunChart, { startBeats }: RunMeasure): number {
+export function countNotesBefore({ notes }: RunPlan, { startBeats }: RunMeasure): number {
   const limitBeats = startBeats - TOLERANCE_BEATS
   const hasEarlierNote = notes.length > 0 && notes[0].startBeats <= limitBeats
   return hasEarlierNote ? findIndexAtBeats(notes, limitBeats) + 1 : 0
 }
 
-/** Counts the consecutive measures, from `chart.measures[runMeasureIndex]`, in which the part rests. */
-export function countRestMeasures(chart: RunChart, runMeasureIndex: number): number {
-  const { notes, measures } = chart
+/** Counts the consecutive measures, from `plan.measures[runMeasureIndex]`, in which the part rests. */
+export function countRestMeasures(plan: RunPlan, runMeasureIndex: number): number {
+  const { notes, measures } = plan
   const measure = measures[runMeasureIndex]
-  const nextNoteIndex = countNotesBefore(chart, measure)
+  const nextNoteIndex = countNotesBefore(plan, measure)
   const isNoteHeld =
     nextNoteIndex > 0 && notes[nextNoteIndex - 1].endBeats > measure.startBeats + TOLERANCE_BEATS
   if (isNoteHeld) return 0
@@ -169,7 +169,7 @@ export function countRestMeasures(chart: RunChart, runMeasureIndex: number): num
 
 /** Returns the note that plays an event in the loop pass of `currentNoteIndex`, if the run has it. */
 export function findEventNoteIndex(
-  { notes }: RunChart,
+  { notes }: RunPlan,
   eventIndex: number,
   currentNoteIndex: number
 ): number | undefined {

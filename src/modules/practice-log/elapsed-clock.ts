@@ -7,7 +7,7 @@ import { defineSingleton } from "@/services/singleton"
 /** The wall clock and the monotonic clock can differ by this much without either having been set. */
 const CLOCK_TOLERANCE_MS = 1000
 
-interface SteadyClock {
+interface ElapsedClock {
   /** Includes device sleep, as wall time does, and keeps advancing when the wall clock is set back. */
   getTimeMs: () => number
   /** Converts a result of `getTimeMs` to the wall clock as it is set now. */
@@ -19,7 +19,7 @@ interface SteadyClock {
   markAwake: () => Unsubscribe
 }
 
-function createSteadyClock({ clock }: Services): SteadyClock {
+function createElapsedClock({ clock }: Services): ElapsedClock {
   let previousSkewMs = clock.getEpochMs() - clock.getMonotonicMs()
   let correctionMs = 0
   let awakeCount = 0
@@ -50,4 +50,4 @@ function createSteadyClock({ clock }: Services): SteadyClock {
   }
 }
 
-export const getSteadyClock = defineSingleton(createSteadyClock)
+export const getElapsedClock = defineSingleton(createElapsedClock)
