@@ -6,6 +6,10 @@ import type { AudioSession } from "./audio-session"
 
 type BufferListener = (buffer: MicrophoneBuffer) => void
 
+interface Capture {
+  onBuffer: BufferListener
+}
+
 /** 21 ms at 48 kHz. */
 const BUFFER_FRAME_COUNT = 1024
 
@@ -33,7 +37,7 @@ async function startRecorder(onBuffer: BufferListener): Promise<AudioRecorder> {
 
 export function createNativeMicrophone(session: AudioSession): Microphone {
   // iOS has one input node, so overlapping captures share one recorder.
-  const captures = new Set<{ onBuffer: BufferListener }>()
+  const captures = new Set<Capture>()
   let recorder: AudioRecorder | undefined
 
   async function startDriver(): Promise<void> {
@@ -48,6 +52,11 @@ export function createNativeMicrophone(session: AudioSession): Microphone {
     recorder = undefined
   }
 
+  function removeCapture(capture: Capture): void {
+    const wasLastCapture = captures.delete(capture) && captures.size === 0
+    if (wasLastCapture && recorder !== undefined) void session.close("capture", stopDriver)
+  }
+
   return {
     getPermission: async () => (await getRecordingPermissionsAsync()).status,
     requestPermission: async () => (await requestRecordingPermissionsAsync()).status,
@@ -57,13 +66,10 @@ export function createNativeMicrophone(session: AudioSession): Microphone {
       try {
         await session.open("capture", startDriver)
       } catch (error) {
-        captures.delete(capture)
+        removeCapture(capture)
         throw error
       }
-      return () => {
-        const wasLastCapture = captures.delete(capture) && captures.size === 0
-        if (wasLastCapture) void session.close("capture", stopDriver)
-      }
+      return () => removeCapture(capture)
     },
   }
 }

@@ -138,3 +138,16 @@ it("keeps the recorder running until the last of two overlapping captures stops"
 
   expect(mockRecorder.stop).not.toHaveBeenCalled()
 })
+
+it("stops the recorder when the capture that replaces the last one fails to start", async () => {
+  const { microphone } = createNativeAudioServices()
+  const stopFirstCapture = await microphone.startCapture(jest.fn())
+  mockAudioManager.setAudioSessionActivity.mockRejectedValueOnce(new Error("session is busy"))
+
+  const secondCapture = microphone.startCapture(jest.fn())
+  stopFirstCapture()
+  await expect(secondCapture).rejects.toThrow("session is busy")
+  await setImmediate()
+
+  expect(mockRecorder.stop).toHaveBeenCalledTimes(1)
+})
