@@ -1,10 +1,13 @@
 import { fireEvent, screen } from "@testing-library/react-native"
+import { router } from "expo-router"
+import { act } from "expo-router/testing-library"
 
 import type { GameResult } from "@/modules/results/game-result"
 import { saveResult } from "@/modules/results/repository"
 import { createFakeServices } from "@dev/fakes/services"
 import { createGameResult } from "@dev/fixtures/game-result"
 import { addScoreFixture } from "@dev/fixtures/score"
+import { pressButton } from "@dev/testing/press-button"
 import { advanceTime, renderApp } from "@dev/testing/render-app"
 
 import { getGameStore } from "../store"
@@ -67,4 +70,19 @@ it("says that an unknown result is gone", async () => {
   await renderResult()
 
   expect(screen.getByText("This result is gone")).toBeVisible()
+})
+
+it.each([
+  ["/result/result-1", "Share card"],
+  ["/result/result-1/share", "Share"],
+])("offers a retry at %s when reading the results fails", async (url, expectedButtonName) => {
+  const services = createFakeServices()
+  await saveResult(services, createGameResult())
+  await renderApp("/metronome", services)
+  jest.spyOn(services.keyValueStorage, "multiGet").mockRejectedValueOnce(new Error("I/O error"))
+  act(() => router.navigate(url))
+
+  await pressButton("Retry")
+
+  expect(await screen.findByRole("button", { name: expectedButtonName })).toBeVisible()
 })

@@ -1,4 +1,3 @@
-import Alert02Icon from "@hugeicons/core-free-icons/Alert02Icon"
 import Calendar03Icon from "@hugeicons/core-free-icons/Calendar03Icon"
 import { parseISO } from "date-fns/parseISO"
 import { router } from "expo-router"
@@ -10,6 +9,7 @@ import { Button } from "@/components/ui/button"
 import { EmptyState } from "@/components/ui/empty-state"
 import { TabHeader } from "@/components/ui/header"
 import { LoadingState } from "@/components/ui/loading-state"
+import { ReadErrorState } from "@/components/ui/read-error-state"
 import { Screen, ScreenContent } from "@/components/ui/screen"
 import type { GameResult } from "@/modules/results/game-result"
 import { useResults } from "@/modules/results/queries"
@@ -41,16 +41,9 @@ function LogContent(): ReactNode {
 
   if (totalsQuery.isError || resultsQuery.isError) {
     return (
-      <EmptyState
-        icon={Alert02Icon}
-        title={t("errors.crash.title")}
-        message={t("errors.crash.message")}
-      >
-        <Button
-          label={t("common.retry")}
-          onPress={() => void Promise.all([totalsQuery.refetch(), resultsQuery.refetch()])}
-        />
-      </EmptyState>
+      <ReadErrorState
+        onRetry={() => void Promise.all([totalsQuery.refetch(), resultsQuery.refetch()])}
+      />
     )
   }
   if (totalsQuery.isPending || resultsQuery.isPending) return <LoadingState />

@@ -11,10 +11,10 @@ import { Button } from "@/components/ui/button"
 import { EmptyState } from "@/components/ui/empty-state"
 import { StackHeader } from "@/components/ui/header"
 import { LoadingState } from "@/components/ui/loading-state"
+import { ReadErrorState } from "@/components/ui/read-error-state"
 import { Screen } from "@/components/ui/screen"
 import { useScoreResults } from "@/modules/results/queries"
 import { ResultRow } from "@/modules/results/ui/result-row"
-import { LibraryErrorState } from "@/modules/scores/ui/library-error-state"
 import { ScoreRecordGate } from "@/modules/scores/ui/score-record-gate"
 
 const ESTIMATED_ROW_HEIGHT = 58
@@ -25,7 +25,7 @@ function ResultList({ scoreId }: { scoreId: string }): ReactNode {
   const { data: results, status, refetch } = useScoreResults(scoreId)
 
   if (status === "pending") return <LoadingState />
-  if (status === "error") return <LibraryErrorState onRetry={() => void refetch()} />
+  if (status === "error") return <ReadErrorState onRetry={() => void refetch()} />
   if (results.length === 0) {
     return (
       <EmptyState

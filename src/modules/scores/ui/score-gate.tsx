@@ -2,6 +2,7 @@ import { Fragment, type ReactNode } from "react"
 
 import { StackHeader } from "@/components/ui/header"
 import { LoadingState } from "@/components/ui/loading-state"
+import { ReadErrorState } from "@/components/ui/read-error-state"
 import { Screen } from "@/components/ui/screen"
 import { ImportError } from "@/music/musicxml/import-error"
 
@@ -9,7 +10,6 @@ import { getActivePart, getSelectedParts, type Score, type ScorePart } from "../
 import type { ScoreMusic } from "../score-music"
 import { useScoreMusic } from "../use-score-music"
 import { DamagedScoreState } from "./damaged-score-state"
-import { LibraryErrorState } from "./library-error-state"
 import { ScoreRecordGate } from "./score-record-gate"
 
 export interface OpenedScore {
@@ -40,7 +40,7 @@ function MusicGate({ score, children }: ScoreGateProps & { score: Score }): Reac
       <StackHeader title={score.title} />
       {error === null && <LoadingState />}
       {isDamaged && <DamagedScoreState score={score} />}
-      {error !== null && !isDamaged && <LibraryErrorState onRetry={() => void refetch()} />}
+      {error !== null && !isDamaged && <ReadErrorState onRetry={() => void refetch()} />}
     </Screen>
   )
 }

@@ -7,11 +7,11 @@ import { Button } from "@/components/ui/button"
 import { EmptyState } from "@/components/ui/empty-state"
 import { StackHeader } from "@/components/ui/header"
 import { LoadingState } from "@/components/ui/loading-state"
+import { ReadErrorState } from "@/components/ui/read-error-state"
 import { Screen } from "@/components/ui/screen"
 
 import { useScore } from "../queries"
 import type { Score } from "../score"
-import { LibraryErrorState } from "./library-error-state"
 
 interface ScoreRecordGateProps {
   children: (score: Score) => ReactNode
@@ -28,7 +28,7 @@ export function ScoreRecordGate({ children }: ScoreRecordGateProps): ReactNode {
     <Screen>
       <StackHeader title={t("tabs.scores")} />
       {status === "pending" && <LoadingState />}
-      {status === "error" && <LibraryErrorState onRetry={() => void refetch()} />}
+      {status === "error" && <ReadErrorState onRetry={() => void refetch()} />}
       {status === "success" && (
         <EmptyState
           icon={FileNotFoundIcon}

@@ -7,12 +7,12 @@ import { Button } from "@/components/ui/button"
 import { EmptyState } from "@/components/ui/empty-state"
 import { TabHeader } from "@/components/ui/header"
 import { LoadingState } from "@/components/ui/loading-state"
+import { ReadErrorState } from "@/components/ui/read-error-state"
 import { Screen } from "@/components/ui/screen"
 
 import { useScores } from "../queries"
 import { useImportActions } from "../use-import-actions"
 import { AddScoreButton } from "./add-score-button"
-import { LibraryErrorState } from "./library-error-state"
 import { ScoreList } from "./score-list"
 
 function EmptyLibraryState(): ReactNode {
@@ -38,7 +38,7 @@ export function ScoresScreen(): ReactNode {
     <Screen>
       <TabHeader title={t("tabs.scores")} actions={hasScores && <AddScoreButton />} />
       {status === "pending" && <LoadingState />}
-      {status === "error" && <LibraryErrorState onRetry={() => void refetch()} />}
+      {status === "error" && <ReadErrorState onRetry={() => void refetch()} />}
       {status === "success" && (hasScores ? <ScoreList scores={scores} /> : <EmptyLibraryState />)}
     </Screen>
   )

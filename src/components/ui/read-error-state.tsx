@@ -2,11 +2,11 @@ import Alert02Icon from "@hugeicons/core-free-icons/Alert02Icon"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
-import { Button } from "@/components/ui/button"
-import { EmptyState } from "@/components/ui/empty-state"
+import { Button } from "./button"
+import { EmptyState } from "./empty-state"
 
 /** Shown when a read from storage fails, which says nothing about the stored data. */
-export function LibraryErrorState({ onRetry }: { onRetry: () => void }): ReactNode {
+export function ReadErrorState({ onRetry }: { onRetry: () => void }): ReactNode {
   const { t } = useTranslation()
   return (
     <EmptyState
