@@ -1,7 +1,8 @@
 import { useState } from "react"
 import { useWindowDimensions } from "react-native"
 
-const MAX_PHONE_LANDSCAPE_HEIGHT = 500
+import { useIsPhoneLandscape } from "@/components/ui/use-is-phone-landscape"
+
 /** At the default text size. Below it, the expanded controls would take most of the screen. */
 const MIN_EXPANDED_HEIGHT = 640
 
@@ -15,9 +16,9 @@ interface ControlsLayout {
 
 /** The user's choice is kept apart for each orientation. */
 export function useControlsLayout(): ControlsLayout {
-  const { width, height, fontScale } = useWindowDimensions()
+  const { height, fontScale } = useWindowDimensions()
   const [choices, setChoices] = useState<{ compact?: boolean; regular?: boolean }>({})
-  const isCompact = width > height && height <= MAX_PHONE_LANDSCAPE_HEIGHT
+  const isCompact = useIsPhoneLandscape()
   const choiceKey = isCompact ? "compact" : "regular"
   const isExpanded = choices[choiceKey] ?? height >= MIN_EXPANDED_HEIGHT * fontScale
   return {
