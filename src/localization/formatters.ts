@@ -35,6 +35,8 @@ export interface Formatters {
   formatDigits: (text: string) => string
   /** 91.4 gives "91%". */
   formatPercent: (percentage: number) => string
+  /** 95.6 gives "96 BPM". */
+  formatTempo: (bpm: number) => string
   formatDate: (date: Date | number, style: DateStyle) => string
   /** A timer reading in minutes and seconds: 3,600 s gives "60:00". */
   formatTimer: (durationSec: number) => string
@@ -69,6 +71,7 @@ function createFormatters(locale: string, hourCycle: HourCycle | undefined): For
       getNumberFormat(fractionDigitCount).format(value),
     formatDigits: (text) => localizeDigits(text, locale),
     formatPercent: (percentage) => percentFormat.format(percentage / 100),
+    formatTempo: (bpm) => t("units.bpm", { bpm: Math.round(bpm) }),
     formatDate: (date, style) => getDateFormat(style).format(date),
     formatTimer: (durationSec) => {
       const minutes = twoDigitFormat.format(Math.floor(durationSec / 60))

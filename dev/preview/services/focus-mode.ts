@@ -1,9 +1,10 @@
+import { millisecondsInMinute } from "date-fns/constants"
+
 import type { FocusMode, FocusPlatform, FocusTriggerOutcome } from "@/services/focus-mode"
 
 import type { PreviewStore } from "../store"
 
 const END_TIME_KEY = "preview:do-not-disturb-end"
-const MS_PER_MINUTE = 60_000
 
 const FAILURE_OUTCOMES: Record<FocusPlatform, FocusTriggerOutcome> = {
   ios: "shortcut_missing",
@@ -33,7 +34,7 @@ export function createPreviewFocusMode(store: PreviewStore): FocusMode {
 
   return {
     platform: store.getState().switches.os,
-    fireStartTrigger: (durationMin) => fireTrigger(Date.now() + durationMin * MS_PER_MINUTE),
+    fireStartTrigger: (durationMin) => fireTrigger(Date.now() + durationMin * millisecondsInMinute),
     fireStopTrigger: () => fireTrigger(0),
     openSystemScreen: async (screen) => store.setState({ lastSystemScreen: screen }),
   }

@@ -8,15 +8,8 @@ import { CAPTURE_FRAME_COUNT, CAPTURE_SAMPLE_RATE_HZ } from "./capture-format"
 const BUFFER_DURATION_MS = (CAPTURE_FRAME_COUNT / CAPTURE_SAMPLE_RATE_HZ) * 1000
 const POLL_INTERVAL_MS = 5
 
-interface SyntheticBuffer extends MicrophoneBuffer {
-  /** The index of `samples[0]` among all frames of this capture. */
-  startFrameIndex: number
-  /** The time of `samples[0]` on `Clock.getMonotonicMs`. The whole buffer lies in the past. */
-  startMonotonicMs: number
-}
-
 /** Adds a signal to `buffer.samples`. It is called once for each consecutive buffer. */
-type SignalRenderer = (buffer: SyntheticBuffer) => void
+type SignalRenderer = (buffer: MicrophoneBuffer) => void
 
 /** Called at the start of each capture. With `isAccurate`, the signal has no deliberate errors. */
 export type SimulatedInput = (services: Services, isAccurate: boolean) => SignalRenderer
@@ -28,7 +21,6 @@ export function startSyntheticCapture(
   onBuffer: (buffer: MicrophoneBuffer) => void
 ): Unsubscribe {
   let startMonotonicMs = clock.getMonotonicMs()
-  let startFrameIndex = 0
   let isStopped = false
 
   function deliverDueBuffers(): void {
@@ -36,8 +28,7 @@ export function startSyntheticCapture(
     while (!isStopped && startMonotonicMs + BUFFER_DURATION_MS <= nowMs) {
       const samples = new Float32Array(CAPTURE_FRAME_COUNT)
       const buffer = { samples, sampleRateHz: CAPTURE_SAMPLE_RATE_HZ }
-      for (const render of renderers) render({ ...buffer, startFrameIndex, startMonotonicMs })
-      startFrameIndex += CAPTURE_FRAME_COUNT
+      for (const renderSignal of renderers) renderSignal(buffer)
       startMonotonicMs += BUFFER_DURATION_MS
       onBuffer(buffer)
     }

@@ -23,7 +23,6 @@ const TONES = {
     text: "text-warning-soft-foreground",
     iconColor: "warning",
   },
-  danger: { background: "bg-danger/12", text: "text-danger-soft-foreground", iconColor: "danger" },
 } as const
 
 interface StatusPillProps {

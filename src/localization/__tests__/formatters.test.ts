@@ -23,6 +23,10 @@ it.each([
   expect(getFormatters(locale).joinDetails(["Violin", "96 BPM"])).toBe(expected)
 })
 
+it("rounds a tempo to whole beats per minute", () => {
+  expect(getFormatters("en").formatTempo(95.6)).toBe("96 BPM")
+})
+
 it("uses the locale's decimal separator", () => {
   expect(getFormatters("de").formatNumber(442.5, 1)).toBe("442,5")
 })

@@ -1,10 +1,9 @@
-import { useEffect, useEffectEvent, useMemo, useState } from "react"
-import { useTranslation } from "react-i18next"
+import { useMemo, useState } from "react"
 import type { SharedValue } from "react-native-reanimated"
 
 import { useCursorPosition } from "@/components/staff/use-cursor-position"
 import { useIntervalIndex } from "@/components/staff/use-interval-index"
-import { useNotice } from "@/components/ui/use-notice"
+import { usePlaybackFailureNotice } from "@/components/ui/use-playback-failure-notice"
 import { getEffectiveTempo } from "@/modules/scores/score"
 import type { OpenedScore } from "@/modules/scores/ui/score-gate"
 import { useCursorDelayMs } from "@/modules/settings/cursor-delay"
@@ -30,9 +29,7 @@ export function useNoteCursor(
   { score, activePart, music }: OpenedScore,
   { events, chartInstrument, transposeSemitones }: PartFingering
 ): NoteCursor {
-  const { t } = useTranslation()
   const services = useServices()
-  const showNotice = useNotice()
   const player = useScorePlayer()
   const { status, failure } = player
   const [selectedIndex, setSelectedIndex] = useState(0)
@@ -46,10 +43,7 @@ export function useNoteCursor(
   const eventIndex = status === "idle" ? selectedIndex : soundingIndex
   const isPlaying = status === "playing" || status === "loading"
 
-  const reportFailure = useEffectEvent(() => {
-    if (failure) showNotice({ title: t(`playback.failure.${failure}`), isError: true })
-  })
-  useEffect(() => reportFailure(), [failure])
+  usePlaybackFailureNotice(failure)
 
   function selectEvent(index: number): void {
     player.stop()

@@ -1,8 +1,8 @@
-import { formatISO } from "date-fns/formatISO"
 import { attemptAsync } from "es-toolkit/util"
 import { nanoid } from "nanoid/non-secure"
 import { createStore } from "zustand/vanilla"
 
+import { getLocalDate } from "@/modules/practice-log/local-date"
 import type { GameResult } from "@/modules/results/game-result"
 import { saveResult } from "@/modules/results/repository"
 import type { MeasureSelection } from "@/modules/score-detail/selection"
@@ -38,7 +38,7 @@ function createResult(services: Services, { plan, judgments, outputType }: Run):
     scoreId,
     partId,
     playedAt: playedAt.toISOString(),
-    localDate: formatISO(playedAt, { representation: "date" }),
+    localDate: getLocalDate(playedAt),
     mode: getSettingsStore(services).getState().gameMode,
     headphones: outputType !== "speaker",
     rhythmOnly: isRhythmOnly,

@@ -44,7 +44,9 @@ export function createRunJudge(services: Services, options: RunJudgeOptions): Ru
   function reportJudgments(judgments: NoteJudgment[]): void {
     if (judgments.length === 0) return
     nextNoteIndex += judgments.length
-    onJudgments(judgments.map((item) => ({ ...item, noteIndex: firstNoteIndex + item.noteIndex })))
+    onJudgments(
+      judgments.map((judgment) => ({ ...judgment, noteIndex: firstNoteIndex + judgment.noteIndex }))
+    )
   }
 
   return {

@@ -1,9 +1,8 @@
 import { useEffect, useEffectEvent, useMemo } from "react"
-import { useTranslation } from "react-i18next"
 
 import type { StaffCursor } from "@/components/staff/system-cursor"
 import { useCursorPosition } from "@/components/staff/use-cursor-position"
-import { useNotice } from "@/components/ui/use-notice"
+import { usePlaybackFailureNotice } from "@/components/ui/use-playback-failure-notice"
 import { getEffectiveTempo } from "@/modules/scores/score"
 import type { OpenedScore } from "@/modules/scores/ui/score-gate"
 import { useCursorDelayMs } from "@/modules/settings/cursor-delay"
@@ -12,7 +11,6 @@ import type { Fraction } from "@/music/notation/fraction"
 import { findPlayedSpan } from "@/music/timeline/played-span"
 import { findPlayedMeasure } from "@/music/timeline/timeline"
 import type { PlayerStatus } from "@/playback/score-player"
-import type { PlaybackFailure } from "@/playback/transport-types"
 import { useScorePlayer } from "@/playback/use-score-player"
 import { useServices } from "@/services/context"
 
@@ -33,9 +31,7 @@ export function useListenOnce(
   { score, music, activePart }: OpenedScore,
   { startMeasureIndex, endMeasureIndex }: MeasureSelection
 ): ListenOnce {
-  const { t } = useTranslation()
   const services = useServices()
-  const showNotice = useNotice()
   const player = useScorePlayer()
   const { status, failure, setTempo } = player
   const { timeline } = music
@@ -48,12 +44,7 @@ export function useListenOnce(
 
   useEffect(() => setTempo(bpm), [bpm, setTempo])
 
-  const reportFailure = useEffectEvent((reason: PlaybackFailure) =>
-    showNotice({ title: t(`playback.failure.${reason}`), isError: true })
-  )
-  useEffect(() => {
-    if (failure !== undefined) reportFailure(failure)
-  }, [failure])
+  usePlaybackFailureNotice(failure)
 
   const isLooping = endMeasureIndex !== undefined
   const span = useMemo(

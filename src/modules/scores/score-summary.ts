@@ -20,10 +20,6 @@ export function formatSelectedParts(parts: readonly PartChoice[], t: TFunction):
   return otherCount > 0 ? t("scores.moreParts", { names, otherCount }) : names
 }
 
-export function formatTempo(bpm: number, t: TFunction): string {
-  return t("units.bpm", { bpm: Math.round(bpm) })
-}
-
 export function formatLastPlayed(
   lastPlayedAt: string | undefined,
   todayEpochMs: number,

@@ -1,8 +1,8 @@
-import { useEffect, useState } from "react"
 import { useStore } from "zustand"
 
 import type { OutputType } from "@/services/audio-route"
 import { useServices } from "@/services/context"
+import { useOutputType } from "@/services/use-output-type"
 
 import { getSettingsStore, type Settings } from "./store"
 
@@ -20,12 +20,6 @@ export function getCursorDelayMs(
 /** `getCursorDelayMs` for the current audio output. */
 export function useCursorDelayMs(): number {
   const services = useServices()
-  const [outputType, setOutputType] = useState<OutputType>("speaker")
-
-  useEffect(() => {
-    void services.audioRoute.getOutputType().then(setOutputType)
-    return services.audioRoute.subscribe(setOutputType)
-  }, [services])
-
+  const outputType = useOutputType()
   return useStore(getSettingsStore(services), (settings) => getCursorDelayMs(settings, outputType))
 }

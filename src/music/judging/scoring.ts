@@ -1,4 +1,6 @@
-export type Judgment = "perfect" | "good" | "miss"
+export const JUDGMENTS = ["perfect", "good", "miss"] as const
+
+export type Judgment = (typeof JUDGMENTS)[number]
 export type JudgmentCounts = Record<Judgment, number>
 
 export const PERFECT_WINDOW_MS = 50

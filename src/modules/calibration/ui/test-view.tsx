@@ -10,7 +10,7 @@ import type { Calibration } from "../store"
 import { LatencyStepper } from "./latency-stepper"
 import { OffsetChart } from "./offset-chart"
 import { TapPad } from "./tap-pad"
-import { TestOutcome } from "./test-heading"
+import { TestOutcome } from "./test-outcome"
 
 interface TestViewProps extends PropsWithChildren {
   calibration: Calibration

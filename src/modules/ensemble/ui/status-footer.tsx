@@ -55,15 +55,14 @@ interface RunFooterProps {
 
 export function RunFooter({ run, role, status, measures }: RunFooterProps): ReactNode {
   const { t } = useTranslation()
+  const { formatTempo } = useFormatters()
   const endRun = useEnsemble((ensemble) => ensemble.endRun)
   const first = measures.at(run.startMeasureIndex)?.number ?? String(run.startMeasureIndex + 1)
   return (
     <ScreenFooter>
       <View className="min-h-[54px] flex-1 justify-center">
         <Text variant="strong">
-          {status.isFinished
-            ? t("ensemble.finished")
-            : t("units.bpm", { bpm: Math.round(run.bpm) })}
+          {status.isFinished ? t("ensemble.finished") : formatTempo(run.bpm)}
         </Text>
         <Text variant="detail">{t("scoreDetail.selection.start", { first })}</Text>
       </View>

@@ -31,13 +31,12 @@ interface GameHeaderProps {
 }
 
 export function GameHeader({ setup, outputType }: GameHeaderProps): ReactNode {
-  const { t } = useTranslation()
-  const { joinDetails } = useFormatters()
+  const { formatTempo, joinDetails } = useFormatters()
   return (
     <StackHeader
       exitType="close"
       title={setup.title}
-      subtitle={joinDetails([setup.partName, t("units.bpm", { bpm: Math.round(setup.bpm) })])}
+      subtitle={joinDetails([setup.partName, formatTempo(setup.bpm)])}
       actions={
         outputType !== undefined && <HeadphoneStatus isConnected={outputType !== "speaker"} />
       }

@@ -3,12 +3,12 @@ import type { TFunction } from "i18next"
 import { splitGraphemes } from "unicode-segmenter/grapheme"
 
 import type { Formatters } from "@/localization/formatters"
+import { JUDGMENTS } from "@/music/judging/scoring"
 
 import { type GameResult, MAX_STAR_COUNT, truncateAccuracy } from "../game-result"
 
 export const APP_NAME = "Sordino"
 
-const JUDGMENTS = ["perfect", "good", "miss"] as const
 const STICKER_KEYS = ["1", "2", "3", "4", "5"] as const
 /** These limits keep the QR code's modules large enough to scan. */
 const MAX_TITLE_BYTE_COUNT = 60
@@ -53,7 +53,7 @@ export function buildCardContent(result: GameResult, options: ContentOptions): C
   const playedAt = new Date(result.playedAt)
   const date = isDateShown ? formatters.formatDate(playedAt, "dateAndTime") : undefined
   const conditions = compact([
-    t("units.bpm", { bpm: Math.round(result.tempoBpm) }),
+    formatters.formatTempo(result.tempoBpm),
     result.rhythmOnly && t("result.rhythmOnly"),
   ])
   const summaryLines = compact([

@@ -1,6 +1,5 @@
 import { router } from "expo-router"
 import type { ReactNode } from "react"
-import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { Text } from "@/components/ui/text"
@@ -18,14 +17,9 @@ interface ResultRowProps {
 
 /** A row without horizontal padding that opens the Result screen. */
 export function ResultRow({ result, heading = "title" }: ResultRowProps): ReactNode {
-  const { t } = useTranslation()
-  const { formatDate, formatPercent, joinDetails } = useFormatters()
+  const { formatDate, formatPercent, formatTempo, joinDetails } = useFormatters()
   const playedAt = new Date(result.playedAt)
-  const details = [
-    formatDate(playedAt, "time"),
-    result.partName,
-    t("units.bpm", { bpm: Math.round(result.tempoBpm) }),
-  ]
+  const details = [formatDate(playedAt, "time"), result.partName, formatTempo(result.tempoBpm)]
   return (
     <Touchable
       onPress={() => router.navigate(`/result/${result.id}`)}

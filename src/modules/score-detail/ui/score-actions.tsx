@@ -16,6 +16,7 @@ import { Text } from "@/components/ui/text"
 import { Touchable } from "@/components/ui/touchable"
 import type { ScoreMeasure } from "@/music/notation/notation"
 
+import { getGameHref } from "../game-route"
 import { getPlayedMeasureNumbers, type MeasureSelection } from "../selection"
 
 interface Action {
@@ -35,8 +36,8 @@ interface ScoreActionsProps {
 
 /** Returns undefined for a whole run, which is the only kind that is scored. */
 function getPracticeLabel(
-  t: TFunction,
-  { selection, measures }: ScoreActionsProps
+  { selection, measures }: ScoreActionsProps,
+  t: TFunction
 ): string | undefined {
   const numbers = getPlayedMeasureNumbers(selection, measures)
   const isWholeRun = selection.startMeasureIndex === 0 && selection.endMeasureIndex === undefined
@@ -65,8 +66,7 @@ function CaptionedAction({ icon, label, onPress }: Action): ReactNode {
 
 export function ScoreActions(props: ScoreActionsProps): ReactNode {
   const { t } = useTranslation()
-  const { scoreId, isCompact, onListen } = props
-  const { startMeasureIndex, endMeasureIndex } = props.selection
+  const { scoreId, selection, isCompact, onListen } = props
   const actions: Action[] = [
     { icon: VolumeHighIcon, label: t("scoreDetail.listenOnce"), onPress: startListening },
     {
@@ -81,16 +81,11 @@ export function ScoreActions(props: ScoreActionsProps): ReactNode {
     },
   ]
   const ActionButton = isCompact ? IconButton : CaptionedAction
-  const practiceLabel = getPracticeLabel(t, props)
+  const practiceLabel = getPracticeLabel(props, t)
 
   function startListening(): void {
     Keyboard.dismiss()
     onListen()
-  }
-
-  function openGame(): void {
-    const params = { scoreId, startMeasureIndex, endMeasureIndex }
-    router.navigate({ pathname: "/score/[scoreId]/game", params })
   }
 
   return (
@@ -104,7 +99,7 @@ export function ScoreActions(props: ScoreActionsProps): ReactNode {
         label={practiceLabel ?? t("scoreDetail.play")}
         icon={practiceLabel === undefined ? PlayIcon : undefined}
         isIconFilled
-        onPress={openGame}
+        onPress={() => router.navigate(getGameHref(scoreId, selection))}
         className={
           isCompact
             ? "min-h-11 max-w-[220px]"

@@ -25,9 +25,9 @@ interface SelectionBarProps {
 }
 
 function describeSelection(
-  t: TFunction,
   selection: MeasureSelection,
-  measures: readonly ScoreMeasure[]
+  measures: readonly ScoreMeasure[],
+  t: TFunction
 ): string {
   if (selection.pendingBound === "start") return t("scoreDetail.selection.pickFirst")
   if (selection.pendingBound === "end") return t("scoreDetail.selection.pickLast")
@@ -50,7 +50,7 @@ export function SelectionBar({ selection, measures, onChange }: SelectionBarProp
         maxFontSizeMultiplier={1.4}
         className={cn("flex-1", isActive && "text-link")}
       >
-        {describeSelection(t, selection, measures)}
+        {describeSelection(selection, measures, t)}
       </Text>
       {selection.endMeasureIndex === undefined && selection.pendingBound === undefined && (
         <Chip

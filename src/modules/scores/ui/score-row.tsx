@@ -15,7 +15,7 @@ import { useBestStars } from "@/modules/results/queries"
 import { useToday } from "@/services/use-today"
 
 import { getEffectiveTempo, type Score } from "../score"
-import { formatSelectedParts, formatLastPlayed, formatTempo } from "../score-summary"
+import { formatSelectedParts, formatLastPlayed } from "../score-summary"
 
 function BestStars({ scoreId }: { scoreId: string }): ReactNode {
   const { t } = useTranslation()
@@ -38,17 +38,15 @@ function BestStars({ scoreId }: { scoreId: string }): ReactNode {
 
 interface ScoreRowProps extends Partial<ComponentProps<typeof Touchable>> {
   score: Score
-  /** Replaces the best stars at the end of the row. */
-  accessory?: ReactNode
 }
 
 /** A score's cover and summary. Pressing it opens the score, unless `onPress` is given. */
-export function ScoreRow({ score, accessory, className, ...props }: ScoreRowProps): ReactNode {
+export function ScoreRow({ score, className, ...props }: ScoreRowProps): ReactNode {
   const { t } = useTranslation()
   const formatters = useFormatters()
   const todayEpochMs = useToday()
   const details = [
-    formatTempo(getEffectiveTempo(score), t),
+    formatters.formatTempo(getEffectiveTempo(score)),
     formatLastPlayed(score.lastPlayedAt, todayEpochMs, t, formatters),
   ]
   return (
@@ -67,7 +65,7 @@ export function ScoreRow({ score, accessory, className, ...props }: ScoreRowProp
         </Text>
         <Text variant="detail">{formatters.joinDetails(details)}</Text>
       </View>
-      {accessory ?? <BestStars scoreId={score.id} />}
+      <BestStars scoreId={score.id} />
     </Touchable>
   )
 }

@@ -22,11 +22,11 @@ import { getInstrumentKey } from "../target"
 import { findStringSet, formatStringSet, getInstrumentDefaults, hasTuningOptions } from "../tunings"
 import { TuningOptions } from "./tuning-options"
 
-function getInstrumentName(t: TFunction, instrument: TunerInstrument): string {
+function getInstrumentName(instrument: TunerInstrument, t: TFunction): string {
   return t(instrument === "chromatic" ? "tuner.chromatic" : `instruments.${instrument}`)
 }
 
-function describeInstrument(t: TFunction, instrument: TunerInstrument): string {
+function describeInstrument(instrument: TunerInstrument, t: TFunction): string {
   if (instrument === "chromatic") return t("tuner.anyNote")
   const { stringSet, transposeSemitones } = getInstrumentDefaults(instrument)
   if (stringSet.length > 0) return formatStringSet(stringSet, t)
@@ -34,11 +34,11 @@ function describeInstrument(t: TFunction, instrument: TunerInstrument): string {
   return t("tuner.instrumentKey", { note: formatNoteName(getInstrumentKey(transposeSemitones), t) })
 }
 
-function getTuningName(t: TFunction, settings: TunerSettings): string | undefined {
+function getTuningName(settings: TunerSettings, t: TFunction): string | undefined {
   const stringSet = findStringSet(settings)
   if (stringSet !== undefined) return t(`tuner.stringSets.${stringSet.name}`)
   if (settings.transposeSemitones === 0) return undefined
-  return settings.transposed ? describeInstrument(t, settings.instrument) : t("tuner.concert")
+  return settings.transposed ? describeInstrument(settings.instrument, t) : t("tuner.concert")
 }
 
 /** Shows the instrument and its tuning, and opens a sheet with a page for each. */
@@ -47,8 +47,8 @@ export function InstrumentPicker(): ReactNode {
   const [settings, updateSettings] = useTunerSettings()
   const [isOpen, setIsOpen] = useState(false)
   const [page, setPage] = useState<"instrument" | "tuning">("instrument")
-  const instrumentName = getInstrumentName(t, settings.instrument)
-  const tuningName = getTuningName(t, settings)
+  const instrumentName = getInstrumentName(settings.instrument, t)
+  const tuningName = getTuningName(settings, t)
 
   function openSheet(): void {
     setPage(hasTuningOptions(settings.instrument) ? "tuning" : "instrument")
@@ -86,8 +86,8 @@ export function InstrumentPicker(): ReactNode {
             {TUNER_INSTRUMENTS.map((instrument) => (
               <OptionRow
                 key={instrument}
-                label={getInstrumentName(t, instrument)}
-                description={describeInstrument(t, instrument)}
+                label={getInstrumentName(instrument, t)}
+                description={describeInstrument(instrument, t)}
                 isSelected={instrument === settings.instrument}
                 onPress={() => selectInstrument(instrument)}
               />

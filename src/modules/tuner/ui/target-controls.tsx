@@ -2,7 +2,7 @@ import SquareLock02Icon from "@hugeicons/core-free-icons/SquareLock02Icon"
 import StopIcon from "@hugeicons/core-free-icons/StopIcon"
 import Tick02Icon from "@hugeicons/core-free-icons/Tick02Icon"
 import VolumeHighIcon from "@hugeicons/core-free-icons/VolumeHighIcon"
-import { type ReactNode, useEffect, useEffectEvent } from "react"
+import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { cn } from "tailwind-variants"
@@ -10,7 +10,7 @@ import { cn } from "tailwind-variants"
 import { DirectionalView } from "@/components/ui/directional-view"
 import { Icon } from "@/components/ui/icon"
 import { Touchable } from "@/components/ui/touchable"
-import { useNotice } from "@/components/ui/use-notice"
+import { usePlaybackFailureNotice } from "@/components/ui/use-playback-failure-notice"
 import { formatNoteWithOctave } from "@/localization/note-names"
 import type { Pitch } from "@/music/notation/pitch"
 
@@ -42,7 +42,6 @@ export function AutoSwitch(): ReactNode {
 
 export function ToneSwitch(): ReactNode {
   const { t } = useTranslation()
-  const showNotice = useNotice()
   const [settings] = useTunerSettings()
   const lockedStringIndex = useTuner((state) => state.lockedStringIndex)
   const toneStatus = useTuner((state) => state.toneStatus)
@@ -54,12 +53,7 @@ export function ToneSwitch(): ReactNode {
   )
   const isPlaying = toneStatus === "playing"
 
-  const reportFailure = useEffectEvent(() =>
-    showNotice({ title: t("playback.failure.output_unavailable"), isError: true })
-  )
-  useEffect(() => {
-    if (toneStatus === "failed") reportFailure()
-  }, [toneStatus])
+  usePlaybackFailureNotice(toneStatus === "failed" ? "output_unavailable" : undefined)
 
   return (
     <Chip

@@ -5,11 +5,9 @@ import { View } from "react-native"
 import { Card } from "@/components/ui/card"
 import { Text } from "@/components/ui/text"
 import { useFormatters } from "@/localization/formatters"
-import type { Judgment } from "@/music/judging/scoring"
+import { type Judgment, JUDGMENTS } from "@/music/judging/scoring"
 
 import { JUDGMENT_TEXT_CLASS_NAMES } from "../judgment-colors"
-
-const JUDGMENTS: Judgment[] = ["perfect", "good", "miss"]
 
 export function JudgmentCounts({ counts }: { counts: Record<Judgment, number> }): ReactNode {
   const { t } = useTranslation()

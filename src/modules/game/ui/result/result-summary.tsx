@@ -19,10 +19,10 @@ interface ResultProps {
 
 function RunDetails({ result }: ResultProps): ReactNode {
   const { t } = useTranslation()
-  const { formatDate, joinDetails } = useFormatters()
+  const { formatDate, formatTempo, joinDetails } = useFormatters()
   const details = [
     result.partName,
-    t("units.bpm", { bpm: Math.round(result.tempoBpm) }),
+    formatTempo(result.tempoBpm),
     ...(result.rhythmOnly ? [t("result.rhythmOnly")] : []),
     formatDate(new Date(result.playedAt), "date"),
   ]

@@ -6,8 +6,6 @@ import { Cover } from "@/components/cover/cover"
 import { Text } from "@/components/ui/text"
 import { useFormatters } from "@/localization/formatters"
 
-import { formatTempo } from "../../score-summary"
-
 interface ScoreOverviewProps {
   title: string
   composer?: string
@@ -24,12 +22,8 @@ export function ScoreOverview({
   fileName,
 }: ScoreOverviewProps): ReactNode {
   const { t } = useTranslation()
-  const { joinDetails } = useFormatters()
-  const details = [
-    t("import.barCount", { count: measureCount }),
-    formatTempo(tempoBpm, t),
-    fileName,
-  ]
+  const { formatTempo, joinDetails } = useFormatters()
+  const details = [t("import.barCount", { count: measureCount }), formatTempo(tempoBpm), fileName]
   return (
     <View className="flex-row items-center gap-4">
       <Cover title={title} size={96} />

@@ -1,6 +1,6 @@
 import type { Href } from "expo-router"
 
-import type { MeasureSelection } from "@/modules/score-detail/selection"
+import type { MeasureSelection } from "./selection"
 
 export function getGameHref(scoreId: string, selection: MeasureSelection = {}): Href {
   const { startMeasureIndex, endMeasureIndex } = selection
