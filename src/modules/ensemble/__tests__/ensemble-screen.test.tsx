@@ -5,12 +5,14 @@ import { getSettingsStore } from "@/modules/settings/store"
 import { createFakeEnsembleSocket } from "@dev/fakes/ensemble-socket"
 import { createFakeServices } from "@dev/fakes/services"
 import { addScoreFixture } from "@dev/fixtures/score"
+import { pressButton, pressControl } from "@dev/testing/press-button"
 import { advanceTime, renderApp } from "@dev/testing/render-app"
 
 import { createEnsembleStore } from "../store"
 
-async function pressControl(name: string, role = "button") {
-  fireEvent.press(screen.getByRole(role, { name }))
+/** Also waits for the reply of the server. */
+async function pressButtonAndWait(name: string) {
+  await pressButton(name)
   await advanceTime(50)
 }
 
@@ -30,20 +32,21 @@ async function openJoinForm() {
   const leaderSocket = createFakeEnsembleSocket(services.ensembleSocket.server)
   const leader = createEnsembleStore({ ...services, ensembleSocket: leaderSocket })
   leader.getState().enterRoom({ type: "host", nickname: "Ana", part: "Piano", bpm: 96 })
-  await pressControl("Join", "tab")
+  await advanceTime(50)
+  await pressControl("tab", "Join")
   return { services, leader: leader.getState(), leaderSocket, code: leader.getState().room!.code }
 }
 
 async function submitCode(code: string) {
   fireEvent.changeText(screen.getByLabelText("Room code"), code)
-  await pressControl("Join")
+  await pressButtonAndWait("Join")
 }
 
 describe("hosting", () => {
   it("sends only the nickname, the part and the tempo", async () => {
     const { ensembleSocket } = await openForm(" Ana ")
 
-    await pressControl("Open a room")
+    await pressButtonAndWait("Open a room")
 
     expect(ensembleSocket.sentTexts[0]).toBe(
       '{"type":"host","nickname":"Ana","part":"Violin","bpm":96}'
@@ -53,7 +56,7 @@ describe("hosting", () => {
   it("remembers the nickname", async () => {
     const services = await openForm("Ana")
 
-    await pressControl("Open a room")
+    await pressButtonAndWait("Open a room")
 
     expect(getSettingsStore(services).getState().nickname).toBe("Ana")
   })
@@ -61,7 +64,7 @@ describe("hosting", () => {
   it("explains a nickname that is too long and sends nothing", async () => {
     const { ensembleSocket } = await openForm("a".repeat(17))
 
-    await pressControl("Open a room")
+    await pressButtonAndWait("Open a room")
 
     expect(screen.getByText("Enter a nickname of 1 to 16 characters.")).toBeOnTheScreen()
     expect(ensembleSocket.getAttemptCount()).toBe(0)
@@ -69,20 +72,20 @@ describe("hosting", () => {
 
   it("starts from the chosen measure at the chosen tempo", async () => {
     const { ensembleSocket } = await openForm()
-    await pressControl("Open a room")
-    await pressControl("Tempo and starting bar")
+    await pressButtonAndWait("Open a room")
+    await pressButtonAndWait("Tempo and starting bar")
 
-    await pressControl("Increase Starting bar")
+    await pressButtonAndWait("Increase Starting bar")
     fireEvent.changeText(screen.getByLabelText("Tempo"), "72")
-    await pressControl("Start at 72 BPM")
+    await pressButtonAndWait("Start at 72 BPM")
 
     expect(ensembleSocket.sentTexts).toContain('{"type":"start","bpm":72,"startMeasureIndex":1}')
   })
 
   it("ends the run with the piece and offers Start again", async () => {
     await openForm()
-    await pressControl("Open a room")
-    await pressControl("Start at 96 BPM")
+    await pressButtonAndWait("Open a room")
+    await pressButtonAndWait("Start at 96 BPM")
 
     await advanceTime(9900)
     expect(screen.getByRole("button", { name: "Stop" })).toBeOnTheScreen()
@@ -93,13 +96,13 @@ describe("hosting", () => {
 
   it("plays a longer piece to its end when it was opened on top of the room", async () => {
     const services = await openForm()
-    await pressControl("Open a room")
+    await pressButtonAndWait("Open a room")
     const measures = Array.from({ length: 20 }, () => "C4:4")
     const longScore = await act(() => addScoreFixture(services, { parts: [{ measures }] }))
     act(() => router.push(`/score/${longScore.id}/ensemble`))
     await advanceTime(10)
     await advanceTime(10)
-    await pressControl("Start at 120 BPM")
+    await pressButtonAndWait("Start at 120 BPM")
 
     await advanceTime(12_000)
     await advanceTime(50)
@@ -109,7 +112,7 @@ describe("hosting", () => {
 
   it("asks before the back button closes the room", async () => {
     await openForm()
-    await pressControl("Open a room")
+    await pressButtonAndWait("Open a room")
 
     act(() => router.back())
     await advanceTime(50)
@@ -119,11 +122,11 @@ describe("hosting", () => {
 
   it("keeps the screen awake only while in the room", async () => {
     const { device } = await openForm()
-    await pressControl("Open a room")
+    await pressButtonAndWait("Open a room")
     expect(device.isScreenKeptAwake()).toBe(true)
 
-    await pressControl("Close")
-    await pressControl("Close room")
+    await pressButtonAndWait("Close")
+    await pressButtonAndWait("Close room")
 
     expect(device.isScreenKeptAwake()).toBe(false)
   })
@@ -148,7 +151,7 @@ describe("joining", () => {
 
   it("rejects a QR code that is more than the six digits", async () => {
     const { services, code } = await openJoinForm()
-    await pressControl("Scan QR code")
+    await pressButtonAndWait("Scan QR code")
 
     act(() => services.qrScanner.emitScan(`https://example.com/${code}`))
 
@@ -158,10 +161,10 @@ describe("joining", () => {
   it("joins by typing when the camera is denied", async () => {
     const { services, code } = await openJoinForm()
     services.qrScanner.setPermission("denied")
-    await pressControl("Scan QR code")
+    await pressButtonAndWait("Scan QR code")
     expect(screen.getByText("Camera access is off")).toBeOnTheScreen()
 
-    await pressControl("Type the code")
+    await pressButtonAndWait("Type the code")
     await submitCode(code)
 
     expect(screen.getByText("Waiting for leader")).toBeOnTheScreen()

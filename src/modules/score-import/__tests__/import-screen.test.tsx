@@ -30,7 +30,7 @@ async function launchWithFile(content: Uint8Array | string, services = createFak
   return app
 }
 
-async function pressButton(name: string | RegExp) {
+async function pressButtonAndWait(name: string | RegExp) {
   fireEvent.press(screen.getByRole("button", { name }))
   await advanceTime(10)
   await advanceTime(TAP_INTERVAL_MS)
@@ -43,7 +43,7 @@ function toggleCheckbox(name: string | RegExp) {
 it("opens a single score once it is saved", async () => {
   const { services, getPathname } = await launchWithFile(DUET)
 
-  await pressButton("Save 2 parts")
+  await pressButtonAndWait("Save 2 parts")
 
   const [score] = await readScores(services)
   expect(getPathname()).toBe(`/score/${score.id}`)
@@ -65,7 +65,7 @@ it("saves once on a double tap", async () => {
 it("cannot save without a part", async () => {
   await launchWithFile(DUET)
 
-  await pressButton("Deselect all")
+  await pressButtonAndWait("Deselect all")
 
   expect(screen.getByRole("button", { name: "Choose at least one part" })).toBeDisabled()
 })
@@ -73,7 +73,7 @@ it("cannot save without a part", async () => {
 it("names an unnamed part after the instrument that the user picks", async () => {
   await launchWithFile(SCALE)
 
-  await pressButton(/^Instrument for/)
+  await pressButtonAndWait(/^Instrument for/)
   fireEvent.press(screen.getByRole("radio", { name: "Oboe" }))
 
   expect(screen.getByRole("checkbox", { name: "Oboe" })).toBeChecked()
@@ -82,7 +82,7 @@ it("names an unnamed part after the instrument that the user picks", async () =>
 it("marks erhu and dizi as substitute sounds in a build without recordings", async () => {
   await launchWithFile(SCALE)
 
-  await pressButton(/^Instrument for/)
+  await pressButtonAndWait(/^Instrument for/)
 
   expect(screen.getAllByText("Substitute sound")).toHaveLength(2)
 })
@@ -112,11 +112,11 @@ it("keeps the choices for a retry after a full disk", async () => {
   const { services } = await launchWithFile(DUET)
   services.fileStorage.failWrites()
   toggleCheckbox("Cello")
-  await pressButton("Save 1 part")
+  await pressButtonAndWait("Save 1 part")
   expect(screen.getByText(/^Nothing was saved/)).toBeVisible()
 
   services.fileStorage.restoreWrites()
-  await pressButton("Save 1 part")
+  await pressButtonAndWait("Save 1 part")
 
   expect(await readScores(services)).toMatchObject([
     { parts: [{ selected: true }, { selected: false }] },
@@ -128,10 +128,10 @@ it.each(["Cancel", "Close"])(
   async (buttonName) => {
     const { services } = await launchWithFile(DUET)
     services.fileStorage.writeFile = () => new Promise((resolve) => setTimeout(resolve, 500))
-    await pressButton("Save 2 parts")
+    await pressButtonAndWait("Save 2 parts")
     expect(screen.getByRole("progressbar")).toBeVisible()
 
-    await pressButton(buttonName)
+    await pressButtonAndWait(buttonName)
     await advanceTime(3000)
 
     expect(await readScores(services)).toEqual([])
@@ -144,7 +144,7 @@ it("offers to open a file that is already in the library", async () => {
   const score = await addScoreFixture(services, DUET)
   const { getPathname } = await launchWithFile(DUET, services)
 
-  await pressButton("Open score")
+  await pressButtonAndWait("Open score")
 
   expect(getPathname()).toBe(`/score/${score.id}`)
 })
@@ -160,14 +160,14 @@ it("imports the other scores of a zip after one fails to parse", async () => {
   const { getPathname } = await launchWithFile(
     zipSync({ "1.mxl": DUET, "2.mxl": MALFORMED_GIGUE, "3.mxl": SCALE })
   )
-  await pressButton("Select all")
-  await pressButton("Next")
-  await pressButton("Save 2 parts")
-  await pressButton("Save 1 part")
+  await pressButtonAndWait("Select all")
+  await pressButtonAndWait("Next")
+  await pressButtonAndWait("Save 2 parts")
+  await pressButtonAndWait("Save 1 part")
   expect(screen.getByText("2.mxl")).toBeVisible()
 
-  await pressButton("Skip")
-  await pressButton("Save 1 part")
+  await pressButtonAndWait("Skip")
+  await pressButtonAndWait("Save 1 part")
 
   expect(getPathname()).toBe("/scores")
   expect(screen.getAllByText(/^(Duet|Gigue|Scale)$/)).toHaveLength(2)
@@ -175,10 +175,10 @@ it("imports the other scores of a zip after one fails to parse", async () => {
 
 it("saves nothing when the second tap of a double tap on Next lands on Save", async () => {
   const { services } = await launchWithFile(zipSync({ "1.mxl": DUET, "2.mxl": SCALE }))
-  await pressButton("Select all")
+  await pressButtonAndWait("Select all")
 
   fireEvent.press(screen.getByRole("button", { name: "Next" }))
-  await pressButton("Save 2 parts")
+  await pressButtonAndWait("Save 2 parts")
 
   expect(await readScores(services)).toEqual([])
 })
@@ -192,7 +192,8 @@ it.each(["game", "ensemble"])("returns to the %s that a shared zip covered", asy
   act(() => router.navigate(getImportPath(SHARE_URL)))
   await advanceTime(10)
 
-  for (const name of ["Select all", "Next", "Save 2 parts", "Save 1 part"]) await pressButton(name)
+  for (const name of ["Select all", "Next", "Save 2 parts", "Save 1 part"])
+    await pressButtonAndWait(name)
 
   expect(getPathname()).toBe(`/score/${score.id}/${routeName}`)
 })
@@ -219,7 +220,7 @@ it("offers the three samples by title", async () => {
   await renderApp("/scores")
   await advanceTime(10)
 
-  await pressButton("Try a sample score")
+  await pressButtonAndWait("Try a sample score")
 
   expect(
     screen.getAllByRole("button", { name: /Minuet in G|Mo Li Hua|Amazing Grace/ })
@@ -229,7 +230,7 @@ it("offers the three samples by title", async () => {
 it("goes from a sample to its parts with one tap", async () => {
   await renderApp("/scores")
   await advanceTime(10)
-  await pressButton("Try a sample score")
+  await pressButtonAndWait("Try a sample score")
 
   fireEvent.press(screen.getByRole("button", { name: /Mo Li Hua/ }))
 

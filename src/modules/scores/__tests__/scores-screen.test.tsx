@@ -4,6 +4,7 @@ import { saveResult } from "@/modules/results/repository"
 import { createFakeServices } from "@dev/fakes/services"
 import { createGameResult } from "@dev/fixtures/game-result"
 import { addScoreFixture, DUET_SPEC } from "@dev/fixtures/score"
+import { pressButton } from "@dev/testing/press-button"
 import { advanceTime, renderApp } from "@dev/testing/render-app"
 
 import { markScorePlayed } from "../repository"
@@ -19,11 +20,6 @@ async function createLibrary() {
 async function openScreen(...parameters: Parameters<typeof renderApp>) {
   await renderApp(...parameters)
   await advanceTime(10)
-  await advanceTime(10)
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole("button", { name }))
   await advanceTime(10)
 }
 

@@ -1,17 +1,13 @@
-import { fireEvent, screen } from "@testing-library/react-native"
+import { screen } from "@testing-library/react-native"
 
 import { createFakeDevice } from "@dev/fakes/device"
 import { createFakeServices } from "@dev/fakes/services"
-import { advanceTime, renderApp } from "@dev/testing/render-app"
+import { pressControl } from "@dev/testing/press-button"
+import { renderApp } from "@dev/testing/render-app"
 
 function renderOnGermanDevice() {
   const device = createFakeDevice({ languageTags: ["de-DE"] })
   return renderApp("/settings/language", createFakeServices({ device }))
-}
-
-async function selectLanguage(name: string | RegExp) {
-  fireEvent.press(screen.getByRole("radio", { name }))
-  await advanceTime(0)
 }
 
 it("lists the system option and 36 languages", async () => {
@@ -29,14 +25,14 @@ it("starts on the system option, which names the device's language", async () =>
 it("applies a language at once", async () => {
   await renderApp("/settings/language")
 
-  await selectLanguage("Français")
+  await pressControl("radio", "Français")
 
   expect(screen.getByRole("heading", { name: "Langue" })).toBeVisible()
 })
 
 it("keeps the chosen language after a restart", async () => {
   const { services } = await renderApp("/settings/language")
-  await selectLanguage("日本語")
+  await pressControl("radio", "日本語")
   screen.unmount()
 
   const { keyValueStorage } = services
@@ -47,9 +43,9 @@ it("keeps the chosen language after a restart", async () => {
 
 it("returns to the device's language with the system option", async () => {
   await renderOnGermanDevice()
-  await selectLanguage("English")
+  await pressControl("radio", "English")
 
-  await selectLanguage(/^System/)
+  await pressControl("radio", /^System/)
 
   expect(screen.getByRole("heading", { name: "Sprache" })).toBeVisible()
 })
@@ -57,7 +53,7 @@ it("returns to the device's language with the system option", async () => {
 it("reloads the app for a right-to-left language", async () => {
   const { services } = await renderApp("/settings/language")
 
-  await selectLanguage("العربية")
+  await pressControl("radio", "العربية")
 
   expect(services.layoutDirection.getReloadCount()).toBe(1)
 })
