@@ -1,8 +1,8 @@
 import { AxeBuilder } from "@axe-core/playwright"
 import { expect, type Page } from "@playwright/test"
 
+import { visitAllScreens } from "./support/all-screens/visit-all-screens"
 import { test } from "./support/ensemble"
-import { runTour } from "./support/tour/run-tour"
 
 /** HeroUI's Switch always sets this attribute. A phone ignores it when it is empty. */
 const SWITCH_VALUE_TEXT_PATTERN = /^aria-allowed-attr: .*role="switch" aria-valuetext=""/
@@ -28,7 +28,7 @@ test("no screen has a serious axe violation in either theme", async ({ page, ser
   test.slow()
   const createAxe = () => new AxeBuilder({ page }).options({ resultTypes: ["violations"] })
 
-  await runTour(page, {
+  await visitAllScreens(page, {
     languageCode: "en",
     ensembleUrl: server.url,
     visitScreen: async (screenName) => {

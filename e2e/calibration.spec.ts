@@ -1,5 +1,6 @@
 import { expect } from "@playwright/test"
 
+import { pressButtons } from "./support/controls"
 import { startGame, waitForResult } from "./support/game"
 import { test } from "./support/test"
 
@@ -12,7 +13,7 @@ test("the first run on Bluetooth starts with the audio test and is then scored",
   await expect(page.getByText("Bluetooth delays the sound")).toBeVisible()
 
   await page.getByRole("tab", { name: "Clap" }).click()
-  await page.getByRole("button", { name: "Start", exact: true }).click()
+  await pressButtons(page, "Start")
   await page.getByText("All set").waitFor()
   await page.getByRole("button", { name: "Back to the game" }).click()
 

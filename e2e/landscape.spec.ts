@@ -1,11 +1,12 @@
 import { expect } from "@playwright/test"
 
-import { getButton } from "./support/practice"
+import { getButton } from "./support/controls"
 import { test } from "./support/test"
+import { VIEWPORTS } from "./support/viewports"
 
 const WHOLE_ELEMENT = { ratio: 0.99 }
 
-test.use({ viewport: { width: 844, height: 390 } })
+test.use({ viewport: VIEWPORTS.landscape })
 
 for (const path of ["/", "/metronome"]) {
   test(`${path} shows its dial and Start in landscape without scrolling`, async ({ page }) => {

@@ -1,6 +1,7 @@
 import { expect, type Page } from "@playwright/test"
 
-import { getButton, startPractice } from "./support/practice"
+import { pressButtons } from "./support/controls"
+import { startPractice } from "./support/practice"
 import { test } from "./support/test"
 
 const ARABIC = {
@@ -19,13 +20,13 @@ test("choosing Arabic mirrors the layout and keeps the practice session running"
   await page.clock.install({ time: new Date("2026-03-11T18:00:00") })
   await page.goto("/")
   await startPractice(page, 10)
-  await getButton(page, "Settings").click()
+  await pressButtons(page, "Settings")
   await page.getByRole("button", { name: "Language" }).click()
 
   const reload = page.waitForEvent("load")
   await page.getByRole("radio", { name: "العربية" }).click()
   await reload
-  await getButton(page, ARABIC.back).click()
+  await pressButtons(page, ARABIC.back)
 
   expect(await getTabX(page, ARABIC.practiceTab)).toBeGreaterThan(
     await getTabX(page, ARABIC.logTab)

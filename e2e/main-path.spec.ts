@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test"
 
 import { recordSourceStartTimes } from "./support/audio-sources"
+import { pressButtons } from "./support/controls"
 import { waitForResult } from "./support/game"
 import { getScoreRow, importSampleScore } from "./support/scores"
 import { test } from "./support/test"
@@ -11,34 +12,33 @@ test("a new user practises, imports, listens, plays and finds it all after a res
   page,
 }) => {
   const readStartTimesMs = await recordSourceStartTimes(page)
-  const pressButton = (name: string) => page.getByRole("button", { name, exact: true }).click()
   const openTab = (name: string) => page.getByRole("tab", { name }).click()
 
   await test.step("start practice", async () => {
     await page.goto("/?input=accurate")
-    await pressButton("Start")
+    await pressButtons(page, "Start")
     await expect(page.getByText("Focus time")).toBeVisible()
   })
 
   await test.step("import a sample score and listen to it", async () => {
     await importSampleScore(page, "Minuet in G")
-    await pressButton("Listen Once")
+    await pressButtons(page, "Listen Once")
     await expect.poll(async () => (await readStartTimesMs()).length).toBeGreaterThan(10)
-    await pressButton("Stop")
+    await pressButtons(page, "Stop")
   })
 
   await test.step("play it accurately", async () => {
-    await pressButton("Play")
+    await pressButtons(page, "Play")
     await waitForResult(page)
     await expect(page.getByRole("img", { name: "5 of 5 stars" })).toBeVisible()
   })
 
   await test.step("stop practice after its first minute", async () => {
-    await pressButton("Close")
-    await pressButton("Back")
+    await pressButtons(page, "Close")
+    await pressButtons(page, "Back")
     await openTab("Practice")
     await page.getByText(/^01:\d\d$/).waitFor({ timeout: MIN_SESSION_DURATION_MS })
-    await pressButton("Stop")
+    await pressButtons(page, "Stop")
     await expect(page.getByRole("heading", { name: "Practice finished" })).toBeVisible()
   })
 

@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test"
 
-import { getButton } from "./support/practice"
+import { getButton, pressButtons } from "./support/controls"
 import { test } from "./support/test"
 
 test("acceptance 8: tap tempo", async ({ page }) => {
@@ -11,7 +11,7 @@ test("acceptance 8: tap tempo", async ({ page }) => {
   await page.clock.pauseAt(new Date("2026-03-11T19:00:00"))
 
   for (let tapIndex = 0; tapIndex < 5; tapIndex++) {
-    await getButton(page, "Tap").click()
+    await pressButtons(page, "Tap")
     await page.clock.runFor(500)
   }
 
@@ -20,7 +20,7 @@ test("acceptance 8: tap tempo", async ({ page }) => {
 
 test("the dial turns by the dragged angle, wherever it is touched", async ({ page }) => {
   await page.goto("/metronome")
-  await getButton(page, "Start").click()
+  await pressButtons(page, "Start")
   const dial = page.getByRole("slider", { name: "Tempo" })
   const { x, y, width } = await dial.evaluate((element) => element.getBoundingClientRect())
   const center = { x: Math.round(x + width / 2), y: Math.round(y + width / 2) }

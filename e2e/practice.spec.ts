@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page } from "@playwright/test"
 
-import { completeFocusSetup, getButton, startPractice } from "./support/practice"
+import { pressButtons } from "./support/controls"
+import { completeFocusSetup, startPractice } from "./support/practice"
 import { test } from "./support/test"
 
 /** Drags along the timer ring. Angles are in degrees, clockwise from 12 o'clock. */
@@ -35,8 +36,8 @@ test.beforeEach(async ({ page }) => {
 test("acceptance 11: log", async ({ page }) => {
   for (let sessionIndex = 0; sessionIndex < 2; sessionIndex++) {
     await startPractice(page, 10)
-    await getButton(page, "Stop").click()
-    await getButton(page, "Done").click()
+    await pressButtons(page, "Stop")
+    await pressButtons(page, "Done")
   }
 
   await page.getByRole("tab", { name: "Log" }).click()
@@ -57,7 +58,7 @@ test("dragging the ring sets the timer within its range", async ({ page }) => {
   await dragRing(page, 360, -40)
   await expect(page.getByText("05:00")).toBeVisible()
 
-  await getButton(page, "Increase Timer").click()
+  await pressButtons(page, "Increase Timer")
   await expect(page.getByText("10:00")).toBeVisible()
 })
 
@@ -68,7 +69,7 @@ test("practice silences the phone until it is stopped from another tab", async (
   expect(await isDoNotDisturbOn(page)).toBe(true)
 
   await page.getByRole("tab", { name: "Log" }).click()
-  await getButton(page, "Stop practice").click()
+  await pressButtons(page, "Stop practice")
 
   await expect.poll(() => isDoNotDisturbOn(page)).toBe(false)
 })
@@ -79,7 +80,7 @@ test("a timer that outlived the app can be counted to its planned end", async ({
   await page.clock.setSystemTime(new Date("2026-03-11T21:00:00"))
   await page.goto("/log")
 
-  await getButton(page, "Count it").click()
+  await pressButtons(page, "Count it")
 
   await expect(page.getByRole("group", { name: "This week: 1 h 00" })).toBeVisible()
 })

@@ -3,8 +3,10 @@ import { expect, type Page } from "@playwright/test"
 import { buildMusicXml, type ScoreSpec } from "@dev/fixtures/musicxml"
 
 import { recordSourceStartTimes } from "./support/audio-sources"
+import { getButton, pressButtons } from "./support/controls"
 import { importScoreFile } from "./support/scores"
 import { test } from "./support/test"
+import { VIEWPORTS } from "./support/viewports"
 
 const SCALE_MEASURE = "C4:1/2 D4:1/2 E4:1/2 F4:1/2 G4:1/2 A4:1/2 B4:1/2 C5:1/2"
 
@@ -17,16 +19,12 @@ async function openScore(page: Page, spec: ScoreSpec) {
   return importScoreFile(page, "study.musicxml", buildMusicXml(spec))
 }
 
-function getButton(page: Page, name: string) {
-  return page.getByRole("button", { name, exact: true })
-}
-
 test("acceptance 3: tuplet timing", async ({ page }) => {
   const readStartTimesMs = await recordSourceStartTimes(page)
   const triplets = "C4:1/3 D4:1/3 E4:1/3 ".repeat(4)
   await openScore(page, { tempoBpm: 120, parts: [{ measures: [triplets] }] })
 
-  await getButton(page, "Listen Once").click()
+  await pressButtons(page, "Listen Once")
 
   await expect.poll(readStartTimesMs).toHaveLength(12)
   const startTimesMs = await readStartTimesMs()
@@ -42,7 +40,7 @@ test("acceptance 4: tempo override", async ({ page }) => {
   await tempoField.fill("80")
   await tempoField.press("Enter")
   await expect(tempoField).toHaveValue("80")
-  await getButton(page, "Restore Original").click()
+  await pressButtons(page, "Restore Original")
 
   await expect(tempoField).toHaveValue("112")
 })
@@ -50,11 +48,11 @@ test("acceptance 4: tempo override", async ({ page }) => {
 test("taps on the staff select a loop, which can be cleared", async ({ page }) => {
   await openScore(page, { parts: [{ measures: repeatMeasure(12) }] })
 
-  for (const name of ["Bar 5", "Loop", "Bar 8"]) await getButton(page, name).click()
+  await pressButtons(page, "Bar 5", "Loop", "Bar 8")
   await expect(getButton(page, "Practise bars 5–8")).toBeVisible()
   await expect(page.getByTestId("measure-tint")).toHaveCount(4)
 
-  await getButton(page, "Clear selection").click()
+  await pressButtons(page, "Clear selection")
   await expect(page.getByTestId("measure-tint")).toHaveCount(0)
 })
 
@@ -64,7 +62,7 @@ test("the staff scrolls back with a repeat", async ({ page }) => {
   await page.goto(`/score/${scoreId}?startMeasureIndex=99`)
   await expect(getButton(page, "Bar 100")).toBeInViewport()
 
-  await getButton(page, "Listen Once").click()
+  await pressButtons(page, "Listen Once")
 
   await expect(getButton(page, "Bar 1")).toBeInViewport()
 })
@@ -72,9 +70,9 @@ test("the staff scrolls back with a repeat", async ({ page }) => {
 test("a reflow keeps the reading position", async ({ page }) => {
   const scoreId = await openScore(page, { parts: [{ measures: repeatMeasure(300) }] })
   await page.goto(`/score/${scoreId}?startMeasureIndex=149`)
-  await getButton(page, "Clear selection").click()
+  await pressButtons(page, "Clear selection")
 
-  await page.setViewportSize({ width: 844, height: 390 })
+  await page.setViewportSize(VIEWPORTS.landscape)
 
   await expect(getButton(page, "Show controls")).toBeVisible()
   await expect(getButton(page, "Bar 150")).toBeInViewport()
@@ -91,10 +89,10 @@ test("a score of 1,000 measures mounts only the systems near the screen", async 
 
 test("a score that the game covers mounts no further systems", async ({ page }) => {
   await openScore(page, { parts: [{ measures: repeatMeasure(1000) }] })
-  await getButton(page, "Listen Once").click()
-  await getButton(page, "Stop").click()
+  await pressButtons(page, "Listen Once")
+  await pressButtons(page, "Stop")
 
-  await getButton(page, "Play").click()
+  await pressButtons(page, "Play")
 
   await expect(page.getByText("Perfect")).toBeVisible()
   expect(await page.getByTestId("staff").first().locator("svg").count()).toBeLessThan(30)

@@ -3,6 +3,7 @@ import { strToU8, zipSync } from "fflate"
 
 import { buildMxl } from "@dev/fixtures/musicxml"
 
+import { getButton, pressButtons } from "./support/controls"
 import {
   getScoreRow,
   importSampleScore,
@@ -27,7 +28,7 @@ test("acceptance 1: first launch", async ({ page }) => {
   await page.getByRole("tab", { name: "Scores" }).click()
 
   await expect(page.getByText("Import a MusicXML or zip file")).toBeVisible()
-  await expect(page.getByRole("button", { name: "Import", exact: true })).toBeVisible()
+  await expect(getButton(page, "Import")).toBeVisible()
 })
 
 test("acceptance 2: selective import", async ({ page }) => {
@@ -54,7 +55,7 @@ test("imports a file from the picker", async ({ page }) => {
   await page.goto("/scores")
   const fileChooser = page.waitForEvent("filechooser")
 
-  await page.getByRole("button", { name: "Import", exact: true }).click()
+  await pressButtons(page, "Import")
   await (await fileChooser).setFiles({ name: "duet.mxl", mimeType: "", buffer: Buffer.from(DUET) })
   await saveParts(page)
 

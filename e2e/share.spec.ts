@@ -2,6 +2,7 @@ import { expect } from "@playwright/test"
 
 import { decodeCard, openShareEditor, shareCard } from "./support/share"
 import { test } from "./support/test"
+import { VIEWPORTS } from "./support/viewports"
 
 test("acceptance 7: share card", async ({ page }) => {
   await openShareEditor(page)
@@ -21,7 +22,7 @@ test("acceptance 7: share card", async ({ page }) => {
 })
 
 test("a classic card with long Japanese names decodes from a small screen", async ({ page }) => {
-  await page.setViewportSize({ width: 320, height: 568 })
+  await page.setViewportSize(VIEWPORTS.small)
   await openShareEditor(page, {
     title: "無伴奏ヴァイオリンのためのパルティータ第二番ニ短調よりシャコンヌ",
     partName: "第一ヴァイオリン独奏",

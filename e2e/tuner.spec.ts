@@ -5,7 +5,7 @@ import { expect } from "@playwright/test"
 import { WaveFile } from "wavefile"
 
 import { getChromiumLaunchOptions } from "./support/chromium"
-import { getButton } from "./support/practice"
+import { getButton, pressButtons } from "./support/controls"
 import { test } from "./support/test"
 
 const TONE_PATH = path.resolve("build/test-audio/442-hz.wav")
@@ -43,9 +43,9 @@ test("acceptance 9: tuner reference", async ({ page }) => {
   await expect(page.getByText(/^Tune down · .\+8 cents$/)).toBeVisible()
 
   await page.getByRole("button", { name: "440 Hz" }).click()
-  await getButton(page, "Increase Reference pitch").click()
-  await getButton(page, "Increase Reference pitch").click()
-  await getButton(page, "Close").click()
+  await pressButtons(page, "Increase Reference pitch")
+  await pressButtons(page, "Increase Reference pitch")
+  await pressButtons(page, "Close")
 
   await expect(page.getByRole("img", { name: "A4" })).toBeVisible()
   await expect(page.getByText(/^In tune · \D*[0-3] cents?$/)).toBeVisible()

@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test"
 
 import { captureScreen } from "../support/capture-screen"
 import { test } from "../support/test"
+import { VIEWPORTS } from "../support/viewports"
 
 async function startTest(page: Page) {
   await page.getByRole("button", { name: "Start" }).click()
@@ -26,7 +27,7 @@ test("audio latency before a game", async ({ page }) => {
   await page.getByText("Bluetooth headphones").waitFor()
   await captureScreen(page, "calibration-bluetooth")
 
-  await page.setViewportSize({ width: 320, height: 568 })
+  await page.setViewportSize(VIEWPORTS.small)
   await captureScreen(page, "calibration-small")
 
   await page.getByRole("tab", { name: "Clap" }).click()

@@ -1,18 +1,10 @@
 import type { Page } from "@playwright/test"
 
 import { captureScreen } from "../support/capture-screen"
+import { pressButtons } from "../support/controls"
 import { fillJoinForm, hostRoom, importEnsembleScore, joinByCode, test } from "../support/ensemble"
-
-function runAction(page: Page, name: string, value?: string) {
-  return page.evaluate((action) => window.preview.runAction(action.name, action.value), {
-    name,
-    value,
-  })
-}
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole("button", { name, exact: true }).click()
-}
+import { runAction, setSwitches } from "../support/preview"
+import { VIEWPORTS } from "../support/viewports"
 
 async function captureState(page: Page, text: string, name: string) {
   await page.getByText(text).first().waitFor()
@@ -21,25 +13,25 @@ async function captureState(page: Page, text: string, name: string) {
 
 test("ensemble leader", async ({ server, page }) => {
   await page.goto(await importEnsembleScore(page, server.url))
-  await pressButton(page, "Open a room")
+  await pressButtons(page, "Open a room")
   await captureState(page, "Enter a nickname", "host")
   await hostRoom(page, "Conductor")
   await runAction(page, "ensembleMembers")
   await captureState(page, "4 of 60", "lobby")
-  await pressButton(page, "Close")
+  await pressButtons(page, "Close")
   await captureState(page, "Close the room?", "exit")
-  await pressButton(page, "Cancel")
-  await pressButton(page, "Tempo and starting bar")
-  await pressButton(page, "Bar 5")
+  await pressButtons(page, "Cancel")
+  await pressButtons(page, "Tempo and starting bar")
+  await pressButtons(page, "Bar 5")
   await captureState(page, "Tap a bar", "start-options")
-  await pressButton(page, "Start at 56 BPM")
+  await pressButtons(page, "Start at 56 BPM")
   await captureState(page, "From bar 5", "countdown")
   await page.getByRole("timer").waitFor({ state: "hidden" })
   await captureState(page, "From bar 5", "playing")
-  await pressButton(page, "Stop")
-  await page.setViewportSize({ width: 320, height: 568 })
+  await pressButtons(page, "Stop")
+  await page.setViewportSize(VIEWPORTS.small)
   await captureState(page, "Tap a bar", "small")
-  await page.setViewportSize({ width: 844, height: 390 })
+  await page.setViewportSize(VIEWPORTS.landscape)
   await captureState(page, "Tap a bar", "landscape")
 })
 
@@ -54,11 +46,11 @@ test("ensemble member", async ({ server, page }) => {
   await captureState(page, "Room code", "join")
   await joinByCode(page, "482719")
   await captureState(page, "No room has this code", "unknown-code")
-  await pressButton(page, "Scan QR code")
+  await pressButtons(page, "Scan QR code")
   await captureState(page, "Point the camera", "scanner")
-  await page.evaluate(() => window.preview.setSwitches({ camera: "denied" }))
+  await setSwitches(page, { camera: "denied" })
   await captureState(page, "Camera access is off", "camera-denied")
-  await pressButton(page, "Type the code")
+  await pressButtons(page, "Type the code")
   await joinByCode(page, String(await runAction(page, "ensembleHost")).replace(/\D/g, ""))
   await captureState(page, "Waiting for leader", "waiting")
   await runAction(page, "ensembleRun", "99")
@@ -85,10 +77,10 @@ test("ensemble refusals", async ({ server, page }) => {
   await fillJoinForm(page, "Second desk")
   await joinByCode(page, "482719")
   await captureState(page, "Room full", "full")
-  await pressButton(page, "Retry")
+  await pressButtons(page, "Retry")
   await captureState(page, "The server is busy", "busy")
-  await pressButton(page, "Retry")
+  await pressButtons(page, "Retry")
   await captureState(page, "Could not connect", "timeout")
-  await page.evaluate(() => window.preview.setSwitches({ ensembleUrl: "" }))
+  await setSwitches(page, { ensembleUrl: "" })
   await captureState(page, "Ensemble is not available", "unavailable")
 })

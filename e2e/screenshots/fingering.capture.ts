@@ -5,6 +5,7 @@ import { getFingeringChart, openFingering } from "../support/fingering"
 import { startGame } from "../support/game"
 import { importSampleScore } from "../support/scores"
 import { test } from "../support/test"
+import { VIEWPORTS } from "../support/viewports"
 
 async function pressNext(page: Page, count = 1) {
   for (let index = 0; index < count; index++)
@@ -27,13 +28,13 @@ test("fingering of chords", async ({ page }) => {
   await captureScreen(page, "fingering-chord")
 
   await pressNext(page)
-  for (const [name, width, height] of [
-    ["small", 320, 568],
-    ["tablet", 820, 1180],
-    ["landscape", 844, 390],
-    ["barre", 390, 844],
+  for (const [name, viewport] of [
+    ["small", VIEWPORTS.small],
+    ["tablet", VIEWPORTS.tablet],
+    ["landscape", VIEWPORTS.landscape],
+    ["barre", VIEWPORTS.portrait],
   ] as const) {
-    await page.setViewportSize({ width, height })
+    await page.setViewportSize(viewport)
     await captureScreen(page, `fingering-${name}`)
   }
 

@@ -2,12 +2,10 @@ import type { Page } from "@playwright/test"
 
 import { captureScreen } from "../support/capture-screen"
 import { startGame, waitForResult } from "../support/game"
+import { setSwitches } from "../support/preview"
 import { swipeScoreRow } from "../support/scores"
 import { test } from "../support/test"
-
-const PORTRAIT = { width: 390, height: 844 }
-const LANDSCAPE = { width: 844, height: 390 }
-const SMALL_PHONE = { width: 320, height: 568 }
+import { VIEWPORTS } from "../support/viewports"
 
 const PHRASE = [
   "D5:1 G4:.5 A4:.5 B4:.5 C5:.5",
@@ -26,11 +24,11 @@ function createMinuet(measures = [...PHRASE, ...PHRASE]) {
 
 async function captureEachSize(page: Page, name: string) {
   await captureScreen(page, name)
-  await page.setViewportSize(LANDSCAPE)
+  await page.setViewportSize(VIEWPORTS.landscape)
   await captureScreen(page, `${name}-landscape`)
-  await page.setViewportSize(SMALL_PHONE)
+  await page.setViewportSize(VIEWPORTS.small)
   await captureScreen(page, `${name}-small`)
-  await page.setViewportSize(PORTRAIT)
+  await page.setViewportSize(VIEWPORTS.portrait)
 }
 
 test("scored run", async ({ page }) => {
@@ -84,7 +82,7 @@ test("practice-only run", async ({ page }) => {
 test("microphone states", async ({ page }) => {
   await startGame(page, createMinuet(), "microphone=undetermined")
   for (const microphone of ["undetermined", "denied", "missing"] as const) {
-    await page.evaluate((switches) => window.preview.setSwitches(switches), { microphone })
+    await setSwitches(page, { microphone })
     await captureScreen(page, `game-microphone-${microphone}`)
   }
 })

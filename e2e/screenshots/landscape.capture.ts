@@ -1,12 +1,13 @@
 import { captureScreen } from "../support/capture-screen"
-import { getButton } from "../support/practice"
+import { pressButtons } from "../support/controls"
 import { test } from "../support/test"
+import { VIEWPORTS } from "../support/viewports"
 
-test.use({ viewport: { width: 844, height: 390 } })
+test.use({ viewport: VIEWPORTS.landscape })
 
 test("tool screens in landscape", async ({ page }) => {
   await page.goto("/tuner")
-  await getButton(page, "Chromatic").click()
+  await pressButtons(page, "Chromatic")
   await page.getByRole("radio", { name: /^Guitar/ }).click()
   await page.getByRole("radio", { name: "Standard" }).click()
 
@@ -15,6 +16,6 @@ test("tool screens in landscape", async ({ page }) => {
       await page.getByRole("tab", { name }).click()
       await captureScreen(page, `${name.toLowerCase()}-landscape-${state}`)
     }
-    if (state === "idle") await getButton(page, "Start").click()
+    if (state === "idle") await pressButtons(page, "Start")
   }
 })

@@ -1,13 +1,9 @@
+import { visitAllScreens } from "../support/all-screens/visit-all-screens"
+import { saveScreenshot } from "../support/capture-screen"
 import { test } from "../support/ensemble"
-import { runTour } from "../support/tour/run-tour"
+import { VIEWPORTS } from "../support/viewports"
 
-const OUTPUT_DIRECTORY = "build/screenshots/languages"
-const TRANSITION_DURATION_MS = 400
-
-const VIEWPORTS = [
-  { width: 320, height: 568 },
-  { width: 390, height: 844 },
-]
+const CAPTURED_VIEWPORTS = [VIEWPORTS.small, VIEWPORTS.portrait]
 
 for (const languageCode of ["ar", "de", "th", "zh-Hant"] as const) {
   test.describe(() => {
@@ -15,16 +11,13 @@ for (const languageCode of ["ar", "de", "th", "zh-Hant"] as const) {
 
     test(`every screen in ${languageCode}`, async ({ page, server }) => {
       test.slow()
-      await runTour(page, {
+      await visitAllScreens(page, {
         languageCode,
         ensembleUrl: server.url,
         visitScreen: async (screenName) => {
-          for (const viewport of VIEWPORTS) {
+          for (const viewport of CAPTURED_VIEWPORTS) {
             await page.setViewportSize(viewport)
-            await page.waitForTimeout(TRANSITION_DURATION_MS)
-            await page.screenshot({
-              path: `${OUTPUT_DIRECTORY}/${languageCode}-${viewport.width}-${screenName}.png`,
-            })
+            await saveScreenshot(page, `languages/${languageCode}-${viewport.width}-${screenName}`)
           }
         },
       })

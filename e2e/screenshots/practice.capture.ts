@@ -1,11 +1,12 @@
 import type { Page } from "@playwright/test"
 
 import { captureScreen } from "../support/capture-screen"
-import { completeFocusSetup, getButton, GUIDE_STEP_COUNT, startPractice } from "../support/practice"
+import { getButton, pressButtons } from "../support/controls"
+import { completeFocusSetup, GUIDE_STEP_COUNT, startPractice } from "../support/practice"
+import { setSwitches } from "../support/preview"
 import { importSampleScore } from "../support/scores"
 import { test } from "../support/test"
-
-const SMALL_PHONE = { width: 320, height: 568 }
+import { VIEWPORTS } from "../support/viewports"
 
 /** Gives the one stored score a last-played time, which otherwise takes a game. */
 async function markScorePlayed(page: Page, scoreId: string) {
@@ -28,11 +29,11 @@ test("practice on a first launch", async ({ page }) => {
   await captureScreen(page, "log-empty")
 
   await page.getByRole("tab", { name: "Practice" }).click()
-  await page.setViewportSize(SMALL_PHONE)
+  await page.setViewportSize(VIEWPORTS.small)
   await captureScreen(page, "practice-small")
 
   await startPractice(page, 0)
-  await getButton(page, "Stop").click()
+  await pressButtons(page, "Stop")
   await captureScreen(page, "practice-too-short")
 })
 
@@ -52,7 +53,7 @@ test("practice with a history", async ({ page }) => {
   await page.getByRole("tab", { name: "Scores" }).click()
   await captureScreen(page, "practice-bar")
 
-  await getButton(page, "Stop practice").click()
+  await pressButtons(page, "Stop practice")
   await captureScreen(page, "practice-summary")
 })
 
@@ -60,13 +61,13 @@ test("practice failures", async ({ page }) => {
   await page.goto("/")
   await completeFocusSetup(page)
   await startPractice(page, 2)
-  await page.evaluate(() => window.preview.setSwitches({ focusTrigger: "fails" }))
-  await getButton(page, "Stop").click()
-  await getButton(page, "Done").click()
+  await setSwitches(page, { focusTrigger: "fails" })
+  await pressButtons(page, "Stop")
+  await pressButtons(page, "Done")
   await page.getByRole("heading", { name: "Do Not Disturb may still be on" }).waitFor()
   await captureScreen(page, "practice-stop-failed")
 
-  await getButton(page, "I have turned it off").click()
+  await pressButtons(page, "I have turned it off")
   await startPractice(page, 5)
   await captureScreen(page, "practice-start-failed")
 
@@ -82,19 +83,19 @@ test("log", async ({ page }) => {
   await page.getByRole("heading", { name: "Today" }).waitFor()
   await captureScreen(page, "log")
 
-  await getButton(page, "Previous month").click()
-  await getButton(page, "Edit").click()
+  await pressButtons(page, "Previous month")
+  await pressButtons(page, "Edit")
   await captureScreen(page, "log-editing")
 
   await page.getByRole("button", { name: /^Delete Practice/ }).click()
   await captureScreen(page, "log-delete")
 
-  await getButton(page, "Cancel").click()
+  await pressButtons(page, "Cancel")
   await page.getByRole("radio", { name: "No practice logged" }).first().click()
   await captureScreen(page, "log-day-without-entries")
 
-  await getButton(page, "Next month").click()
-  await page.setViewportSize(SMALL_PHONE)
+  await pressButtons(page, "Next month")
+  await page.setViewportSize(VIEWPORTS.small)
   await captureScreen(page, "log-small")
 })
 
@@ -102,19 +103,19 @@ for (const platform of ["ios", "android"]) {
   test(`focus setup on ${platform}`, async ({ page }) => {
     await page.goto(`/focus-setup?os=${platform}`)
     for (let stepNumber = 1; stepNumber <= GUIDE_STEP_COUNT; stepNumber++) {
-      if (stepNumber > 1) await getButton(page, "Next").click()
+      if (stepNumber > 1) await pressButtons(page, "Next")
       await page.getByText(`Step ${stepNumber} of`).waitFor()
       await captureScreen(page, `focus-setup-${platform}-${stepNumber}`)
     }
 
-    await getButton(page, "Test").click()
+    await pressButtons(page, "Test")
     await page.getByText("It worked.").first().waitFor()
-    await page.evaluate(() => window.preview.setSwitches({ focusTrigger: "fails" }))
+    await setSwitches(page, { focusTrigger: "fails" })
     await page.getByText("Stop", { exact: true }).waitFor()
     await captureScreen(page, `focus-setup-${platform}-test`)
 
-    await getButton(page, "Back").click()
-    await page.setViewportSize(SMALL_PHONE)
+    await pressButtons(page, "Back")
+    await page.setViewportSize(VIEWPORTS.small)
     await captureScreen(page, `focus-setup-${platform}-small`)
   })
 }

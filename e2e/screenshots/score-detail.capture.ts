@@ -1,14 +1,10 @@
-import type { Page } from "@playwright/test"
-
 import { buildMusicXml } from "@dev/fixtures/musicxml"
 
 import { captureScreen } from "../support/capture-screen"
+import { pressButtons } from "../support/controls"
 import { importSampleScore, importScoreFile } from "../support/scores"
 import { test } from "../support/test"
-
-async function pressButtons(page: Page, ...names: string[]) {
-  for (const name of names) await page.getByRole("button", { name, exact: true }).click()
-}
+import { VIEWPORTS } from "../support/viewports"
 
 test.beforeEach(({ page }) => page.goto("/scores"))
 
@@ -48,13 +44,13 @@ test("score menu", async ({ page }) => {
 
 test("score detail at other sizes", async ({ page }) => {
   await importSampleScore(page, "Minuet in G")
-  await page.setViewportSize({ width: 320, height: 568 })
+  await page.setViewportSize(VIEWPORTS.small)
   await captureScreen(page, "score-detail-small")
 
-  await page.setViewportSize({ width: 820, height: 1180 })
+  await page.setViewportSize(VIEWPORTS.tablet)
   await captureScreen(page, "score-detail-tablet")
 
-  await page.setViewportSize({ width: 844, height: 390 })
+  await page.setViewportSize(VIEWPORTS.landscape)
   await captureScreen(page, "score-detail-landscape")
 
   await pressButtons(page, "Show controls")

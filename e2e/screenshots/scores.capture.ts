@@ -29,7 +29,7 @@ const LIBRARY_FILES = {
   "minuet.mxl": buildMxl(createSpec("Minuet in G", 112, ["Violin", "Cello"])),
 }
 
-function clickButton(page: Page, name: string | RegExp) {
+function pressLastButton(page: Page, name: string | RegExp) {
   return page.getByRole("button", { name }).last().click()
 }
 
@@ -57,7 +57,7 @@ test("empty library and samples", async ({ page }) => {
   await page.getByText("Import a MusicXML or zip file").waitFor()
   await captureScreen(page, "scores-empty")
 
-  await clickButton(page, "Try a sample score")
+  await pressLastButton(page, "Try a sample score")
   await page.getByRole("button", { name: "Minuet in G" }).waitFor()
   await captureScreen(page, "import-samples")
 })
@@ -66,20 +66,20 @@ test("zip import and library", async ({ page }) => {
   test.slow()
   await page.goto("/scores")
   await shareFile(page, "term.zip", zipSync({ ...LIBRARY_FILES, "gavotte.musicxml": strToU8("?") }))
-  await clickButton(page, "Select all")
+  await pressLastButton(page, "Select all")
   await captureScreen(page, "import-zip")
 
-  await clickButton(page, "Next")
+  await pressLastButton(page, "Next")
   await page.getByRole("checkbox", { name: "Violin 3" }).uncheck()
   await captureScreen(page, "import-parts")
 
-  await clickButton(page, "Instrument for Violin 1")
+  await pressLastButton(page, "Instrument for Violin 1")
   await captureScreen(page, "import-instrument")
 
   await page.getByRole("radio", { name: "Violin" }).click()
   for (let position = 1; position <= 6; position++) {
     await page.getByText(`${position} of 6`).waitFor()
-    await clickButton(page, /^Save/)
+    await pressLastButton(page, /^Save/)
   }
   await getScoreRow(page, "Minuet in G").waitFor()
   await addPlayHistory(page)
@@ -92,22 +92,22 @@ test("zip import and library", async ({ page }) => {
   await page.getByRole("searchbox").fill("tuba")
   await captureScreen(page, "scores-no-match")
 
-  await clickButton(page, "Clear search")
-  await clickButton(page, "Options for Minuet in G")
+  await pressLastButton(page, "Clear search")
+  await pressLastButton(page, "Options for Minuet in G")
   await captureScreen(page, "scores-menu")
 
-  await clickButton(page, "Rename")
+  await pressLastButton(page, "Rename")
   await page.getByRole("textbox", { name: "Title" }).waitFor()
   await captureScreen(page, "scores-rename")
 
-  await clickButton(page, "Save")
-  await clickButton(page, "Options for Minuet in G")
-  await clickButton(page, "Delete")
+  await pressLastButton(page, "Save")
+  await pressLastButton(page, "Options for Minuet in G")
+  await pressLastButton(page, "Delete")
   await page.getByText("Delete “Minuet in G”?").waitFor()
   await captureScreen(page, "scores-delete")
 
-  await clickButton(page, "Cancel")
-  await clickButton(page, "Add a score")
+  await pressLastButton(page, "Cancel")
+  await pressLastButton(page, "Add a score")
   await captureScreen(page, "scores-add")
 })
 
@@ -126,7 +126,7 @@ test("import errors and progress", async ({ page }) => {
     "canon.xml",
     buildMusicXml(createSpec("Perpetual Canon", 56, CANON_PARTS, 5000))
   )
-  await clickButton(page, /^Save/)
+  await pressLastButton(page, /^Save/)
   await captureScreen(page, "import-saving")
 })
 
@@ -137,7 +137,7 @@ test("stored score states", async ({ page }) => {
   await page.getByText("Already in your library").waitFor()
   await captureScreen(page, "import-existing")
 
-  await clickButton(page, "Parts and instruments")
+  await pressLastButton(page, "Parts and instruments")
   await captureScreen(page, "score-parts")
 
   await page.evaluate(() => void indexedDB.deleteDatabase("sordino-preview"))

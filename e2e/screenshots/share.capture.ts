@@ -1,10 +1,9 @@
 import { mkdir, writeFile } from "node:fs/promises"
 
-import { captureScreen } from "../support/capture-screen"
+import { captureScreen, SCREENSHOT_DIRECTORY } from "../support/capture-screen"
 import { openShareEditor, shareCard } from "../support/share"
 import { test } from "../support/test"
-
-const OUTPUT_DIRECTORY = "build/screenshots"
+import { VIEWPORTS } from "../support/viewports"
 
 const RESULTS = {
   typical: {},
@@ -29,16 +28,16 @@ test("share editor", async ({ page }) => {
   await page.getByRole("switch").click()
   await captureScreen(page, "share-colorful")
 
-  await page.setViewportSize({ width: 320, height: 568 })
+  await page.setViewportSize(VIEWPORTS.small)
   await captureScreen(page, "share-small")
 })
 
 for (const [name, overrides] of Object.entries(RESULTS)) {
   test(`shared images: ${name}`, async ({ page }) => {
-    await mkdir(OUTPUT_DIRECTORY, { recursive: true })
+    await mkdir(SCREENSHOT_DIRECTORY, { recursive: true })
     await openShareEditor(page, overrides)
-    await writeFile(`${OUTPUT_DIRECTORY}/card-classic-${name}.png`, await shareCard(page))
+    await writeFile(`${SCREENSHOT_DIRECTORY}/card-classic-${name}.png`, await shareCard(page))
     await page.getByRole("tab", { name: "Colourful" }).click()
-    await writeFile(`${OUTPUT_DIRECTORY}/card-colorful-${name}.png`, await shareCard(page))
+    await writeFile(`${SCREENSHOT_DIRECTORY}/card-colorful-${name}.png`, await shareCard(page))
   })
 }

@@ -1,14 +1,14 @@
 import type { Page } from "@playwright/test"
 
 import { captureScreen } from "../support/capture-screen"
-import { getButton } from "../support/practice"
+import { getButton, pressButtons } from "../support/controls"
+import { setSwitches } from "../support/preview"
 import { test } from "../support/test"
-
-const SMALL_PHONE = { width: 320, height: 568 }
+import { VIEWPORTS } from "../support/viewports"
 
 async function startPracticeFromTab(page: Page, tabName: string) {
   await page.getByRole("tab", { name: "Practice" }).click()
-  await getButton(page, "Start").click()
+  await pressButtons(page, "Start")
   await page.getByRole("tab", { name: tabName }).click()
 }
 
@@ -17,15 +17,15 @@ test("metronome", async ({ page }) => {
   await getButton(page, "Tap").waitFor()
   await captureScreen(page, "metronome")
 
-  await getButton(page, "Beat 4, normal").click()
-  await getButton(page, "Start").click()
+  await pressButtons(page, "Beat 4, normal")
+  await pressButtons(page, "Start")
   await startPracticeFromTab(page, "Metronome")
   await captureScreen(page, "metronome-playing")
 
   await page.getByRole("tab", { name: "6/8" }).click()
   await captureScreen(page, "metronome-compound")
 
-  await page.setViewportSize(SMALL_PHONE)
+  await page.setViewportSize(VIEWPORTS.small)
   await captureScreen(page, "metronome-small")
 })
 
@@ -34,16 +34,16 @@ test("tuner with a note", async ({ page }) => {
   await page.getByText("Tune up").waitFor()
   await captureScreen(page, "tuner-flat")
 
-  await getButton(page, "Chromatic").click()
+  await pressButtons(page, "Chromatic")
   await captureScreen(page, "tuner-instruments")
 
   await page.getByRole("radio", { name: "Violin" }).click()
-  await page.evaluate(() => window.preview.setSwitches({ input: "accurate" }))
+  await setSwitches(page, { input: "accurate" })
   await startPracticeFromTab(page, "Tuner")
   await page.getByRole("switch", { name: "D4 string, in tune" }).waitFor()
   await captureScreen(page, "tuner")
 
-  await page.setViewportSize(SMALL_PHONE)
+  await page.setViewportSize(VIEWPORTS.small)
   await captureScreen(page, "tuner-small")
 })
 
@@ -55,8 +55,8 @@ test("tuner in silence", async ({ page }) => {
   await page.getByRole("button", { name: "440 Hz" }).click()
   await captureScreen(page, "tuner-reference-pitch")
 
-  await getButton(page, "Close").click()
-  await getButton(page, "Chromatic").click()
+  await pressButtons(page, "Close")
+  await pressButtons(page, "Chromatic")
   await page.getByRole("radio", { name: "Alto saxophone" }).click()
   await captureScreen(page, "tuner-note-names")
 

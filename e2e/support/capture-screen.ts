@@ -1,13 +1,18 @@
 import type { Page } from "@playwright/test"
 
-const OUTPUT_DIRECTORY = "build/screenshots"
+export const SCREENSHOT_DIRECTORY = "build/screenshots"
 const TRANSITION_DURATION_MS = 400
+
+/** Saves the page as `<name>.png` once a transition in progress has ended. */
+export async function saveScreenshot(page: Page, name: string) {
+  await page.waitForTimeout(TRANSITION_DURATION_MS)
+  await page.screenshot({ path: `${SCREENSHOT_DIRECTORY}/${name}.png` })
+}
 
 /** Saves the page as `<name>-light.png` and `<name>-dark.png`. */
 export async function captureScreen(page: Page, name: string) {
   for (const colorScheme of ["dark", "light"] as const) {
     await page.emulateMedia({ colorScheme })
-    await page.waitForTimeout(TRANSITION_DURATION_MS)
-    await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}-${colorScheme}.png` })
+    await saveScreenshot(page, `${name}-${colorScheme}`)
   }
 }

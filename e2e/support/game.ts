@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test"
 
 import { buildMusicXml, type ScoreSpec } from "@dev/fixtures/musicxml"
 
+import { pressButtons } from "./controls"
 import { importScoreFile } from "./scores"
 
 const RUN_TIMEOUT_MS = 90_000
@@ -10,7 +11,7 @@ const RUN_TIMEOUT_MS = 90_000
 export async function startGame(page: Page, spec: ScoreSpec, switches = "") {
   await page.goto(`/scores?${switches}`)
   const scoreId = await importScoreFile(page, "score.musicxml", buildMusicXml(spec))
-  await page.getByRole("button", { name: "Play", exact: true }).click()
+  await pressButtons(page, "Play")
   return scoreId
 }
 

@@ -1,23 +1,21 @@
 import type { Page } from "@playwright/test"
 
-export const GUIDE_STEP_COUNT = 6
+import { pressButtons } from "./controls"
 
-export function getButton(page: Page, name: string) {
-  return page.getByRole("button", { name, exact: true })
-}
+export const GUIDE_STEP_COUNT = 6
 
 /** Starts and ends on the Practice tab. */
 export async function completeFocusSetup(page: Page) {
   await page.getByRole("button", { name: "Silence calls while you play" }).click()
   for (let stepNumber = 1; stepNumber < GUIDE_STEP_COUNT; stepNumber++) {
-    await getButton(page, "Next").click()
+    await pressButtons(page, "Next")
   }
-  await getButton(page, "Done").click()
+  await pressButtons(page, "Done")
 }
 
 /** Taps Start and skips `durationMin`. Call `page.clock.install()` before opening the page. */
 export async function startPractice(page: Page, durationMin: number) {
-  await getButton(page, "Start").click()
+  await pressButtons(page, "Start")
   await page.getByRole("timer").waitFor()
   await page.clock.fastForward(durationMin * 60_000)
 }

@@ -5,6 +5,8 @@ import { PNG } from "pngjs"
 import type { GameResult } from "@/modules/results/game-result"
 import { createGameResult } from "@dev/fixtures/game-result"
 
+import { pressButtons } from "./controls"
+
 /** Stores a result, opens its Result screen and continues to the Share editor. */
 export async function openShareEditor(page: Page, overrides: Partial<GameResult> = {}) {
   const result = createGameResult(overrides)
@@ -21,7 +23,7 @@ export async function openShareEditor(page: Page, overrides: Partial<GameResult>
 export async function shareCard(page: Page) {
   const readDataUrl = () => page.evaluate(() => window.preview.getState().lastSharedCard?.dataUrl)
   const previousDataUrl = await readDataUrl()
-  await page.getByRole("button", { name: "Share", exact: true }).click()
+  await pressButtons(page, "Share")
   await page.waitForFunction(
     (dataUrl) => window.preview.getState().lastSharedCard?.dataUrl !== dataUrl,
     previousDataUrl

@@ -7,11 +7,11 @@ import { createGameResult } from "@dev/fixtures/game-result"
 
 import { shareFile } from "../scores"
 import { createDriver, type Driver } from "./driver"
-import { TOUR_SCREENS } from "./screens"
+import { SCREENS } from "./screens"
 
 const SCORE_PATH = "src/assets/scores/minuet-in-g.musicxml"
 
-interface TourOptions {
+interface VisitOptions {
   /** Must equal the browser context's `locale`, which the app follows. */
   languageCode: LanguageCode
   ensembleUrl: string
@@ -35,11 +35,14 @@ async function seedData({ page, waitForText }: Driver, ensembleUrl: string) {
 }
 
 /** Opens every screen in turn and calls `visitScreen` on each. */
-export async function runTour(page: Page, { languageCode, ensembleUrl, visitScreen }: TourOptions) {
+export async function visitAllScreens(
+  page: Page,
+  { languageCode, ensembleUrl, visitScreen }: VisitOptions
+) {
   const driver = createDriver(page, languageCode)
   const scoreId = await seedData(driver, ensembleUrl)
   await page.goto("/")
-  for (const { name, steps } of TOUR_SCREENS) {
+  for (const { name, steps } of SCREENS) {
     await test.step(name, async () => {
       for (const runStep of steps) await runStep(driver, scoreId)
       await visitScreen(name)

@@ -6,9 +6,9 @@ import type { Driver } from "./driver"
 
 type Step = (driver: Driver, scoreId: string) => Promise<unknown>
 
-export interface TourScreen {
+export interface ScreenDefinition {
   name: string
-  /** Lead from the previous screen of the tour to this one. */
+  /** Lead from the previous screen in `SCREENS` to this one. */
   steps: Step[]
 }
 
@@ -24,13 +24,13 @@ function waitForText(key: string): Step {
   return (driver) => driver.waitForText(key)
 }
 
-function defineScreen(name: string, ...steps: Step[]): TourScreen {
+function defineScreen(name: string, ...steps: Step[]): ScreenDefinition {
   return { name, steps }
 }
 
 const closeSheet = press("common.close")
 
-export const TOUR_SCREENS = [
+export const SCREENS = [
   defineScreen("practice", waitForText("focusSetup.banner.title")),
   defineScreen("log", press("tabs.log", "tab"), waitForText("log.today")),
   defineScreen("metronome", press("tabs.metronome", "tab"), waitForText("metronome.tap")),

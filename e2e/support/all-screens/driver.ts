@@ -6,6 +6,8 @@ import type { LanguageCode } from "@/localization/languages"
 import { TRANSLATION_LOADERS } from "@/localization/translation-loaders"
 import type { Switches } from "@dev/preview/switches"
 
+import { runAction, setSwitches } from "../preview"
+
 type Role = Parameters<Page["getByRole"]>[0]
 
 const PLACEHOLDER_PATTERN = /\{\{.+?\}\}/
@@ -33,9 +35,8 @@ export function createDriver(page: Page, languageCode: LanguageCode) {
     waitForText: (key: string) =>
       page.getByText(getTextPattern(key)).filter({ visible: true }).first().waitFor(),
     openLink: (path: string) => page.evaluate((href) => window.preview.openLink(href), path),
-    setSwitches: (changes: Partial<Switches>) =>
-      page.evaluate((switches) => window.preview.setSwitches(switches), changes),
-    runAction: (name: string) => page.evaluate((action) => window.preview.runAction(action), name),
+    setSwitches: (changes: Partial<Switches>) => setSwitches(page, changes),
+    runAction: (name: string) => runAction(page, name),
   }
 }
 
