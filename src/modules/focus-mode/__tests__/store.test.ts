@@ -80,6 +80,15 @@ describe("the start trigger", () => {
     expect(listTriggerTypes(services)).toEqual(expectedTypes)
   })
 
+  it("does not fire before the pending stop is stored", async () => {
+    const services = await launchAfterSetup()
+    jest.spyOn(services.keyValueStorage, "setItem").mockReturnValue(new Promise(() => {}))
+
+    await requestSilence(services)
+
+    expect(services.focusMode.triggers).toEqual([])
+  })
+
   it("does not report silence before its outcome is known", async () => {
     const services = await launchAfterSetup()
     jest.spyOn(services.focusMode, "fireStartTrigger").mockReturnValue(new Promise(() => {}))

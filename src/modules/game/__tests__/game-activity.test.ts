@@ -3,12 +3,16 @@ import { readMonthSessions } from "@/modules/practice-log/repository"
 import { getGameActivity } from "../game-activity"
 import { openGame } from "./game-harness"
 
-/** Plays a loop for each of `playedSec`, with a pause of `pauseSec` after each. */
-async function listLoggedSessions(playedSec: number[], pauseSec: number) {
+function openLoop() {
   const selection = { startMeasureIndex: 0, endMeasureIndex: 1 }
-  const { game, services, clock } = await openGame({ selection, loadAccompaniment: async () => [] })
+  return openGame({ selection, loadAccompaniment: async () => [] })
+}
+
+/** Plays a loop for each of `playDurationsSec`, with a pause of `pauseSec` after each. */
+async function listLoggedSessions(playDurationsSec: number[], pauseSec: number) {
+  const { game, services, clock } = await openLoop()
   const releaseActivity = getGameActivity(services).retainActivity()
-  for (const durationSec of playedSec) {
+  for (const durationSec of playDurationsSec) {
     game.play()
     await clock.advanceTime(durationSec * 1000)
     game.pause()
@@ -27,4 +31,16 @@ it("logs playing with a short pause as one session, up to the last note", async 
 
 it("does not count a long pause", async () => {
   expect(await listLoggedSessions([61, 5], 600)).toMatchObject([{ durationSec: 61 }])
+})
+
+it("logs the session as soon as the app is backgrounded", async () => {
+  const { game, services, clock } = await openLoop()
+  getGameActivity(services).retainActivity()
+  game.play()
+  await clock.advanceTime(70_000)
+
+  services.appLifecycle.setForeground(false)
+  await clock.advanceTime(0)
+
+  expect(await readMonthSessions(services, "2026-03")).toMatchObject([{ durationSec: 70 }])
 })

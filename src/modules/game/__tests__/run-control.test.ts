@@ -131,3 +131,13 @@ it("scores a run whose opening rest was skipped", async () => {
 
   expect(await readResults(services)).toMatchObject([{ stars: 5, perfect: 2 }])
 })
+
+it("leaves a run that finishes before its last note unscored", async () => {
+  const { game, streamPlaying, getOutcome } = await openGame()
+  game.play()
+  await streamPlaying(4000)
+
+  game.finish()
+
+  expect(getOutcome()?.unscoredReason).toBe("partial")
+})

@@ -26,6 +26,7 @@ describe("the streak on 11 March", () => {
     ["is 0 after a day without a session", ["2026-03-08", "2026-03-09"], 0],
     ["begins after the latest gap", ["2026-03-08", "2026-03-10", "2026-03-11"], 2],
     ["includes tomorrow after travelling west", ["2026-03-10", "2026-03-11", "2026-03-12"], 3],
+    ["spans an unpractised today after travelling west", ["2026-03-10", "2026-03-12"], 2],
     ["ignores a session dated far ahead", ["2026-03-11", "2027-01-01"], 1],
   ])("%s", (_name, localDates, expectedDayCount) => {
     const today = new Date("2026-03-11T23:59:59")

@@ -76,6 +76,12 @@ it("closes the session at the reload when the app does not come back", async () 
   expect(await readLog(services)).toEqual([{ source: "practice", durationSec: 100 }])
 })
 
+it("does not resume a snapshot that is dated after the launch", async () => {
+  const services = await reloadDuringPractice(100, "17:00:00")
+
+  expect(getPracticeStore(services).getState().status).toBe("idle")
+})
+
 it("treats an unannounced restart within seconds as a kill that needs no question", async () => {
   const killed = await runPractice(100)
   killed.appLifecycle.setForeground(false)

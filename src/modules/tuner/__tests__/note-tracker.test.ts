@@ -32,6 +32,10 @@ it("subtracts twice the standard deviation of the unsmoothed cents", () => {
   expect(trackReadings(repeatValues([-10, 10], 10))?.consistency).toBe(80)
 })
 
+it("rates a standard deviation above 50 cents as 0", () => {
+  expect(trackReadings([0, 0, ...repeatValues([-55, 55], 10)])?.consistency).toBe(0)
+})
+
 it("rates only the last second", () => {
   expect(trackReadings([-40, 40, ...repeatValues([0], 20)])?.consistency).toBe(100)
 })
