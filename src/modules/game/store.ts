@@ -85,8 +85,8 @@ function createGameStore(services: Services): StoreApi<Game> {
     segment = createRunSegment(services, {
       run,
       outputType,
-      onJudgments: (added) =>
-        updateRun((current) => ({ ...current, judgments: current.judgments.concat(added) })),
+      onJudgments: (newJudgments) =>
+        updateRun((current) => ({ ...current, judgments: current.judgments.concat(newJudgments) })),
       onStop: handleSegmentStop,
     })
     if (await segment.start()) updateRun((current) => ({ ...current, phase: "playing" }))

@@ -70,6 +70,27 @@ async function prepareParts(
   return statistics
 }
 
+function createScore(
+  scoreId: string,
+  { header, fileName, bytes }: FoundScore,
+  parts: ScorePart[],
+  importEpochMs: number
+): Score {
+  return {
+    id: scoreId,
+    title: truncateName(header.title),
+    composer: header.composer && truncateName(header.composer),
+    originalFile: getOriginalPath(scoreId),
+    originalFileName: truncateName(fileName),
+    originalByteCount: bytes.length,
+    importedAt: new Date(importEpochMs).toISOString(),
+    measureCount: header.measureCount,
+    originalTempo: header.tempoBpm,
+    rhythmOnly: false,
+    parts,
+  }
+}
+
 /**
  * Adds `foundScore` to the library. The record is written last, so a failure, a cancellation or a
  * kill at any point leaves the library as it was.
@@ -80,30 +101,18 @@ export async function addScore(
   choices: readonly PartChoice[],
   options: TaskOptions
 ): Promise<Score> {
-  const { header, fileName, bytes } = foundScore
   const checkpoint = createCheckpoint(options)
   const scoreId = createScoreId()
   const partIds = choices.filter((choice) => choice.selected).map((choice) => choice.id)
   try {
     const statistics = await prepareParts(services, { scoreId, file: foundScore, partIds }, options)
-    const score: Score = {
-      id: scoreId,
-      title: truncateName(header.title),
-      composer: header.composer && truncateName(header.composer),
-      originalFile: getOriginalPath(scoreId),
-      originalFileName: truncateName(fileName),
-      originalByteCount: bytes.length,
-      importedAt: new Date(services.clock.getEpochMs()).toISOString(),
-      measureCount: header.measureCount,
-      originalTempo: header.tempoBpm,
-      rhythmOnly: false,
-      parts: choices.map((choice) => ({
-        ...choice,
-        scoreId,
-        ...(statistics.get(choice.id) ?? { isChordal: false, noteCount: 0 }),
-      })),
-    }
-    await services.fileStorage.writeFile(score.originalFile, bytes)
+    const parts = choices.map((choice) => ({
+      ...choice,
+      scoreId,
+      ...(statistics.get(choice.id) ?? { isChordal: false, noteCount: 0 }),
+    }))
+    const score = createScore(scoreId, foundScore, parts, services.clock.getEpochMs())
+    await services.fileStorage.writeFile(score.originalFile, foundScore.bytes)
     await checkpoint(1)
     await insertScore(services, score)
     return score

@@ -44,7 +44,8 @@ function assignFingers(
     }
     const markedFinger = stops[fingers.length].note.finger
     for (const { finger, cost: fingerCost } of options[fingers.length]) {
-      const markCost = (markedFinger ?? finger) === finger ? 0 : IGNORED_MARK_COST
+      const isMarkIgnored = markedFinger !== undefined && markedFinger !== finger
+      const markCost = isMarkIgnored ? IGNORED_MARK_COST : 0
       const nextCost =
         cost + fingerCost + markCost + getChordCost(stops, fingers, finger, isFretted)
       if (nextCost >= best.cost) continue

@@ -14,9 +14,9 @@ export interface StringAssignment {
 }
 
 function getMarkCost({ note, stringIndex, semitones }: Stop, stringCount: number): number {
-  const isStringIgnored =
-    (note.stringNumber ?? stringCount - stringIndex) !== stringCount - stringIndex
-  const isFretIgnored = (note.fret ?? semitones) !== semitones
+  const stringNumber = stringCount - stringIndex
+  const isStringIgnored = note.stringNumber !== undefined && note.stringNumber !== stringNumber
+  const isFretIgnored = note.fret !== undefined && note.fret !== semitones
   // A string or fret mark outranks a finger mark that contradicts it.
   return isStringIgnored || isFretIgnored ? 2 * IGNORED_MARK_COST : 0
 }

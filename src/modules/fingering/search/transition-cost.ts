@@ -29,12 +29,14 @@ export function getTransitionCost(
   const crossingCost = STRING_CROSSING_COST * Math.max(0, upwardCount, downwardCount)
   if (frame === undefined || next.frame === undefined) return crossingCost
 
-  const distance = Math.abs(next.frame.semitones - frame.semitones)
+  const shiftSemitones = Math.abs(next.frame.semitones - frame.semitones)
   if (previous.stops.length >= FULL_CHORD_SIZE || next.stops.length >= FULL_CHORD_SIZE) {
-    return crossingCost + SHIFT_SEMITONE_COST * Math.max(0, distance - FULL_CHORD_FREE_SEMITONES)
+    return (
+      crossingCost + SHIFT_SEMITONE_COST * Math.max(0, shiftSemitones - FULL_CHORD_FREE_SEMITONES)
+    )
   }
 
-  const shiftCost = distance === 0 ? 0 : SHIFT_COST + SHIFT_SEMITONE_COST * distance
+  const shiftCost = shiftSemitones === 0 ? 0 : SHIFT_COST + SHIFT_SEMITONE_COST * shiftSemitones
   if (isAfterRest || previous.frame === undefined)
     return crossingCost + FREE_HAND_FACTOR * shiftCost
 
@@ -42,13 +44,15 @@ export function getTransitionCost(
   const { finger, semitones } = next.leadStop
   const isSlide = finger === previousFinger && semitones !== previousSemitones
   const cost = crossingCost + shiftCost + (isSlide ? SLIDE_COST : 0)
-  if (distance === 0) {
+  if (shiftSemitones === 0) {
     const isEasyChange = finger === 1 || previousFinger === 1 || crossingCost > 0
     return frame === next.frame || isEasyChange ? cost : cost + POSTURE_CHANGE_COST
   }
   const upperFinger = next.frame.semitones > frame.semitones ? finger : previousFinger
   if (upperFinger <= 1) return cost
-  const interval = Math.abs(next.leadStop.note.midiPitch - previous.leadStop.note.midiPitch)
-  const isLeap = interval > MAX_SCALE_INTERVAL_SEMITONES
+  const intervalSemitones = Math.abs(
+    next.leadStop.note.midiPitch - previous.leadStop.note.midiPitch
+  )
+  const isLeap = intervalSemitones > MAX_SCALE_INTERVAL_SEMITONES
   return cost + (upperFinger - 1) * (isLeap ? LEAP_SHIFT_FINGER_COST : SCALE_SHIFT_FINGER_COST)
 }

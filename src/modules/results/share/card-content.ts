@@ -2,12 +2,11 @@ import { compact } from "es-toolkit/array"
 import type { TFunction } from "i18next"
 import { splitGraphemes } from "unicode-segmenter/grapheme"
 
+import { APP_NAME } from "@/localization/app-name"
 import type { Formatters } from "@/localization/formatters"
 import { JUDGMENTS } from "@/music/judging/scoring"
 
 import { type GameResult, MAX_STAR_COUNT, truncateAccuracy } from "../game-result"
-
-export const APP_NAME = "Sordino"
 
 const STICKER_KEYS = ["1", "2", "3", "4", "5"] as const
 /** These limits keep the QR code's modules large enough to scan. */

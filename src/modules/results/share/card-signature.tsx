@@ -1,7 +1,8 @@
 import type { ReactNode } from "react"
 import { View } from "react-native"
 
-import { APP_NAME } from "./card-content"
+import { APP_NAME } from "@/localization/app-name"
+
 import { CardText } from "./card-text"
 
 const LINE_BOX = { width: 185, height: 16, minFontSize: 9 }

@@ -2,13 +2,9 @@ import { type ReactNode, useMemo } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import Svg, { G } from "react-native-svg"
-import { cn } from "tailwind-variants"
 
-import { getBoxStyle } from "@/components/staff/box-style"
 import { StaffViewport, type ViewportSize } from "@/components/staff/staff-viewport"
-import { Text } from "@/components/ui/text"
 import { useColor } from "@/components/ui/use-color"
-import { useFormatters } from "@/localization/formatters"
 import { formatNoteName } from "@/localization/note-names"
 
 import { createDiagramGeometry, getNeckView, listGuides, type Point } from "../../diagram-geometry"
@@ -18,10 +14,9 @@ import type { Fingering, StringInstrument } from "../../types"
 import { ErhuNeck, getPegY } from "./erhu-neck"
 import { Fingerboard } from "./fingerboard"
 import { Markers } from "./markers"
+import { NeckLabels } from "./neck-labels"
 import { StringLine } from "./string-line"
 
-const LABEL_WIDTH = 32
-const LABEL_HEIGHT = 18
 const NUT_OVERLAP = 8
 /** A fingerboard is dark in both themes. */
 const PLAYED_STRING_COLOR = "#60a5fa"
@@ -38,25 +33,6 @@ interface NeckDiagramProps {
   isHorizontal: boolean
 }
 
-function Label({ x, y, text, className }: Point & { text: string; className: string }): ReactNode {
-  const box = {
-    x: x - LABEL_WIDTH / 2,
-    y: y - LABEL_HEIGHT / 2,
-    width: LABEL_WIDTH,
-    height: LABEL_HEIGHT,
-  }
-  return (
-    <Text
-      variant="detail"
-      allowFontScaling={false}
-      className={cn("text-center", className)}
-      style={getBoxStyle(box)}
-    >
-      {text}
-    </Text>
-  )
-}
-
 function SizedDiagram({
   chartInstrument,
   instrument,
@@ -66,7 +42,6 @@ function SizedDiagram({
   height,
 }: NeckDiagramProps & ViewportSize): ReactNode {
   const { t } = useTranslation()
-  const { formatDigits } = useFormatters()
   const linkColor = useColor("link")
   const style = DIAGRAM_STYLES[chartInstrument]
   const { fingerboard } = style
@@ -126,28 +101,7 @@ function SizedDiagram({
           ))}
         </G>
       </Svg>
-      {strings.map(({ stringIndex, name, isPlayed }) => (
-        <Label
-          key={stringIndex}
-          {...orientPoint({
-            x: geometry.getStringX(stringIndex, geometry.headLength),
-            y: LABEL_HEIGHT / 2,
-          })}
-          text={name}
-          className={isPlayed ? "font-bold text-link" : "font-semibold"}
-        />
-      ))}
-      {guides.map(({ semitones, label }) => (
-        <Label
-          key={semitones}
-          {...orientPoint({
-            x: geometry.gutterWidth / 2,
-            y: geometry.getStopPoint({ stringIndex: 0, semitones }).y,
-          })}
-          text={formatDigits(label)}
-          className="text-[12px] leading-[18px]"
-        />
-      ))}
+      <NeckLabels geometry={geometry} strings={strings} guides={guides} orientPoint={orientPoint} />
       <Markers
         stops={fingering.stops}
         size={geometry.dotSize}

@@ -13,6 +13,7 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { Icon } from "@/components/ui/icon"
+import { APP_NAME } from "@/localization/app-name"
 
 import {
   AppIconDrawing,
@@ -22,8 +23,6 @@ import {
   SwitchDrawing,
 } from "./drawings"
 import { HighlightedRow, Label, Placeholder, PlaceholderRow, Row, ScreenTitle } from "./parts"
-
-const APP_NAME = "Sordino"
 
 function AppRow({ children }: PropsWithChildren): ReactNode {
   return (
