@@ -16,8 +16,8 @@ export default defineConfig({
   testDir: "e2e",
   outputDir: "build/test-results",
   reporter: "list",
-  // The game and the metronome run in real time, so tests do not compete for the processor.
-  workers: 1,
+  // Much of the time passes in real-time playback, so two tests fit on two cores.
+  workers: 2,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   forbidOnly: true,
@@ -37,6 +37,7 @@ export default defineConfig({
       name: "bench",
       testDir: "bench/preview",
       testMatch: "*.bench.ts",
+      workers: 1,
       timeout: 300_000,
       use: { actionTimeout: 120_000 },
     },
