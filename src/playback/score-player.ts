@@ -54,7 +54,7 @@ export function createScorePlayerStore(services: Services): StoreApi<ScorePlayer
       }
     }
 
-    function pause(): void {
+    function pausePlayback(): void {
       const { status } = getState()
       if (status === "loading" || status === "playing") setInactiveStatus("paused")
     }
@@ -62,7 +62,7 @@ export function createScorePlayerStore(services: Services): StoreApi<ScorePlayer
     async function startRun(runTransport: Transport, startBeats?: Fraction): Promise<void> {
       unsubscribeFromRoute?.()
       unsubscribeFromRoute = services.audioRoute.subscribe((outputType) => {
-        if (outputType === "speaker") pause()
+        if (outputType === "speaker") pausePlayback()
       })
       const pendingStart = runTransport.play({ startBeats })
       runStartBeats = runTransport.getPositionAt(0).beats
@@ -78,7 +78,7 @@ export function createScorePlayerStore(services: Services): StoreApi<ScorePlayer
         transport = createTransport(services, { ...request, onStop: handleStop })
         return startRun(transport, startBeats)
       },
-      pause,
+      pause: pausePlayback,
       resume: async () => {
         const { status } = getState()
         const isResumable = status === "paused" || status === "failed"

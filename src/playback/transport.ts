@@ -39,7 +39,7 @@ export function createTransport(services: Services, options: TransportOptions): 
   let run: { context: AudioGraphContext; scheduler: Scheduler; isActive: boolean } | undefined
   let cleanups: Unsubscribe[] = []
 
-  function pause(): void {
+  function pausePlayback(): void {
     if (run?.isActive) {
       const playhead = run.scheduler.getPlayhead()
       const timeSec = Math.max(run.context.currentTime, playhead.startTimeSec)
@@ -51,9 +51,9 @@ export function createTransport(services: Services, options: TransportOptions): 
     cleanups = []
   }
 
-  function stop(reason: TransportStopReason): void {
+  function stopPlayback(reason: TransportStopReason): void {
     if (reason === "interrupted" || reason === "backgrounded") run?.scheduler.cancelVoices()
-    pause()
+    pausePlayback()
     onStop(reason)
   }
 
@@ -65,13 +65,13 @@ export function createTransport(services: Services, options: TransportOptions): 
     // Deactivating the run first leaves the last notes to decay.
     run.isActive = false
     pausedBeats = span.endBeats
-    stop("ended")
+    stopPlayback("ended")
   }
 
   function acquireResources(): AudioLease {
-    const lease = getAudioArbiter(services).acquireExclusive(stop)
+    const lease = getAudioArbiter(services).acquireExclusive(stopPlayback)
     const unsubscribe = services.appLifecycle.subscribe((isForeground) => {
-      if (!isForeground) stop("backgrounded")
+      if (!isForeground) stopPlayback("backgrounded")
     })
     cleanups.push(lease.release, unsubscribe, services.device.keepScreenAwake())
     return lease
@@ -88,8 +88,8 @@ export function createTransport(services: Services, options: TransportOptions): 
     return arrangement
   }
 
-  async function play(playOptions: PlayOptions = {}): Promise<boolean> {
-    pause()
+  async function startPlayback(playOptions: PlayOptions = {}): Promise<boolean> {
+    pausePlayback()
     const { startBeats, countInPulses } = resolveStart(options, playOptions, pausedBeats)
     pausedBeats = startBeats
     const lease = acquireResources()
@@ -107,7 +107,7 @@ export function createTransport(services: Services, options: TransportOptions): 
     ])
     if (!lease.isActive()) return false
     if (output.status === "rejected" || arrangement.status === "rejected") {
-      stop(output.status === "rejected" ? "output_unavailable" : "sample_unavailable")
+      stopPlayback(output.status === "rejected" ? "output_unavailable" : "sample_unavailable")
       return false
     }
 
@@ -124,7 +124,7 @@ export function createTransport(services: Services, options: TransportOptions): 
       playhead: createPlayhead(context.currentTime + START_DELAY_SEC + countInSec),
       a4Hz,
       onLoadError: () => {
-        if (lease.isActive() && !isMuted) stop("sample_unavailable")
+        if (lease.isActive() && !isMuted) stopPlayback("sample_unavailable")
       },
     })
     run = { context, scheduler, isActive: true }
@@ -134,8 +134,8 @@ export function createTransport(services: Services, options: TransportOptions): 
   }
 
   return {
-    play,
-    pause,
+    play: startPlayback,
+    pause: pausePlayback,
     setTempo: (nextBpm) => {
       if (nextBpm === bpm) return
       bpm = nextBpm

@@ -11,7 +11,7 @@ const CHECK_INTERVAL_MS = 60_000
 export function useToday(): number {
   const { appLifecycle, clock } = useServices()
 
-  function subscribe(listener: () => void): Unsubscribe {
+  function subscribeToDayChanges(listener: () => void): Unsubscribe {
     const cancelTimer = clock.setInterval(listener, CHECK_INTERVAL_MS)
     const unsubscribeFromLifecycle = appLifecycle.subscribe(listener)
     return () => {
@@ -20,5 +20,5 @@ export function useToday(): number {
     }
   }
 
-  return useSyncExternalStore(subscribe, () => startOfDay(clock.getEpochMs()).getTime())
+  return useSyncExternalStore(subscribeToDayChanges, () => startOfDay(clock.getEpochMs()).getTime())
 }

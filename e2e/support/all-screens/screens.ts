@@ -16,7 +16,7 @@ function openLink(path: string): Step {
   return (driver, scoreId) => driver.openLink(path.replace("[scoreId]", scoreId))
 }
 
-function press(...parameters: Parameters<Driver["press"]>): Step {
+function pressControl(...parameters: Parameters<Driver["press"]>): Step {
   return (driver) => driver.press(...parameters)
 }
 
@@ -28,15 +28,19 @@ function defineScreen(name: string, ...steps: Step[]): ScreenDefinition {
   return { name, steps }
 }
 
-const closeSheet = press("common.close")
+const closeSheet = pressControl("common.close")
 
 export const SCREENS = [
   defineScreen("practice", waitForText("focusSetup.banner.title")),
-  defineScreen("log", press("tabs.log", "tab"), waitForText("log.today")),
-  defineScreen("metronome", press("tabs.metronome", "tab"), waitForText("metronome.tap")),
-  defineScreen("tuner", press("tabs.tuner", "tab"), waitForText("tuner.status.flat")),
-  defineScreen("tuner-instruments", press("tuner.chromatic")),
-  defineScreen("tuner-strings", press("instruments.violin", "radio"), waitForText("tuner.auto")),
+  defineScreen("log", pressControl("tabs.log", "tab"), waitForText("log.today")),
+  defineScreen("metronome", pressControl("tabs.metronome", "tab"), waitForText("metronome.tap")),
+  defineScreen("tuner", pressControl("tabs.tuner", "tab"), waitForText("tuner.status.flat")),
+  defineScreen("tuner-instruments", pressControl("tuner.chromatic")),
+  defineScreen(
+    "tuner-strings",
+    pressControl("instruments.violin", "radio"),
+    waitForText("tuner.auto")
+  ),
   defineScreen(
     "microphone-denied",
     (driver) => driver.setSwitches({ microphone: "denied" }),
@@ -45,18 +49,22 @@ export const SCREENS = [
   defineScreen(
     "practice-running",
     (driver) => driver.setSwitches({ microphone: "granted" }),
-    press("tabs.practice", "tab"),
-    press("common.start"),
+    pressControl("tabs.practice", "tab"),
+    pressControl("common.start"),
     waitForText("common.stop")
   ),
-  defineScreen("scores", press("tabs.scores", "tab")),
-  defineScreen("scores-menu", press("scores.options")),
-  defineScreen("scores-delete", press("common.delete"), waitForText("scores.delete.message")),
+  defineScreen("scores", pressControl("tabs.scores", "tab")),
+  defineScreen("scores-menu", pressControl("scores.options")),
+  defineScreen(
+    "scores-delete",
+    pressControl("common.delete"),
+    waitForText("scores.delete.message")
+  ),
   defineScreen(
     "import-samples",
-    press("common.cancel"),
-    press("scores.add"),
-    press("scores.trySample"),
+    pressControl("common.cancel"),
+    pressControl("scores.add"),
+    pressControl("scores.trySample"),
     ({ page }) => page.getByText("Amazing Grace").waitFor()
   ),
   defineScreen(
@@ -70,25 +78,25 @@ export const SCREENS = [
     waitForText("import.errors.invalid_musicxml.title")
   ),
   defineScreen("score-detail", openLink("/score/[scoreId]"), waitForText("scoreDetail.play")),
-  defineScreen("score-menu", press("scoreDetail.menu")),
-  defineScreen("past-results", press("scoreDetail.pastResults"), ({ page }) =>
+  defineScreen("score-menu", pressControl("scoreDetail.menu")),
+  defineScreen("past-results", pressControl("scoreDetail.pastResults"), ({ page }) =>
     page.waitForURL(/results$/)
   ),
-  defineScreen("fingering", openLink("/score/[scoreId]/fingering"), press("common.next")),
-  defineScreen("fingering-guitar", press("instruments.guitar", "tab")),
+  defineScreen("fingering", openLink("/score/[scoreId]/fingering"), pressControl("common.next")),
+  defineScreen("fingering-guitar", pressControl("instruments.guitar", "tab")),
   defineScreen("game", openLink("/score/[scoreId]/game"), waitForText("game.accuracy")),
-  defineScreen("game-staff", press("game.modes.staff", "tab")),
-  defineScreen("game-paused", press("common.pause"), waitForText("game.quit")),
+  defineScreen("game-staff", pressControl("game.modes.staff", "tab")),
+  defineScreen("game-paused", pressControl("common.pause"), waitForText("game.quit")),
   defineScreen(
     "result",
-    press("game.quit"),
+    pressControl("game.quit"),
     openLink("/result/result-1"),
     waitForText("result.playAgain")
   ),
-  defineScreen("share-classic", press("result.shareCard"), waitForText("share.showDate")),
-  defineScreen("share-colorful", press("share.styles.colorful", "tab")),
+  defineScreen("share-classic", pressControl("result.shareCard"), waitForText("share.showDate")),
+  defineScreen("share-colorful", pressControl("share.styles.colorful", "tab")),
   defineScreen("settings", openLink("/settings"), waitForText("settings.about")),
-  defineScreen("settings-default-timer", press("settings.defaultTimer")),
+  defineScreen("settings-default-timer", pressControl("settings.defaultTimer")),
   defineScreen(
     "language",
     closeSheet,
@@ -109,21 +117,21 @@ export const SCREENS = [
   ),
   defineScreen("focus-setup-1", openLink("/focus-setup"), waitForText("focusSetup.step")),
   ...range(2, GUIDE_STEP_COUNT + 1).map((stepNumber) =>
-    defineScreen(`focus-setup-${stepNumber}`, press("common.next"))
+    defineScreen(`focus-setup-${stepNumber}`, pressControl("common.next"))
   ),
   defineScreen(
     "ensemble-join",
     openLink("/score/[scoreId]/ensemble"),
-    press("ensemble.join", "tab")
+    pressControl("ensemble.join", "tab")
   ),
-  defineScreen("ensemble-host", press("ensemble.host", "tab"), (driver) =>
+  defineScreen("ensemble-host", pressControl("ensemble.host", "tab"), (driver) =>
     driver.fillField("ensemble.nickname", "Maestro")
   ),
   defineScreen(
     "ensemble-lobby",
-    press("ensemble.openRoom"),
+    pressControl("ensemble.openRoom"),
     waitForText("ensemble.codeHint"),
     (driver) => driver.runAction("ensembleMembers")
   ),
-  defineScreen("ensemble-score", press("ensemble.startOptions")),
+  defineScreen("ensemble-score", pressControl("ensemble.startOptions")),
 ]

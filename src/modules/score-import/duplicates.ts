@@ -9,7 +9,7 @@ const COMPARISON_STEP_BYTE_COUNT = 64 * 1024
 async function areBytesEqual(
   left: Uint8Array,
   right: Uint8Array,
-  checkpoint: Checkpoint
+  runCheckpoint: Checkpoint
 ): Promise<boolean> {
   if (left.length !== right.length) return false
   for (let offset = 0; offset < left.length; offset += COMPARISON_STEP_BYTE_COUNT) {
@@ -17,7 +17,7 @@ async function areBytesEqual(
     for (let index = offset; index < endIndex; index++) {
       if (left[index] !== right[index]) return false
     }
-    await checkpoint()
+    await runCheckpoint()
   }
   return true
 }
@@ -26,12 +26,12 @@ async function areBytesEqual(
 export async function findExistingScore(
   services: Services,
   bytes: Uint8Array,
-  checkpoint: Checkpoint
+  runCheckpoint: Checkpoint
 ): Promise<Score | undefined> {
   for (const score of await readScores(services)) {
     if (score.originalByteCount !== bytes.length) continue
     const originalBytes = await services.fileStorage.readBytes(score.originalFile)
-    if (originalBytes && (await areBytesEqual(originalBytes, bytes, checkpoint))) return score
+    if (originalBytes && (await areBytesEqual(originalBytes, bytes, runCheckpoint))) return score
   }
   return undefined
 }
@@ -39,11 +39,11 @@ export async function findExistingScore(
 async function containsCopy(
   foundScores: readonly FoundScore[],
   bytes: Uint8Array,
-  checkpoint: Checkpoint
+  runCheckpoint: Checkpoint
 ): Promise<boolean> {
   for (const foundScore of foundScores) {
     if (foundScore.bytes.length !== bytes.length) continue
-    if (await areBytesEqual(foundScore.bytes, bytes, checkpoint)) return true
+    if (await areBytesEqual(foundScore.bytes, bytes, runCheckpoint)) return true
   }
   return false
 }
@@ -51,13 +51,13 @@ async function containsCopy(
 /** Keeps the first of each set of identical files. */
 export async function removeCopies(
   foundScores: readonly FoundScore[],
-  checkpoint: Checkpoint
+  runCheckpoint: Checkpoint
 ): Promise<FoundScore[]> {
   const uniqueScores: FoundScore[] = []
   for (const foundScore of foundScores) {
-    const isCopy = await containsCopy(uniqueScores, foundScore.bytes, checkpoint)
+    const isCopy = await containsCopy(uniqueScores, foundScore.bytes, runCheckpoint)
     if (!isCopy) uniqueScores.push(foundScore)
-    await checkpoint()
+    await runCheckpoint()
   }
   return uniqueScores
 }

@@ -60,11 +60,11 @@ export async function scanFiles(
   const collator = new Intl.Collator(undefined, { numeric: true })
   foundScores.sort((left, right) => collator.compare(left.header.title, right.header.title))
 
-  const checkpoint = createCheckpoint({ ...options, onProgress: undefined })
+  const runCheckpoint = createCheckpoint({ ...options, onProgress: undefined })
   const newScores: FoundScore[] = []
   const existingScores: Score[] = []
-  for (const foundScore of await removeCopies(foundScores, checkpoint)) {
-    const existingScore = await findExistingScore(services, foundScore.bytes, checkpoint)
+  for (const foundScore of await removeCopies(foundScores, runCheckpoint)) {
+    const existingScore = await findExistingScore(services, foundScore.bytes, runCheckpoint)
     if (existingScore === undefined) newScores.push(foundScore)
     else existingScores.push(existingScore)
   }

@@ -57,7 +57,7 @@ export function decodeOutline(text: string): Outline | undefined {
   return parseLine<Outline>(splitLines(text).at(0))
 }
 
-export async function encodePart(part: Part, checkpoint: Checkpoint): Promise<string> {
+export async function encodePart(part: Part, runCheckpoint: Checkpoint): Promise<string> {
   const { measures, ...info } = part
   const { staves, timeSignature } = measures[0]
   const summary: PartSummary = {
@@ -68,7 +68,7 @@ export async function encodePart(part: Part, checkpoint: Checkpoint): Promise<st
   const lines = [JSON.stringify(summary)]
   for (const lineMeasures of chunk(measures, MEASURES_PER_LINE)) {
     lines.push(JSON.stringify(lineMeasures))
-    await checkpoint()
+    await runCheckpoint()
   }
   return joinLines(lines)
 }

@@ -24,12 +24,12 @@ export async function writeNotationCache(
   notation: Notation,
   options: TaskOptions
 ): Promise<void> {
-  const checkpoint = createCheckpoint(options)
+  const runCheckpoint = createCheckpoint(options)
   await fileStorage.writeFile(getOutlineCachePath(scoreId), encodeOutline(notation))
   for (const [partIndex, part] of notation.parts.entries()) {
-    const text = await encodePart(part, checkpoint)
+    const text = await encodePart(part, runCheckpoint)
     await fileStorage.writeFile(getPartCachePath(scoreId, part.id), text)
-    await checkpoint((partIndex + 1) / notation.parts.length)
+    await runCheckpoint((partIndex + 1) / notation.parts.length)
   }
 }
 

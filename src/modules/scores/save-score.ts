@@ -44,12 +44,12 @@ export function listDefaultChoices(foundScore: FoundScore): PartChoice[] {
 }
 
 async function measureParts(notation: Notation, options: TaskOptions): Promise<PartStatistics> {
-  const checkpoint = createCheckpoint(options)
+  const runCheckpoint = createCheckpoint(options)
   const timeline = buildTimeline(notation)
   const statistics: PartStatistics = new Map()
   for (const [partIndex, part] of notation.parts.entries()) {
-    await checkpoint(partIndex / notation.parts.length)
-    statistics.set(part.id, await calculatePartStatistics(timeline, part, checkpoint))
+    await runCheckpoint(partIndex / notation.parts.length)
+    statistics.set(part.id, await calculatePartStatistics(timeline, part, runCheckpoint))
   }
   return statistics
 }
@@ -101,7 +101,7 @@ export async function addScore(
   choices: readonly PartChoice[],
   options: TaskOptions
 ): Promise<Score> {
-  const checkpoint = createCheckpoint(options)
+  const runCheckpoint = createCheckpoint(options)
   const scoreId = createScoreId()
   const partIds = choices.filter((choice) => choice.selected).map((choice) => choice.id)
   try {
@@ -113,7 +113,7 @@ export async function addScore(
     }))
     const score = createScore(scoreId, foundScore, parts, services.clock.getEpochMs())
     await services.fileStorage.writeFile(score.originalFile, foundScore.bytes)
-    await checkpoint(1)
+    await runCheckpoint(1)
     await insertScore(services, score)
     return score
   } catch (error) {

@@ -62,20 +62,24 @@ export function createScoreMusic(
 
   const notesByPartId = new Map<string, SoundingNote[]>()
 
-  async function loadPlaybackPart(partId: string, checkpoint: Checkpoint): Promise<PlaybackPart> {
+  async function loadPlaybackPart(
+    partId: string,
+    runCheckpoint: Checkpoint
+  ): Promise<PlaybackPart> {
     const part = getWrittenPart(partId)
+    await runCheckpoint()
     const notes =
-      notesByPartId.get(partId) ?? (await deriveSoundingNotes(timeline, part, checkpoint))
+      notesByPartId.get(partId) ?? (await deriveSoundingNotes(timeline, part, runCheckpoint))
     notesByPartId.set(partId, notes)
     return { instrument: part.instrument, notes }
   }
 
   async function loadPlaybackParts(partIds: readonly string[]): Promise<PlaybackPart[]> {
-    const checkpoint = createCheckpoint(options)
+    const runCheckpoint = createCheckpoint(options)
     const playbackParts: PlaybackPart[] = []
     for (const partId of partIds) {
-      playbackParts.push(await loadPlaybackPart(partId, checkpoint))
-      await checkpoint()
+      playbackParts.push(await loadPlaybackPart(partId, runCheckpoint))
+      await runCheckpoint()
     }
     return playbackParts
   }

@@ -45,7 +45,7 @@ export interface RejectedFile {
 type SearchResult = FoundScore | RejectedFile
 
 interface Search {
-  checkpoint: Checkpoint
+  runCheckpoint: Checkpoint
   entryCount: number
   extractedByteCount: number
 }
@@ -58,7 +58,7 @@ export async function findScores(file: InputFile, options: TaskOptions): Promise
   const { fileName } = file
   if (file.bytes.length > MAX_FILE_BYTE_COUNT)
     return [{ kind: "error", fileName, code: "file_too_large" }]
-  const search = { checkpoint: createCheckpoint(options), entryCount: 0, extractedByteCount: 0 }
+  const search = { runCheckpoint: createCheckpoint(options), entryCount: 0, extractedByteCount: 0 }
   const results = await catchImportError(fileName, () => searchFile(file, 0, search))
   if (results.length > 0) return results
   return [{ kind: "error", fileName, code: isZip(file.bytes) ? "no_musicxml" : "invalid_musicxml" }]
@@ -69,9 +69,9 @@ async function searchFile(file: InputFile, depth: number, search: Search): Promi
   if (isZip(file.bytes) && depth >= MAX_ARCHIVE_DEPTH) {
     throw new ImportError("file_too_large", `archives are nested over ${MAX_ARCHIVE_DEPTH} deep`)
   }
-  const document = await openScoreDocument(file, search.checkpoint)
+  const document = await openScoreDocument(file, search.runCheckpoint)
   if (document !== undefined) {
-    const header = await readHeader(document, search.checkpoint)
+    const header = await readHeader(document, search.runCheckpoint)
     return [
       {
         kind: "score",
@@ -104,7 +104,7 @@ async function searchArchive(
   }
   const results: SearchResult[] = []
   for (const [entryIndex, entry] of entries.entries()) {
-    await search.checkpoint(depth === 0 ? entryIndex / entries.length : undefined)
+    await search.runCheckpoint(depth === 0 ? entryIndex / entries.length : undefined)
     const fileName = getEntryFileName(entry, entryIndex, archive.fileName)
     const entryResults = await catchImportError(fileName, async () => {
       if (!isCandidate(entry)) return []
@@ -141,17 +141,20 @@ async function extractWithinLimit(entry: ZipEntry, search: Search): Promise<Uint
       `entries expand past ${MAX_TOTAL_EXTRACTED_BYTE_COUNT} bytes in total`
     )
   }
-  const bytes = await extractEntry(entry, search.checkpoint)
+  const bytes = await extractEntry(entry, search.runCheckpoint)
   search.extractedByteCount += bytes.length
   return bytes
 }
 
-async function readHeader(document: ScoreDocument, checkpoint: Checkpoint): Promise<ScoreHeader> {
+async function readHeader(
+  document: ScoreDocument,
+  runCheckpoint: Checkpoint
+): Promise<ScoreHeader> {
   return {
     title: document.title,
     composer: document.composer,
     measureCount: document.measureNumbers.length,
-    tempoBpm: await readOriginalTempo(document, checkpoint),
+    tempoBpm: await readOriginalTempo(document, runCheckpoint),
     parts: document.parts.map((part) => part.info),
   }
 }

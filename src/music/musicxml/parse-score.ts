@@ -26,8 +26,8 @@ export async function parseScore(
   file: InputFile & { document?: ScoreDocument },
   options: ParseOptions
 ): Promise<Notation> {
-  const checkpoint = createCheckpoint(options)
-  const document = file.document ?? (await openScoreDocument(file, checkpoint))
+  const runCheckpoint = createCheckpoint(options)
+  const document = file.document ?? (await openScoreDocument(file, runCheckpoint))
   if (document === undefined)
     throw new ImportError("invalid_musicxml", `${file.fileName} is not a score`)
 
@@ -39,8 +39,13 @@ export async function parseScore(
   const measures: ScoreMeasure[] = []
   const endingMarks: EndingMarks[] = []
   for (const [measureIndex, number] of document.measureNumbers.entries()) {
-    await checkpoint(measureIndex / document.measureNumbers.length)
-    const marks = await readMeasureOfParts(selectedStates, omittedStates, measureIndex, checkpoint)
+    await runCheckpoint(measureIndex / document.measureNumbers.length)
+    const marks = await readMeasureOfParts(
+      selectedStates,
+      omittedStates,
+      measureIndex,
+      runCheckpoint
+    )
     measures.push(createScoreMeasure(number, marks, measures.at(-1)))
     endingMarks.push(marks)
   }
@@ -48,7 +53,7 @@ export async function parseScore(
 
   const parts: Part[] = []
   for (const state of selectedStates) {
-    await applySpans(state, measures, checkpoint)
+    await applySpans(state, measures, runCheckpoint)
     parts.push({ ...state.part.info, measures: state.measures })
   }
   return {
@@ -63,18 +68,18 @@ export async function parseScore(
 /** Returns the first tempo mark, parsing only the measures that can hold one. */
 export async function readOriginalTempo(
   document: ScoreDocument,
-  checkpoint: Checkpoint
+  runCheckpoint: Checkpoint
 ): Promise<number> {
   const states = createPartStates(document.parts)
   for (const measureIndex of document.measureNumbers.keys()) {
     const partMarks: MeasureMarks[] = []
     for (const state of states) {
       if (canSetTempo(state, measureIndex))
-        partMarks.push(await readMeasure(state, measureIndex, checkpoint))
+        partMarks.push(await readMeasure(state, measureIndex, runCheckpoint))
     }
     const bpm = findFirstBpm([mergeMeasureMarks(partMarks)])
     if (bpm !== undefined) return bpm
-    await checkpoint()
+    await runCheckpoint()
   }
   return DEFAULT_TEMPO_BPM
 }
@@ -84,12 +89,12 @@ async function readMeasureOfParts(
   selectedStates: readonly PartState[],
   omittedStates: readonly PartState[],
   measureIndex: number,
-  checkpoint: Checkpoint
+  runCheckpoint: Checkpoint
 ): Promise<MeasureMarks> {
   const results: { partIndex: number; marks: MeasureMarks }[] = []
   let knownBeats = ZERO
   const readPart = async (state: PartState): Promise<void> => {
-    const marks = await readMeasure(state, measureIndex, checkpoint)
+    const marks = await readMeasure(state, measureIndex, runCheckpoint)
     results.push({ partIndex: state.partIndex, marks })
     knownBeats = getMaxFraction(knownBeats, marks.durationBeats)
   }

@@ -12,11 +12,11 @@ interface PartStatistics {
   noteCount: number
 }
 
-/** Awaits `checkpoint` after each onset, so that a long part does not block the JS thread. */
+/** Awaits `runCheckpoint` after each onset, so that a long part does not block the JS thread. */
 export async function calculatePartStatistics(
   timeline: Timeline,
   part: Part,
-  checkpoint?: () => Promise<void>
+  runCheckpoint?: () => Promise<void>
 ): Promise<PartStatistics> {
   let noteCount = 0
   let polyphonicCount = 0
@@ -29,7 +29,7 @@ export async function calculatePartStatistics(
     soundingAttacks = [...heldAttacks, ...attacks]
     noteCount++
     if (soundingAttacks.length > 1) polyphonicCount++
-    await checkpoint?.()
+    await runCheckpoint?.()
   }
   return { isChordal: polyphonicCount > MAX_MELODIC_POLYPHONY_RATIO * noteCount, noteCount }
 }

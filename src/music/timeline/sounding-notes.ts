@@ -34,13 +34,13 @@ const ONSETS_PER_CHECKPOINT = 100
 
 /**
  * Returns what the sampler plays for `part`, sorted by onset. Grace notes come before the beat, so
- * that every main note sounds exactly when it is judged. `checkpoint` is awaited between batches of
+ * that every main note sounds exactly when it is judged. `runCheckpoint` is awaited between batches of
  * onsets, so that a long part does not block the JS thread.
  */
 export async function deriveSoundingNotes(
   timeline: Timeline,
   part: Part,
-  checkpoint?: () => Promise<void>
+  runCheckpoint?: () => Promise<void>
 ): Promise<SoundingNote[]> {
   const directions = listPlayedDirections(timeline, part)
   const pedals = directions.filter(({ direction }) => direction.kind === "pedal")
@@ -67,7 +67,7 @@ export async function deriveSoundingNotes(
   // A tied note's duration is final only once the later onsets have been generated.
   const onsets: Onset[] = []
   for (const onset of generateOnsets(timeline, part)) {
-    if (onsets.length % ONSETS_PER_CHECKPOINT === 0) await checkpoint?.()
+    if (onsets.length % ONSETS_PER_CHECKPOINT === 0) await runCheckpoint?.()
     onsets.push(onset)
   }
   for (const batch of chunk(onsets, ONSETS_PER_CHECKPOINT)) {
@@ -79,7 +79,7 @@ export async function deriveSoundingNotes(
       for (const attack of attacks)
         addNote(attack.source, onsetBeats, applyPedal(getReleaseBeats(attack), pedals))
     }
-    await checkpoint?.()
+    await runCheckpoint?.()
   }
   return notes.sort((left, right) => compareFractions(left.onsetBeats, right.onsetBeats))
 }

@@ -12,11 +12,11 @@ async function buildObservedScore(measureCount: number) {
   const score = await buildScore(repeatMeasure(MELODY, measureCount))
   const [part] = score.parts
   const readIndexes = new Set<number>()
-  const at = (measureIndex: number) => {
+  const readMeasure = (measureIndex: number) => {
     readIndexes.add(measureIndex)
     return part.measures.at(measureIndex)
   }
-  return { score: { ...score, parts: [{ ...part, measures: { at } }] }, readIndexes }
+  return { score: { ...score, parts: [{ ...part, measures: { at: readMeasure } }] }, readIndexes }
 }
 
 describe("line breaking", () => {

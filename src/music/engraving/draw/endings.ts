@@ -21,14 +21,14 @@ function createBracketItem(canvas: StaffCanvas, bracket: Bracket): RowItem {
   const { ending, left, right, hasEndHook } = bracket
   const text = ending.isFirstMeasure ? ending.text : ""
   const label = createTextLabel(text, TEXT_STYLES.ending, right - left - TEXT_INSET)
-  const draw = (baselineY: number): void => {
+  const drawMark = (baselineY: number): void => {
     const y = baselineY - HOOK_LENGTH
     canvas.drawLine({ x: left, y }, { x: right, y })
     if (ending.isFirstMeasure) canvas.drawLine({ x: left, y }, { x: left, y: baselineY })
     if (hasEndHook) canvas.drawLine({ x: right, y }, { x: right, y: baselineY })
-    label.draw(canvas, left + TEXT_INSET, baselineY - 3)
+    label.drawMark(canvas, left + TEXT_INSET, baselineY - 3)
   }
-  return { left, right, ascent: HOOK_LENGTH, descent: Math.max(0, label.descent - 4), draw }
+  return { left, right, ascent: HOOK_LENGTH, descent: Math.max(0, label.descent - 4), drawMark }
 }
 
 export function drawEndings(canvas: StaffCanvas, measures: readonly PositionedMeasure[]): void {

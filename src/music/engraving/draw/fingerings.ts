@@ -46,6 +46,6 @@ export function drawFingerings({ plan, canvas, centreX }: DrawnChord): void {
       left + label.width + HORIZONTAL_GAP
     )
     const distance = VERTICAL_GAP + (side === ABOVE ? label.descent : label.ascent)
-    label.draw(canvas, left, edgeY + side * distance)
+    label.drawMark(canvas, left, edgeY + side * distance)
   }
 }

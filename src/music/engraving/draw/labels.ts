@@ -16,7 +16,7 @@ export interface Label {
   width: number
   ascent: number
   descent: number
-  draw: (canvas: StaffCanvas, left: number, baselineY: number) => void
+  drawMark: (canvas: StaffCanvas, left: number, baselineY: number) => void
 }
 
 const LINE_SPACING_EM = 1.15
@@ -39,7 +39,7 @@ export function createGlyphLabel(run: GlyphRun): Label {
     width: run.width,
     ascent: Math.max(0, ...run.glyphs.map(({ glyph, y }) => -glyph.top - y)),
     descent: Math.max(0, ...run.glyphs.map(({ glyph, y }) => glyph.bottom + y)),
-    draw: (canvas, left, baselineY) => canvas.drawGlyphRun(run, left, baselineY),
+    drawMark: (canvas, left, baselineY) => canvas.drawGlyphRun(run, left, baselineY),
   }
 }
 
@@ -49,10 +49,10 @@ export function joinLabels(labels: readonly Label[], gap: number): Label {
     width: sumBy(labels, (label) => label.width + gap) - gap,
     ascent: Math.max(0, ...labels.map((label) => label.ascent)),
     descent: Math.max(0, ...labels.map((label) => label.descent)),
-    draw: (canvas, left, baselineY) => {
+    drawMark: (canvas, left, baselineY) => {
       let x = left
       for (const label of labels) {
-        label.draw(canvas, x, baselineY)
+        label.drawMark(canvas, x, baselineY)
         x += label.width + gap
       }
     },
@@ -76,7 +76,7 @@ function createPlainLabel(text: string, style: TextStyle): Label {
     width,
     ascent: INK_ASCENT_EM * style.fontSize,
     descent: INK_DESCENT_EM * style.fontSize,
-    draw: (canvas, left, baselineY) => {
+    drawMark: (canvas, left, baselineY) => {
       if (text.trim() !== "") canvas.drawText(text.trim(), style, left + indent, baselineY)
     },
   }
@@ -97,8 +97,8 @@ export function createTextLabel(text: string, style: TextStyle, maxWidth: number
     width: Math.max(0, ...lines.map((line) => line.width)),
     ascent: lines.at(0)?.ascent ?? 0,
     descent: (lines.at(-1)?.descent ?? lineSpacing) + (lines.length - 1) * lineSpacing,
-    draw: (canvas, left, baselineY) =>
-      lines.forEach((line, index) => line.draw(canvas, left, baselineY + index * lineSpacing)),
+    drawMark: (canvas, left, baselineY) =>
+      lines.forEach((line, index) => line.drawMark(canvas, left, baselineY + index * lineSpacing)),
   }
 }
 
@@ -111,6 +111,6 @@ export function positionLabel(canvas: StaffCanvas, label: Label, x: number): Row
     right: left + width,
     ascent,
     descent,
-    draw: (baselineY) => label.draw(canvas, left, baselineY),
+    drawMark: (baselineY) => label.drawMark(canvas, left, baselineY),
   }
 }

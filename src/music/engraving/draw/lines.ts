@@ -75,13 +75,13 @@ export function createHairpinItem(canvas: StaffCanvas, line: Line, isCrescendo: 
   const narrow = (isCrescendo ? hasStart : hasEnd) ? 0 : 0.35 * HAIRPIN_HALF_OPENING
   const wide = ((isCrescendo ? hasEnd : hasStart) ? 1 : 0.7) * HAIRPIN_HALF_OPENING
   const [startOpening, endOpening] = isCrescendo ? [narrow, wide] : [wide, narrow]
-  const draw = (baselineY: number): void => {
+  const drawMark = (baselineY: number): void => {
     const y = baselineY - AXIS_RISE
     canvas.drawLine({ x: left, y: y - startOpening }, { x: right, y: y - endOpening })
     canvas.drawLine({ x: left, y: y + startOpening }, { x: right, y: y + endOpening })
   }
   const ascent = HAIRPIN_HALF_OPENING + AXIS_RISE
-  return { left, right, ascent, descent: HAIRPIN_HALF_OPENING - AXIS_RISE, draw }
+  return { left, right, ascent, descent: HAIRPIN_HALF_OPENING - AXIS_RISE, drawMark }
 }
 
 /** The last dash ends exactly at `right`, where a hook can join it. */
@@ -92,8 +92,9 @@ function drawDashes(canvas: StaffCanvas, left: number, right: number, y: number)
 }
 
 export function createDashesItem(canvas: StaffCanvas, { left, right }: Line): RowItem {
-  const draw = (baselineY: number): void => drawDashes(canvas, left, right, baselineY - AXIS_RISE)
-  return { left, right, ascent: AXIS_RISE, descent: 0, draw }
+  const drawMark = (baselineY: number): void =>
+    drawDashes(canvas, left, right, baselineY - AXIS_RISE)
+  return { left, right, ascent: AXIS_RISE, descent: 0, drawMark }
 }
 
 /** Even a line over one note has its end hook, which tells the player to return to pitch. */
@@ -103,7 +104,7 @@ export function createOctaveItem(canvas: StaffCanvas, line: Line, octaveCount: n
   const minWidth = glyph.right + END_GAP + DASH_LENGTH
   const right = Math.min(Math.max(line.right, line.left + minWidth - HEAD_WIDTH), canvas.width - 1)
   const left = Math.min(line.left, right - minWidth)
-  const draw = (baselineY: number): void => {
+  const drawMark = (baselineY: number): void => {
     const y = octaveCount > 0 ? baselineY + glyph.top + 3 : baselineY - 1
     canvas.drawOutline(glyph, left, baselineY)
     drawDashes(canvas, left + glyph.right + END_GAP / 2, right, y)
@@ -111,7 +112,7 @@ export function createOctaveItem(canvas: StaffCanvas, line: Line, octaveCount: n
       canvas.drawLine({ x: right, y }, { x: right, y: y + Math.sign(octaveCount) * HOOK_LENGTH })
     }
   }
-  return { left, right, ascent: -glyph.top, descent: 1, draw }
+  return { left, right, ascent: -glyph.top, descent: 1, drawMark }
 }
 
 /** Draws a bracket, which opens with "Ped." when `hasSign` and the sign fits. */
@@ -119,11 +120,11 @@ export function createPedalItem(canvas: StaffCanvas, line: Line, hasSign: boolea
   const { left, right, hasStart, hasEnd } = line
   const glyph = getGlyph("keyboardPedalPed", PEDAL_SIGN_SCALE)
   const isSignDrawn = hasSign && hasStart && left + glyph.right + DASH_LENGTH < right
-  const draw = (y: number): void => {
+  const drawMark = (y: number): void => {
     if (isSignDrawn) canvas.drawOutline(glyph, left, y)
     else if (hasStart) canvas.drawLine({ x: left, y }, { x: left, y: y - HOOK_LENGTH })
     canvas.drawLine({ x: isSignDrawn ? left + glyph.right + 1 : left, y }, { x: right, y })
     if (hasEnd) canvas.drawLine({ x: right, y }, { x: right, y: y - HOOK_LENGTH })
   }
-  return { left, right, ascent: isSignDrawn ? -glyph.top : HOOK_LENGTH, descent: 1, draw }
+  return { left, right, ascent: isSignDrawn ? -glyph.top : HOOK_LENGTH, descent: 1, drawMark }
 }

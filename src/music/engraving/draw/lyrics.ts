@@ -68,8 +68,8 @@ export function drawLyrics(frame: SystemFrame, staff: StaffFrame): void {
     const items = verse.map((syllable) => {
       const { left, right } = syllable
       const nextLeft = verse.find((other) => other.left >= right)?.left ?? frame.right
-      const draw = (y: number): void => drawSyllable(staff, syllable, nextLeft, y)
-      return { left, right, ascent: 0.72 * fontSize, descent: INK_DESCENT_EM * fontSize, draw }
+      const drawMark = (y: number): void => drawSyllable(staff, syllable, nextLeft, y)
+      return { left, right, ascent: 0.72 * fontSize, descent: INK_DESCENT_EM * fontSize, drawMark }
     })
     drawRow(staff.canvas, items, BELOW)
   }

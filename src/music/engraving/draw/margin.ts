@@ -60,7 +60,7 @@ export function drawMargin(frame: SystemFrame, margin: MarginPlan): void {
       const label = createTextLabel(line, style, Infinity)
       const lineOffset = index - (name.lines.length - 1) / 2
       const baselineY = height / 2 + (lineOffset * 1.1 + 0.33) * style.fontSize
-      label.draw(canvas, margin.namesRight - label.width, baselineY)
+      label.drawMark(canvas, margin.namesRight - label.width, baselineY)
     })
   }
 }

@@ -7,7 +7,7 @@ export interface RowItem {
   right: number
   ascent: number
   descent: number
-  draw: (baselineY: number) => void
+  drawMark: (baselineY: number) => void
 }
 
 const INK_GAP = 4
@@ -21,7 +21,7 @@ function drawOnBaseline(canvas: StaffCanvas, items: readonly RowItem[], side: Si
     const edgeY = getOuterY(side, staffEdgeY, inkEdgeY)
     baselineY = getOuterY(side, baselineY, side === ABOVE ? edgeY - descent : edgeY + ascent)
   }
-  for (const item of items) item.draw(baselineY)
+  for (const item of items) item.drawMark(baselineY)
 }
 
 /**

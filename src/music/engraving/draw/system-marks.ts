@@ -51,15 +51,15 @@ function createRehearsalLabel(text: string, maxWidth: number): Label {
   const width = label.width + 2 * BOX_PADDING + 2
   const ascent = label.ascent + 2
   const descent = label.descent + 1
-  const draw: Label["draw"] = (canvas, left, baselineY) => {
-    label.draw(canvas, left + BOX_PADDING + 1, baselineY)
+  const drawMark: Label["drawMark"] = (canvas, left, baselineY) => {
+    label.drawMark(canvas, left + BOX_PADDING + 1, baselineY)
     const top = baselineY - ascent
     const bottom = baselineY + descent
     for (const y of [top, bottom]) canvas.drawLine({ x: left, y }, { x: left + width, y })
     for (const x of [left + 0.6, left + width - 0.6])
       canvas.drawLine({ x, y: top }, { x, y: bottom })
   }
-  return { width, ascent, descent, draw }
+  return { width, ascent, descent, drawMark }
 }
 
 /** Returns the rehearsal mark, segno or coda at the barline, followed by the tempo marks. */

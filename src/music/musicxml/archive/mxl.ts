@@ -9,11 +9,11 @@ const CONTAINER_PATH = "META-INF/container.xml"
 /** Returns the score entry of a compressed MusicXML file, or undefined for any other zip. */
 export async function findMxlRootEntry(
   entries: readonly ZipEntry[],
-  checkpoint: Checkpoint
+  runCheckpoint: Checkpoint
 ): Promise<ZipEntry | undefined> {
   const container = entries.find((entry) => entry.path === CONTAINER_PATH)
   if (container === undefined) return undefined
-  const xml = await decodeXml(await extractEntry(container, checkpoint), checkpoint)
+  const xml = await decodeXml(await extractEntry(container, runCheckpoint), runCheckpoint)
   const rootFile = parseElements(findElementContent(xml, "rootfiles")).at(0)
   // EPUB has the same container, with another media type.
   if (rootFile?.attributes["media-type"]?.includes("oebps")) return undefined

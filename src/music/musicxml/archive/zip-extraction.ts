@@ -13,7 +13,10 @@ const INPUT_STEP_BYTE_COUNT = 1024
 const CRC_STEP_BYTE_COUNT = 64 * 1024
 
 /** Returns the verified content of `entry`. Memory never grows past its declared size. */
-export async function extractEntry(entry: ZipEntry, checkpoint: Checkpoint): Promise<Uint8Array> {
+export async function extractEntry(
+  entry: ZipEntry,
+  runCheckpoint: Checkpoint
+): Promise<Uint8Array> {
   assertExpandedSize(entry, entry.declaredByteCount)
   const content = new Uint8Array(entry.declaredByteCount)
   let byteCount = 0
@@ -25,20 +28,23 @@ export async function extractEntry(entry: ZipEntry, checkpoint: Checkpoint): Pro
       assertExpandedSize(entry, (byteCount + chunk.length) / inputProgress)
     }
     byteCount += chunk.length
-    await checkpoint()
+    await runCheckpoint()
   }
-  if (byteCount !== content.length || (await calculateCrc32(content, checkpoint)) !== entry.crc32) {
+  if (
+    byteCount !== content.length ||
+    (await calculateCrc32(content, runCheckpoint)) !== entry.crc32
+  ) {
     throw new ImportError("invalid_archive", `size or CRC-32 mismatch in ${entry.path}`)
   }
   return content
 }
 
 /** Takes almost as long as inflating, so it runs only once the size is known to be right. */
-async function calculateCrc32(content: Uint8Array, checkpoint: Checkpoint): Promise<number> {
+async function calculateCrc32(content: Uint8Array, runCheckpoint: Checkpoint): Promise<number> {
   let crc32 = 0
   for (let offset = 0; offset < content.length; offset += CRC_STEP_BYTE_COUNT) {
     crc32 = updateCrc32(content.subarray(offset, offset + CRC_STEP_BYTE_COUNT), crc32)
-    await checkpoint()
+    await runCheckpoint()
   }
   return crc32
 }

@@ -42,7 +42,10 @@ export function hasScoreRoot(xml: string): boolean {
 }
 
 /** Locates every measure without parsing any, and rejects a truncated or misnested document. */
-export async function indexDocument(xml: string, checkpoint: Checkpoint): Promise<DocumentIndex> {
+export async function indexDocument(
+  xml: string,
+  runCheckpoint: Checkpoint
+): Promise<DocumentIndex> {
   const root = ROOT_PATTERN.exec(xml)
   if (root === null) throw new ImportError("invalid_musicxml", "no score root element")
   const rootEndIndex = xml.lastIndexOf(`</score-${root[1]}`)
@@ -50,10 +53,10 @@ export async function indexDocument(xml: string, checkpoint: Checkpoint): Promis
     throw new ImportError("invalid_musicxml", "root element is not closed")
 
   const content = xml.slice(root.index + root[0].length, rootEndIndex)
-  const tags = await findStructureTags(content, checkpoint)
+  const tags = await findStructureTags(content, runCheckpoint)
   const isPartwise = root[1] === "partwise"
-  const elements = await nestTags(content, tags, isPartwise ? "part" : "measure", checkpoint)
-  const { parts, measureNumbers } = await groupByPart(elements, isPartwise, checkpoint)
+  const elements = await nestTags(content, tags, isPartwise ? "part" : "measure", runCheckpoint)
+  const { parts, measureNumbers } = await groupByPart(elements, isPartwise, runCheckpoint)
   if (measureNumbers.length === 0) throw new ImportError("invalid_musicxml", "score has no measure")
   if (
     parts.length > MAX_PART_COUNT ||
@@ -67,7 +70,7 @@ export async function indexDocument(xml: string, checkpoint: Checkpoint): Promis
   return { headerXml: content.slice(0, tags[0].startIndex), parts, measureNumbers }
 }
 
-async function findStructureTags(xml: string, checkpoint: Checkpoint): Promise<StructureTag[]> {
+async function findStructureTags(xml: string, runCheckpoint: Checkpoint): Promise<StructureTag[]> {
   const tagPattern = /<(\/?)(part|measure)(\s[^<>]*|\/)?>/g
   const tags: StructureTag[] = []
   for (let match = tagPattern.exec(xml); match; match = tagPattern.exec(xml)) {
@@ -79,7 +82,7 @@ async function findStructureTags(xml: string, checkpoint: Checkpoint): Promise<S
       startIndex: match.index,
       endIndex: tagPattern.lastIndex,
     })
-    await checkpoint()
+    await runCheckpoint()
   }
   return tags
 }
@@ -88,7 +91,7 @@ async function nestTags(
   xml: string,
   tags: readonly StructureTag[],
   outerName: string,
-  checkpoint: Checkpoint
+  runCheckpoint: Checkpoint
 ): Promise<OuterElement[]> {
   const elements: OuterElement[] = []
   const openTags: StructureTag[] = []
@@ -107,7 +110,7 @@ async function nestTags(
         xml: xml.slice(startTag.endIndex, tag.startIndex),
       }
       elements[elements.length - 1].children.push(child)
-      await checkpoint()
+      await runCheckpoint()
     }
   }
   if (openTags.length > 0)
@@ -118,7 +121,7 @@ async function nestTags(
 async function groupByPart(
   elements: readonly OuterElement[],
   isPartwise: boolean,
-  checkpoint: Checkpoint
+  runCheckpoint: Checkpoint
 ): Promise<Omit<DocumentIndex, "headerXml">> {
   const partsByKey = new Map<string | number, PartSource>()
   const measureNumbers: string[] = []
@@ -135,9 +138,9 @@ async function groupByPart(
       if (measureIndex < measureNumbers.length) continue
       const number = NUMBER_PATTERN.exec((isPartwise ? inner : outer).attributeText)?.[1].trim()
       measureNumbers.push(number ?? String(measureIndex + 1))
-      await checkpoint()
+      await runCheckpoint()
     }
-    await checkpoint()
+    await runCheckpoint()
   }
   return { parts: [...partsByKey.values()], measureNumbers }
 }

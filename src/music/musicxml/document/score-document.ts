@@ -28,23 +28,23 @@ export interface ScoreDocument {
 /** Opens plain or compressed MusicXML. Returns undefined when `file` has any other format. */
 export async function openScoreDocument(
   file: InputFile,
-  checkpoint: Checkpoint
+  runCheckpoint: Checkpoint
 ): Promise<ScoreDocument | undefined> {
-  const bytes = isZip(file.bytes) ? await extractMxlRoot(file.bytes, checkpoint) : file.bytes
+  const bytes = isZip(file.bytes) ? await extractMxlRoot(file.bytes, runCheckpoint) : file.bytes
   if (bytes === undefined || !isXml(bytes)) return undefined
-  const xml = await decodeXml(bytes, checkpoint)
+  const xml = await decodeXml(bytes, runCheckpoint)
   if (!hasScoreRoot(xml)) return undefined
 
-  const { headerXml, measureNumbers, parts: sources } = await indexDocument(xml, checkpoint)
+  const { headerXml, measureNumbers, parts: sources } = await indexDocument(xml, runCheckpoint)
   const partListXml = findElementContent(headerXml, "part-list")
   const children = await parseInFragments(
     headerXml.replace(partListXml, ""),
     "</credit>",
-    checkpoint
+    runCheckpoint
   )
   const root: XmlElement = { name: "score", attributes: {}, children, text: "" }
   const { parts, partGroups } = readPartList(
-    await parseInFragments(partListXml, "</score-part>", checkpoint),
+    await parseInFragments(partListXml, "</score-part>", runCheckpoint),
     sources
   )
   if (parts.length === 0) throw new ImportError("invalid_musicxml", "no listed part has music")
@@ -59,21 +59,21 @@ export async function openScoreDocument(
 
 async function extractMxlRoot(
   bytes: Uint8Array,
-  checkpoint: Checkpoint
+  runCheckpoint: Checkpoint
 ): Promise<Uint8Array | undefined> {
-  const rootEntry = await findMxlRootEntry(listZipEntries(bytes), checkpoint)
-  return rootEntry && extractEntry(rootEntry, checkpoint)
+  const rootEntry = await findMxlRootEntry(listZipEntries(bytes), runCheckpoint)
+  return rootEntry && extractEntry(rootEntry, runCheckpoint)
 }
 
 async function parseInFragments(
   xml: string,
   endTag: string,
-  checkpoint: Checkpoint
+  runCheckpoint: Checkpoint
 ): Promise<XmlElement[]> {
   const elementRuns: XmlElement[][] = []
   for (const fragment of splitFragments(xml, endTag)) {
     elementRuns.push(parseElements(fragment))
-    await checkpoint()
+    await runCheckpoint()
   }
   return elementRuns.flat()
 }

@@ -22,16 +22,16 @@ export function isXml(bytes: Uint8Array): boolean {
 }
 
 /** Returns the document as text in which a search for a tag finds only real ones. */
-export async function decodeXml(bytes: Uint8Array, checkpoint: Checkpoint): Promise<string> {
+export async function decodeXml(bytes: Uint8Array, runCheckpoint: Checkpoint): Promise<string> {
   const decoder = createDecoder(bytes)
   const pieces: string[] = []
   for (let offset = 0; offset < bytes.length; offset += DECODE_STEP_BYTE_COUNT) {
     pieces.push(
       decoder.decode(bytes.subarray(offset, offset + DECODE_STEP_BYTE_COUNT), { stream: true })
     )
-    await checkpoint()
+    await runCheckpoint()
   }
-  return expandDoctypeEntities(await resolveSections(pieces.join(""), checkpoint))
+  return expandDoctypeEntities(await resolveSections(pieces.join(""), runCheckpoint))
 }
 
 /** Returns the markup inside the first element called `name`, or "" when there is none. */
@@ -51,11 +51,11 @@ function createDecoder(bytes: Uint8Array): InstanceType<typeof TextDecoder> {
 }
 
 /** Removes comments and processing instructions, and rewrites CDATA sections as escaped text. */
-async function resolveSections(xml: string, checkpoint: Checkpoint): Promise<string> {
+async function resolveSections(xml: string, runCheckpoint: Checkpoint): Promise<string> {
   const sectionPattern = /<(?:!--|!\[CDATA\[|\?(?!xml\s))/g
   const pieces: string[] = []
   let pieceStartIndex = 0
-  await checkpoint()
+  await runCheckpoint()
   for (let match = sectionPattern.exec(xml); match; match = sectionPattern.exec(xml)) {
     const terminator = SECTION_TERMINATORS[match[0]]
     const endIndex = xml.indexOf(terminator, sectionPattern.lastIndex)
@@ -64,7 +64,7 @@ async function resolveSections(xml: string, checkpoint: Checkpoint): Promise<str
     if (match[0] === CDATA_START) pieces.push(escape(xml.slice(sectionPattern.lastIndex, endIndex)))
     pieceStartIndex = endIndex + terminator.length
     sectionPattern.lastIndex = pieceStartIndex
-    await checkpoint()
+    await runCheckpoint()
   }
   return [...pieces, xml.slice(pieceStartIndex)].join("")
 }

@@ -23,7 +23,7 @@ import { applyTuplets } from "./tuplets"
 export async function readMeasure(
   partState: PartState,
   measureIndex: number,
-  checkpoint: Checkpoint
+  runCheckpoint: Checkpoint
 ): Promise<MeasureMarks> {
   const state: MeasureState = {
     partState,
@@ -42,7 +42,7 @@ export async function readMeasure(
     "</note>"
   )) {
     for (const element of partState.parseFragment(fragment)) readMeasureChild(element, state)
-    await checkpoint()
+    await runCheckpoint()
   }
   state.marks.durationBeats = getContentBeats(state)
   partState.measures.push(createPartMeasure(state))

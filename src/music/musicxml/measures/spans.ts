@@ -16,7 +16,7 @@ interface Span<Endpoint> {
 export async function applySpans(
   state: PartState,
   scoreMeasures: readonly ScoreMeasure[],
-  checkpoint: Checkpoint
+  runCheckpoint: Checkpoint
 ): Promise<void> {
   for (const { id, start, stop } of pairEndpoints(state.slurEndpoints)) {
     const { placement } = start
@@ -32,11 +32,11 @@ export async function applySpans(
       otherMeasureIndex: start.measureIndex,
       placement,
     })
-    await checkpoint()
+    await runCheckpoint()
   }
   for (const line of pairEndpoints(state.lineEndpoints)) {
     addLineSegments(line, state, scoreMeasures)
-    await checkpoint()
+    await runCheckpoint()
   }
 }
 
