@@ -2,7 +2,7 @@ import { Uniwind } from "uniwind"
 
 import { getMetronomeStore } from "@/modules/metronome/store"
 import { restorePractice } from "@/modules/practice/restore-practice"
-import { deleteOrphanFiles } from "@/modules/scores/repository"
+import { reconcileLibrary } from "@/modules/scores/repository"
 import { applyLanguage } from "@/modules/settings/apply-language"
 import { getSettingsStore } from "@/modules/settings/store"
 import { getTunerSettingsStore } from "@/modules/settings/tuner-settings"
@@ -34,5 +34,5 @@ export async function startApp(services: Services): Promise<void> {
   await restorePractice(services)
   await syncLanguageSetting(services)
   syncAppearanceSetting(services)
-  void deleteOrphanFiles(services)
+  void reconcileLibrary(services)
 }

@@ -16,3 +16,11 @@ export function getOutlineCachePath(scoreId: string): string {
 export function getPartCachePath(scoreId: string, partId: string): string {
   return `${getScoreDirectory(scoreId)}/cache/${partId}.jsonl`
 }
+
+export function getBackupDirectory(scoreId: string): string {
+  return `${getScoreDirectory(scoreId)}/backup`
+}
+
+export function getBackupPath(scoreId: string): string {
+  return `${getBackupDirectory(scoreId)}/record.json`
+}

@@ -9,13 +9,12 @@ import { getQueryClient } from "@/storage/query-client"
 import { createTable } from "@/storage/table"
 
 import { getScoreDirectory, LIBRARY_DIRECTORY } from "./file-paths"
-import { type Score, scoreSchema } from "./score"
+import { deleteRecordBackup, readRecordBackup, writeRecordBackup } from "./record-backup"
+import { type Score, SCORE_FORMAT } from "./score"
 
 const SCORES_QUERY_KEY = ["scores"]
 
-const getScoreTable = defineSingleton((services) =>
-  createTable(services, { name: "scores", version: 1, schema: scoreSchema })
-)
+const getScoreTable = defineSingleton((services) => createTable(services, SCORE_FORMAT))
 
 type ScoreChanges = Partial<
   Pick<Score, "title" | "tempoOverride" | "rhythmOnly" | "activePartId" | "lastPlayedAt">
@@ -49,8 +48,15 @@ function showChanges(services: Services, scoreId: string, changes: Partial<Score
   )
 }
 
-function writeChanges(services: Services, scoreId: string, changes: Partial<Score>): Promise<void> {
-  return getScoreTable(services).updateValue(scoreId, (score) => score && { ...score, ...changes })
+async function writeChanges(
+  services: Services,
+  scoreId: string,
+  changes: Partial<Score>
+): Promise<void> {
+  const table = getScoreTable(services)
+  await table.updateValue(scoreId, (score) => score && { ...score, ...changes })
+  const savedScore = await table.readValue(scoreId)
+  if (savedScore !== undefined) await writeRecordBackup(services.fileStorage, savedScore)
 }
 
 /** Tells the user, and returns the screens to what is stored. */
@@ -65,6 +71,7 @@ export async function insertScore(services: Services, score: Score): Promise<voi
   await readScores(services)
   await getScoreTable(services).updateValue(score.id, () => score)
   await updateQueryData(services, (scores) => [...scores, score])
+  await writeRecordBackup(services.fileStorage, score)
 }
 
 /** Rejects when the write fails. */
@@ -102,6 +109,7 @@ export function markScorePlayed(services: Services, scoreId: string): Promise<vo
 /** Deletes the record, then its files; results stay. A failure is reported to the user. */
 export async function deleteScore(services: Services, scoreId: string): Promise<void> {
   try {
+    await deleteRecordBackup(services.fileStorage, scoreId)
     await getScoreTable(services).updateValue(scoreId, () => undefined)
     await updateQueryData(services, (scores) => scores.filter(({ id }) => id !== scoreId))
     await services.fileStorage.deleteDirectory(getScoreDirectory(scoreId))
@@ -111,15 +119,18 @@ export async function deleteScore(services: Services, scoreId: string): Promise<
 }
 
 /**
- * Deletes the files that an interrupted import or deletion left without a record. The files of an
- * unreadable record stay. Call it at launch, when no import can be in progress.
+ * Handles each directory that has no record: one from a device backup gets its record back, and one
+ * from an interrupted import or deletion is deleted. The files of an unreadable record stay. Call it
+ * at launch, when no import can be in progress.
  */
-export async function deleteOrphanFiles(services: Services): Promise<void> {
+export async function reconcileLibrary(services: Services): Promise<void> {
   try {
     const directoryNames = await services.fileStorage.listDirectory(LIBRARY_DIRECTORY)
     const scoreIds = await getScoreTable(services).listIds()
     for (const orphanId of difference(directoryNames, scoreIds)) {
-      await services.fileStorage.deleteDirectory(getScoreDirectory(orphanId))
+      const restoredScore = await readRecordBackup(services.fileStorage, orphanId)
+      if (restoredScore !== undefined) await insertScore(services, restoredScore)
+      else await services.fileStorage.deleteDirectory(getScoreDirectory(orphanId))
     }
   } catch (error) {
     await reportFailure(services, error)

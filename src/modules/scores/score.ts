@@ -1,6 +1,7 @@
 import { z } from "zod"
 
 import { INSTRUMENTS } from "@/music/notation/instrument"
+import type { StoredFormat } from "@/storage/stored-format"
 
 export const MIN_TEMPO_BPM = 20
 export const MAX_TEMPO_BPM = 300
@@ -50,6 +51,8 @@ export type ScorePart = z.infer<typeof partSchema>
 
 /** What the user sees and decides about a part, on import and later. */
 export type PartChoice = Pick<ScorePart, "id" | "name" | "ordinal" | "instrument" | "selected">
+
+export const SCORE_FORMAT: StoredFormat<Score> = { name: "scores", version: 1, schema: scoreSchema }
 
 export function getEffectiveTempo(score: Score): number {
   return score.tempoOverride ?? score.originalTempo
