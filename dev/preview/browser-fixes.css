@@ -89,3 +89,19 @@ div:has(> div > .dialog__content) {
   display: flex !important;
   visibility: hidden;
 }
+
+/* A phone's line-breaking strategies keep a single word from ending a heading. */
+[role="heading"].text-center {
+  text-wrap-style: balance;
+}
+
+/* A phone draws no focus ring of its own; a browser's is black. */
+input:focus-visible {
+  outline: 2px solid var(--accent);
+  outline-offset: -1px;
+}
+
+/* A native sheet adds the home indicator's inset below its content. */
+.bottom-sheet__content {
+  padding-bottom: 34px !important;
+}

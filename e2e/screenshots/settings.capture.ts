@@ -14,6 +14,14 @@ test("settings", async ({ page }) => {
   await captureScreen(page, "settings-beat-cue")
 })
 
+for (const pageName of ["language", "privacy", "licences"]) {
+  test(`settings: ${pageName}`, async ({ page }) => {
+    await page.goto(`/settings/${pageName}`)
+    await page.getByRole("heading", { name: pageName }).waitFor()
+    await captureScreen(page, `settings-${pageName}`)
+  })
+}
+
 test("unknown link", async ({ page }) => {
   await page.goto("/unknown")
   await page.getByText("This page does not exist").waitFor()

@@ -28,6 +28,8 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
       <Text
         role="heading"
         variant="title"
+        textBreakStrategy="balanced"
+        lineBreakStrategyIOS="push-out"
         className="text-center"
         style={{ maxWidth: MAX_TITLE_WIDTH * fontScale }}
       >
