@@ -137,8 +137,8 @@ describe("reconcileLibrary", () => {
     }
   )
 
-  it("keeps every file when the records cannot be listed", async () => {
-    const { services } = await createLibrary()
+  it("keeps the files when the records cannot be listed", async () => {
+    const { services, score } = await createLibrary()
     services.keyValueStorage.getAllKeys = () => Promise.reject(new Error("database is locked"))
 
     await restartServices(services)
